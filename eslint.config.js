@@ -1,0 +1,84 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const prettierConfig = require('eslint-config-prettier');
+
+/** A layer may import only from layers that come after it. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['contexts', 'hooks'],
+  ['services'],
+  ['reports'],
+  ['records'],
+  ['growth'],
+  ['styles'],
+];
+const PURE_DIRECTORIES = ['reports', 'records', 'growth', 'styles'];
+
+const NO_TOOLING = {
+  regex: '^\\.{1,2}/(.*/)?(dev|test|e2e|bench|scripts)/',
+  message: 'App source must not import development code.',
+};
+const NO_DEVICE_SERVICES = {
+  regex: '^\\.{1,2}/(.*/)?device(/|$)',
+  message: 'Only an entry point imports services/device.',
+};
+const NO_FRAMEWORK = {
+  regex: '^@?(react|expo)',
+  message: 'Pure directories must not import React or Expo.',
+};
+
+const layerConfigs = LAYERS.flatMap((directories, layerIndex) =>
+  directories.map((directory) => {
+    const patterns = [NO_TOOLING, NO_DEVICE_SERVICES];
+    const upperDirectories = LAYERS.slice(0, layerIndex).flat();
+    if (upperDirectories.length > 0) {
+      patterns.push({
+        regex: `^(\\.\\./)+(${upperDirectories.join('|')})/`,
+        message: `src/${directory} must not import from a layer above it.`,
+      });
+    }
+    if (PURE_DIRECTORIES.includes(directory)) patterns.push(NO_FRAMEWORK);
+    return {
+      files: [`src/${directory}/**`],
+      rules: { 'no-restricted-imports': ['error', { patterns }] },
+    };
+  }),
+);
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
+  expoConfig,
+  prettierConfig,
+  ...layerConfigs,
+  {
+    files: ['App.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLING, NO_DEVICE_SERVICES] }] },
+  },
+  {
+    files: ['index.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLING] }] },
+  },
+  {
+    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-globals': ['error', '__DEV__'],
+    },
+  },
+  {
+    files: ['src/{navigation,screens,components}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+          message: 'Use a color role from src/styles instead of a color literal.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

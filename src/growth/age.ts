@@ -1,0 +1,34 @@
+import { countDaysBetween, type CalendarDate } from './calendarDate';
+import type { Child } from './types';
+
+export const DAYS_PER_WEEK = 7;
+export const DAYS_PER_MONTH = 30.4375;
+export const TERM_GESTATION_DAYS = 40 * DAYS_PER_WEEK;
+
+const PRETERM_LIMIT_WEEKS = 37;
+const CORRECTION_END_DAYS = 24 * DAYS_PER_MONTH;
+
+/** The age at which a value is looked up in a reference table. */
+export interface ScoringAge {
+  /** Negative when a corrected age precedes the due date. */
+  days: number;
+  isCorrected: boolean;
+}
+
+export function isPreterm(gestationWeeks: number): boolean {
+  return gestationWeeks < PRETERM_LIMIT_WEEKS;
+}
+
+/** Returns the days from birth to the due date, or 0 if `child` does not use corrected age. */
+export function getCorrectionDays(child: Child): number {
+  const { gestationWeeks, gestationDays = 0, usesCorrectedAge = true } = child;
+  if (gestationWeeks === undefined || !isPreterm(gestationWeeks) || !usesCorrectedAge) return 0;
+  return TERM_GESTATION_DAYS - (gestationWeeks * DAYS_PER_WEEK + gestationDays);
+}
+
+/** Correction applies until 24 months of actual age. */
+export function getScoringAge(child: Child, date: CalendarDate): ScoringAge {
+  const actualDays = countDaysBetween(child.birthDate, date);
+  const correctionDays = actualDays < CORRECTION_END_DAYS ? getCorrectionDays(child) : 0;
+  return { days: actualDays - correctionDays, isCorrected: correctionDays > 0 };
+}

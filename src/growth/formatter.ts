@@ -1,0 +1,114 @@
+import { countDaysBetween, type CalendarDate } from './calendarDate';
+import { formatLocaleDate, formatLocaleNumber, type DateStyle } from './localeFormat';
+import type { Score } from './score';
+import type { Indicator, UnitSystem } from './types';
+import {
+  convertFromSi,
+  convertToOunces,
+  GRAMS_PER_KILOGRAM,
+  roundToDecimals,
+  splitPoundsAndOunces,
+  UNIT_SYMBOLS,
+} from './units';
+
+export interface FormatOptions {
+  /** BCP 47 tag. */
+  locale: string;
+  units: UnitSystem;
+  preciseWeights: boolean;
+}
+
+export interface ValuePart {
+  number: string;
+  /** Empty for BMI. */
+  unit: string;
+}
+
+const UNSCORED_LABELS = {
+  outsideRange: 'outside reference range',
+  beforeDueDate: 'before due date',
+};
+
+/** Formats dates, SI values and scores for one locale and unit system. */
+export class Formatter {
+  constructor(readonly options: FormatOptions) {}
+
+  withOptions(overrides: Partial<FormatOptions>): Formatter {
+    return new Formatter({ ...this.options, ...overrides });
+  }
+
+  getDecimalSeparator(): '.' | ',' {
+    return this.formatNumber(1.5, 1).includes(',') ? ',' : '.';
+  }
+
+  formatNumber(value: number, decimals = 0): string {
+    return formatLocaleNumber(this.options.locale, value, decimals);
+  }
+
+  formatSignedNumber(value: number, decimals: number): string {
+    const sign = roundToDecimals(value, decimals) > 0 ? '+' : '';
+    return sign + this.formatNumber(value, decimals);
+  }
+
+  formatDate(date: CalendarDate, style: DateStyle = 'monthDayYear'): string {
+    return formatLocaleDate(this.options.locale, date, style);
+  }
+
+  /** Omits the year for dates within six months of `today`, where it is unambiguous. */
+  formatShortDate(date: CalendarDate, today: CalendarDate): string {
+    const isNear = Math.abs(countDaysBetween(date, today)) <= 183;
+    return this.formatDate(date, isNear ? 'monthDay' : 'monthDayYear');
+  }
+
+  formatValueParts(indicator: Indicator, siValue: number): ValuePart[] {
+    const { units, preciseWeights } = this.options;
+    if (indicator === 'weight' && units === 'US') {
+      const { pounds, ounces } = splitPoundsAndOunces(siValue, preciseWeights ? 1 : 0);
+      return [
+        { number: this.formatNumber(pounds), unit: 'lb' },
+        { number: this.formatNumber(ounces, Number.isInteger(ounces) ? 0 : 1), unit: 'oz' },
+      ];
+    }
+    const decimals = indicator === 'weight' && preciseWeights ? 3 : 1;
+    const number = this.formatNumber(convertFromSi(indicator, siValue, units), decimals);
+    return [{ number, unit: UNIT_SYMBOLS[units][indicator] }];
+  }
+
+  /** "7.6 kg", "17 lb 10 oz", "27.6 in", "16.3". */
+  formatValue(indicator: Indicator, siValue: number): string {
+    return this.formatValueParts(indicator, siValue)
+      .map(({ number, unit }) => `${number} ${unit}`.trimEnd())
+      .join(' ');
+  }
+
+  /** Formats a signed difference; weight is in grams or ounces: "+190 g", "+1.7 oz", "+3.7 cm". */
+  formatChange(indicator: Indicator, siChange: number): string {
+    const { units } = this.options;
+    if (indicator !== 'weight') {
+      const number = this.formatSignedNumber(convertFromSi(indicator, siChange, units), 1);
+      return `${number} ${UNIT_SYMBOLS[units][indicator]}`.trimEnd();
+    }
+    return units === 'SI'
+      ? `${this.formatSignedNumber(siChange * GRAMS_PER_KILOGRAM, 0)} g`
+      : `${this.formatSignedNumber(convertToOunces(siChange), 1)} oz`;
+  }
+
+  /** "63.1", "<0.1" or ">99.9". */
+  formatPercentile(percentile: number): string {
+    if (percentile < 0.1) return `<${this.formatNumber(0.1, 1)}`;
+    if (percentile > 99.9) return `>${this.formatNumber(99.9, 1)}`;
+    return this.formatNumber(percentile, 1);
+  }
+
+  /** "P63.1", or the reason why `score` has no percentile. */
+  formatScore(score: Score): string {
+    if (score.status !== 'scored') return UNSCORED_LABELS[score.status];
+    return `P${this.formatPercentile(score.percentile)}`;
+  }
+}
+
+/** Returns "Today" or "Yesterday", or undefined for any other `date`. */
+export function getRelativeDayName(date: CalendarDate, today: CalendarDate): string | undefined {
+  if (date === today) return 'Today';
+  return countDaysBetween(date, today) === 1 ? 'Yesterday' : undefined;
+}

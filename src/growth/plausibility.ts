@@ -1,0 +1,60 @@
+import { comparePoints, SAME_CURVE_Z_LIMIT } from './comparison';
+import { scoreValue } from './score';
+import type { SeriesPoint } from './series';
+import type { UnitSystem } from './types';
+import { convertFromSi, convertToSi, trimFloatError } from './units';
+
+const LARGE_CHANGE_RATIO = 0.2;
+const EXTREME_Z = 5;
+const UNUSUAL_FIRST_Z = 2.5;
+const TYPICAL_Z = 2;
+
+/** A reason to confirm a value before saving it. */
+export type PlausibilityWarning =
+  | { kind: 'largeChange'; previous: SeriesPoint; isOnSameCurve: boolean }
+  | { kind: 'wrongUnit'; likelyUnits: UnitSystem; likelyValue: number }
+  | { kind: 'extreme'; direction: 'above' | 'below' };
+
+/** Uses "auto", so the check still works at ages that the chosen standard does not cover. */
+function computeAutoZScore(point: SeriesPoint, value: number): number | undefined {
+  const { indicator, context, age } = point;
+  const { sex } = context.child;
+  const score = scoreValue({ standardChoice: 'auto', indicator, sex, ageDays: age.days, value });
+  return score.status === 'scored' ? score.z : undefined;
+}
+
+function checkChange(point: SeriesPoint, previous: SeriesPoint): PlausibilityWarning | undefined {
+  const changeRatio = trimFloatError(Math.abs(point.value - previous.value) / previous.value);
+  if (changeRatio <= LARGE_CHANGE_RATIO) return undefined;
+  const comparison = comparePoints(previous, point, point.score.standard);
+  const isOnSameCurve = !!comparison && Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT;
+  return { kind: 'largeChange', previous, isOnSameCurve };
+}
+
+function checkUnit(point: SeriesPoint, typedUnits: UnitSystem): PlausibilityWarning | undefined {
+  const likelyUnits = typedUnits === 'SI' ? 'US' : 'SI';
+  const typedNumber = convertFromSi(point.indicator, point.value, typedUnits);
+  const likelyValue = convertToSi(point.indicator, typedNumber, likelyUnits);
+  const z = computeAutoZScore(point, point.value);
+  const likelyZ = computeAutoZScore(point, likelyValue);
+  if (z === undefined || likelyZ === undefined) return undefined;
+  if (Math.abs(z) <= UNUSUAL_FIRST_Z || Math.abs(likelyZ) > TYPICAL_Z) return undefined;
+  return { kind: 'wrongUnit', likelyUnits, likelyValue };
+}
+
+function checkExtreme(point: SeriesPoint): PlausibilityWarning | undefined {
+  const z = computeAutoZScore(point, point.value);
+  if (z === undefined || Math.abs(z) <= EXTREME_Z) return undefined;
+  return { kind: 'extreme', direction: z > 0 ? 'above' : 'below' };
+}
+
+/** Returns the most specific warning for `point`, whose value was entered in `typedUnits`. */
+export function checkPlausibility(
+  point: SeriesPoint,
+  typedUnits: UnitSystem,
+): PlausibilityWarning | undefined {
+  const warning = point.previous
+    ? checkChange(point, point.previous)
+    : checkUnit(point, typedUnits);
+  return warning ?? checkExtreme(point);
+}

@@ -1,0 +1,119 @@
+import { getScoringAge, type ScoringAge } from './age';
+import type { CalendarDate } from './calendarDate';
+import { scoreValue, type Score } from './score';
+import {
+  MEASURE_KEYS,
+  MEASURES,
+  type Child,
+  type GrowthEntry,
+  type Indicator,
+  type StandardChoice,
+} from './types';
+
+export interface ScoringContext {
+  child: Child;
+  standardChoice: StandardChoice;
+}
+
+/**
+ * One value of one indicator. `age` and `score` are computed on access, so building a series
+ * scores nothing and a screen pays only for the points it shows.
+ */
+export class SeriesPoint {
+  constructor(
+    readonly context: ScoringContext,
+    readonly indicator: Indicator,
+    readonly entry: GrowthEntry,
+    /** In SI units. */
+    readonly value: number,
+    /** The nearest earlier value of the same indicator, possibly of the same date. */
+    readonly previous: SeriesPoint | undefined,
+  ) {}
+
+  get date(): CalendarDate {
+    return this.entry.date;
+  }
+
+  get age(): ScoringAge {
+    return getScoringAge(this.context.child, this.date);
+  }
+
+  get score(): Score {
+    return scoreValue({
+      standardChoice: this.context.standardChoice,
+      indicator: this.indicator,
+      sex: this.context.child.sex,
+      ageDays: this.age.days,
+      value: this.value,
+    });
+  }
+}
+
+export type PointsByIndicator = Partial<Record<Indicator, SeriesPoint>>;
+
+/** An entry and its points. A date's BMI belongs to that date's last entry with height or weight. */
+export interface SeriesRow extends PointsByIndicator {
+  entry: GrowthEntry;
+}
+
+/** All arrays ascend by date, then by creation time. */
+export interface GrowthSeries {
+  context: ScoringContext;
+  rows: SeriesRow[];
+  points: Record<Indicator, SeriesPoint[]>;
+}
+
+export function computeBmi(weightKg: number, heightCm: number): number {
+  return weightKg / (heightCm / 100) ** 2;
+}
+
+function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
+  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
+  return 0;
+}
+
+/** Appends the BMI of the date of `dateRows`, which must be the latest rows of `series`. */
+function appendBmi({ context, points }: GrowthSeries, dateRows: SeriesRow[]): void {
+  const weight = points.weight.at(-1);
+  const height = points.height.at(-1);
+  const row = dateRows.findLast((dateRow) => dateRow.weight ?? dateRow.height);
+  if (!row || !weight || !height || weight.date !== height.date) return;
+  const bmi = computeBmi(weight.value, height.value);
+  row.bmi = new SeriesPoint(context, 'bmi', row.entry, bmi, points.bmi.at(-1));
+  points.bmi.push(row.bmi);
+}
+
+/** The single source of values and scores for the header, logs, chart, trend and exports. */
+export function buildSeries(
+  child: Child,
+  entries: readonly GrowthEntry[],
+  standardChoice: StandardChoice,
+): GrowthSeries {
+  const context = { child, standardChoice };
+  const rows: SeriesRow[] = [...entries].sort(compareEntries).map((entry) => ({ entry }));
+  const points: GrowthSeries['points'] = { weight: [], height: [], head: [], bmi: [] };
+  const series = { context, rows, points };
+
+  let dateStartIndex = 0;
+  rows.forEach((row, rowIndex) => {
+    for (const measure of MEASURES) {
+      const value = row.entry[MEASURE_KEYS[measure]];
+      if (value === undefined) continue;
+      const point = new SeriesPoint(context, measure, row.entry, value, points[measure].at(-1));
+      row[measure] = point;
+      points[measure].push(point);
+    }
+    const nextIndex = rowIndex + 1;
+    if (rows[nextIndex]?.entry.date !== row.entry.date) {
+      appendBmi(series, rows.slice(dateStartIndex, nextIndex));
+      dateStartIndex = nextIndex;
+    }
+  });
+  return series;
+}
+
+/** Keeps one point a date: that of the latest-created entry. */
+export function selectDailyPoints(points: readonly SeriesPoint[]): SeriesPoint[] {
+  return points.filter((point, index) => points[index + 1]?.date !== point.date);
+}
