@@ -1,0 +1,28 @@
+import type { Measure } from '../growth/types';
+
+export const MAX_BABIES = 50;
+export const MAX_MEASUREMENTS = 20_000;
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 200;
+
+export interface InclusiveRange {
+  min: number;
+  max: number;
+}
+
+/** In kilograms and centimeters. */
+export const MEASURE_RANGES: Record<Measure, InclusiveRange> = {
+  weight: { min: 0.3, max: 150 },
+  height: { min: 30, max: 200 },
+  head: { min: 20, max: 65 },
+};
+
+export const GESTATION_WEEKS_RANGE: InclusiveRange = { min: 22, max: 44 };
+export const GESTATION_DAYS_RANGE: InclusiveRange = { min: 0, max: 6 };
+export const REMINDER_INTERVAL_RANGE: InclusiveRange = { min: 1, max: 365 };
+
+export function isInRange(value: number, { min, max }: InclusiveRange): boolean {
+  return value >= min && value <= max;
+}
