@@ -22,8 +22,12 @@ export function describeChangeWithInterval(point: SeriesPoint, formatter: Format
   const change = describeChange(point, formatter);
   const days = countDaysBetween(point.previous.date, point.date);
   if (days === 0) return `${change} same day`;
-  if (days <= MAX_INTERVAL_IN_DAYS) return `${change} in ${formatCount(days, 'day')}`;
-  return `${change} in ${formatAge(point.previous.date, point.date)}`;
+  const interval =
+    days <= MAX_INTERVAL_IN_DAYS
+      ? formatCount(days, 'day')
+      : formatAge(point.previous.date, point.date, 'short');
+  const preposition = change?.endsWith(' in') ? 'over' : 'in';
+  return `${change} ${preposition} ${interval}`;
 }
 
 /** "+95 g a week" over 7 days or more; a shorter interval is stated and not extrapolated. */
@@ -37,16 +41,12 @@ export function describeWeeklyGain(point: SeriesPoint, formatter: Formatter): st
 
 /** For a weight on days 1 to 28 with a recorded birth weight: "7.4% below birth weight". */
 export function describeBirthWeightChange(point: SeriesPoint, formatter: Formatter) {
-  const { birthDate } = point.context.child;
-  const ageDays = countDaysBetween(birthDate, point.date);
-  if (point.indicator !== 'weight' || ageDays < 1 || ageDays > NEWBORN_PERIOD_DAYS)
-    return undefined;
+  const { child, birthWeightKg } = point.context;
+  if (point.indicator !== 'weight' || birthWeightKg === undefined) return undefined;
+  const ageDays = countDaysBetween(child.birthDate, point.date);
+  if (ageDays < 1 || ageDays > NEWBORN_PERIOD_DAYS) return undefined;
 
-  let birthPoint = point.previous;
-  while (birthPoint && birthPoint.date !== birthDate) birthPoint = birthPoint.previous;
-  if (!birthPoint) return undefined;
-
-  const percent = roundToDecimals((point.value / birthPoint.value - 1) * 100, 1);
+  const percent = roundToDecimals((point.value / birthWeightKg - 1) * 100, 1);
   if (percent === 0) return 'At birth weight';
   const direction = percent < 0 ? 'below' : 'above';
   return `${formatter.formatNumber(Math.abs(percent), 1)}% ${direction} birth weight`;

@@ -1,6 +1,9 @@
 import { computeBmi, SeriesPoint, type GrowthSeries, type PointsByIndicator } from './series';
 import { MEASURE_KEYS, MEASURES, type GrowthEntry, type Measure } from './types';
 
+/** The identity of a new draft: it sorts after every stored entry of its date. */
+export const UNSAVED_ENTRY = { id: 'unsaved', createdAt: '9999-12-31T00:00:00.000Z' };
+
 export interface EntryPreview {
   /** The points that the draft's values would become. */
   points: PointsByIndicator;

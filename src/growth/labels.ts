@@ -7,6 +7,14 @@ export const INDICATOR_LABELS: Record<Indicator, string> = {
   bmi: 'BMI',
 };
 
+/** For use within a sentence. */
+export const INDICATOR_NOUNS: Record<Indicator, string> = {
+  weight: 'weight',
+  height: 'height',
+  head: 'head size',
+  bmi: 'BMI',
+};
+
 export const SEX_LABELS: Record<Sex, string> = { female: 'Girl', male: 'Boy' };
 
 export const POSSESSIVE_PRONOUNS: Record<Sex, string> = { female: 'her', male: 'his' };

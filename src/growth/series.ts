@@ -10,9 +10,11 @@ import {
   type StandardChoice,
 } from './types';
 
-export interface ScoringContext {
+/** What all points of a series have in common. */
+interface SeriesContext {
   child: Child;
   standardChoice: StandardChoice;
+  birthWeightKg: number | undefined;
 }
 
 /**
@@ -21,7 +23,7 @@ export interface ScoringContext {
  */
 export class SeriesPoint {
   constructor(
-    readonly context: ScoringContext,
+    readonly context: SeriesContext,
     readonly indicator: Indicator,
     readonly entry: GrowthEntry,
     /** In SI units. */
@@ -58,7 +60,7 @@ export interface SeriesRow extends PointsByIndicator {
 
 /** All arrays ascend by date, then by creation time. */
 export interface GrowthSeries {
-  context: ScoringContext;
+  context: SeriesContext;
   rows: SeriesRow[];
   points: Record<Indicator, SeriesPoint[]>;
 }
@@ -90,8 +92,11 @@ export function buildSeries(
   entries: readonly GrowthEntry[],
   standardChoice: StandardChoice,
 ): GrowthSeries {
-  const context = { child, standardChoice };
   const rows: SeriesRow[] = [...entries].sort(compareEntries).map((entry) => ({ entry }));
+  const birthRow = rows.findLast(
+    ({ entry }) => entry.date === child.birthDate && entry.weightKg !== undefined,
+  );
+  const context = { child, standardChoice, birthWeightKg: birthRow?.entry.weightKg };
   const points: GrowthSeries['points'] = { weight: [], height: [], head: [], bmi: [] };
   const series = { context, rows, points };
 
@@ -116,4 +121,22 @@ export function buildSeries(
 /** Keeps one point a date: that of the latest-created entry. */
 export function selectDailyPoints(points: readonly SeriesPoint[]): SeriesPoint[] {
   return points.filter((point, index) => points[index + 1]?.date !== point.date);
+}
+
+/** Whether two points, possibly of different series, have the same value, change and score. */
+export function arePointsEqual(
+  first: SeriesPoint | undefined,
+  second: SeriesPoint | undefined,
+): boolean {
+  if (!first || !second) return first === second;
+  return (
+    first.entry === second.entry &&
+    first.indicator === second.indicator &&
+    first.value === second.value &&
+    first.previous?.entry === second.previous?.entry &&
+    first.previous?.value === second.previous?.value &&
+    first.context.child === second.context.child &&
+    first.context.standardChoice === second.context.standardChoice &&
+    first.context.birthWeightKg === second.context.birthWeightKg
+  );
 }

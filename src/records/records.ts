@@ -35,6 +35,14 @@ export function getMeasurements(records: Records, babyId: string): readonly Meas
   return records.measurementsByBaby[babyId] ?? NO_MEASUREMENTS;
 }
 
+export function findMeasurement(
+  records: Records,
+  babyId: string,
+  measurementId: string | undefined,
+) {
+  return getMeasurements(records, babyId).find(({ id }) => id === measurementId);
+}
+
 export function countMeasurements(records: Records): number {
   return Object.values(records.measurementsByBaby).reduce((sum, list) => sum + list.length, 0);
 }

@@ -1,0 +1,106 @@
+import { getScoringAge } from '../../src/growth/age';
+import { addDays, type CalendarDate } from '../../src/growth/calendarDate';
+import { computeValueAtZScore } from '../../src/growth/lms';
+import { getLms } from '../../src/growth/reference';
+import { resolveStandard } from '../../src/growth/score';
+import type { Measure, Sex } from '../../src/growth/types';
+import { roundToDecimals } from '../../src/growth/units';
+import { saveBaby } from '../../src/records/babyChanges';
+import { addMeasurements } from '../../src/records/measurementChanges';
+import { EMPTY_RECORDS, type Records } from '../../src/records/records';
+import type { Baby, Measurement } from '../../src/records/schemas';
+
+/** Relative daily growth, used to extrapolate backward from the due date. */
+const FETAL_GROWTH_RATES: Record<Measure, number> = { weight: 0.0115, height: 0.003, head: 0.0028 };
+
+export interface Visit {
+  ageDays: number;
+  isWeightOnly?: boolean;
+  note?: string;
+}
+
+export interface ChildProfile {
+  name: string;
+  sex: Sex;
+  ageDays: number;
+  gestationWeeks?: number;
+  /** The z-score that the values scatter around. */
+  z: number;
+  visits: Visit[];
+}
+
+/** A Park-Miller generator of numbers in [0, 1). */
+function createRandom(seed: number): () => number {
+  const modulus = 2 ** 31 - 1;
+  let state = (Math.abs(seed) % (modulus - 1)) + 1;
+  return () => {
+    state = (state * 48_271) % modulus;
+    return state / modulus;
+  };
+}
+
+function generateId(getRandom: () => number): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    Math.floor(getRandom() * 16).toString(16),
+  );
+}
+
+function generateValue(
+  baby: Baby,
+  measure: Measure,
+  date: CalendarDate,
+  z: number,
+): number | undefined {
+  const { days } = getScoringAge(baby, date);
+  const standard = resolveStandard('auto', measure, days);
+  const lms = getLms({ standard, indicator: measure, sex: baby.sex }, Math.max(0, days));
+  if (!lms) return undefined;
+  const value =
+    computeValueAtZScore(z, lms) * Math.exp(Math.min(0, days) * FETAL_GROWTH_RATES[measure]);
+  return roundToDecimals(value, measure === 'weight' ? 3 : 1);
+}
+
+/** Generates fictional children who follow the reference curves. Deterministic for a `seed`. */
+export function generateFamily(
+  profiles: ChildProfile[],
+  today: CalendarDate,
+  seed: number,
+): Records {
+  const getRandom = createRandom(seed);
+  let records = EMPTY_RECORDS;
+  for (const { name, sex, ageDays, gestationWeeks, z, visits } of profiles) {
+    const birthDate = addDays(today, -ageDays);
+    const createIdentity = (date: CalendarDate) => ({
+      id: generateId(getRandom),
+      createdAt: `${date}T00:00:00.000Z`,
+      updatedAt: `${date}T00:00:00.000Z`,
+    });
+    const theme = sex === 'female' ? 'pink' : 'blue';
+    const baby: Baby = {
+      ...createIdentity(birthDate),
+      name,
+      sex,
+      birthDate,
+      gestationWeeks,
+      theme,
+    };
+    const measurements = visits.map((visit): Measurement => {
+      const date = addDays(birthDate, visit.ageDays);
+      const measureChild = (measure: Measure) =>
+        generateValue(baby, measure, date, z + (getRandom() - 0.5) * 0.16);
+      const lengths = visit.isWeightOnly
+        ? {}
+        : { heightCm: measureChild('height'), headCm: measureChild('head') };
+      return {
+        ...createIdentity(date),
+        babyId: baby.id,
+        date,
+        weightKg: measureChild('weight'),
+        ...lengths,
+        note: visit.note,
+      };
+    });
+    records = addMeasurements(saveBaby(records, baby), baby.id, measurements);
+  }
+  return records;
+}

@@ -1,0 +1,12 @@
+import type { Records } from '../../src/records/records';
+import { RecordStore } from '../../src/services/recordStore';
+import { createMemoryStorage } from '../standIns/memoryStorage';
+
+/** Returns the storage keys and values that the app would write for `records`. */
+export async function serializeRecords(records: Records): Promise<Map<string, string>> {
+  const values = new Map<string, string>();
+  const store = new RecordStore(createMemoryStorage(values), () => crypto.randomUUID());
+  await store.loadRecords();
+  await store.commitChange(() => records);
+  return values;
+}

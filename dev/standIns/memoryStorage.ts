@@ -1,0 +1,12 @@
+import type { KeyValueStorage } from '../../src/services/keyValueStorage';
+
+export function createMemoryStorage(values = new Map<string, string>()): KeyValueStorage {
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
+    getAllKeys: async () => [...values.keys()],
+  };
+}

@@ -1,0 +1,37 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/screens', '<rootDir>/test/device'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  // The first test of a file compiles React Native when the transform cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      roots: ['growth', 'records', 'reports', 'services'].map((name) => `<rootDir>/test/${name}`),
+      testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

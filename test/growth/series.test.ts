@@ -1,0 +1,99 @@
+import {
+  describeBirthWeightChange,
+  describeChange,
+  describeWeeklyGain,
+} from '../../src/growth/changeText';
+import { previewEntry, UNSAVED_ENTRY } from '../../src/growth/entryPreview';
+import { selectDailyPoints } from '../../src/growth/series';
+import { convertToSi } from '../../src/growth/units';
+import { createSeries, SI_FORMATTER, US_FORMATTER } from '../support/builders';
+
+const getValues = (points) => points.map((point) => point.value);
+const getLastWeight = (specs) => createSeries(specs).points.weight.at(-1);
+
+describe('buildSeries', () => {
+  test('pairs a height and a weight from two entries of one date', () => {
+    const { rows } = createSeries([{ heightCm: 70 }, { weightKg: 8 }]);
+    expect(rows[1].bmi.value).toBeCloseTo(16.3, 1);
+  });
+
+  test('does not pair values of different dates', () => {
+    expect(createSeries([{ heightCm: 70 }, { day: 1, weightKg: 8 }]).points.bmi).toEqual([]);
+  });
+
+  test('does not repeat a BMI on a later date with only a head size', () => {
+    const series = createSeries([
+      { heightCm: 70, weightKg: 8 },
+      { day: 1, headCm: 40 },
+    ]);
+    expect(series.points.bmi).toHaveLength(1);
+  });
+
+  test('keeps a height when a later entry of that date has none', () => {
+    const { points } = createSeries([{ heightCm: 70 }, { weightKg: 8 }]);
+    expect(getValues(selectDailyPoints(points.height))).toEqual([70]);
+  });
+
+  test('takes the value of a date from its latest-created entry', () => {
+    const { points } = createSeries([
+      { weightKg: 4, createdAt: '2026-02-02T00:00:00.000Z' },
+      { weightKg: 3, createdAt: '2026-02-01T00:00:00.000Z' },
+    ]);
+    expect(getValues(selectDailyPoints(points.weight))).toEqual([4]);
+  });
+});
+
+describe('previewEntry', () => {
+  const series = createSeries([
+    { day: 0, weightKg: 3 },
+    { day: 10, weightKg: 3.5, heightCm: 50 },
+    { day: 20, weightKg: 4 },
+  ]);
+
+  test('finds the previous value in date order for a backdated entry', () => {
+    const { previousPoints } = previewEntry(series, { ...UNSAVED_ENTRY, date: '2026-01-20' });
+    expect(previousPoints.weight.value).toBe(3);
+  });
+
+  test('never uses the edited entry as its own previous value', () => {
+    const { previousPoints } = previewEntry(series, {
+      ...series.rows[1].entry,
+      date: '2026-01-30',
+    });
+    expect(previousPoints.weight.value).toBe(3);
+  });
+
+  test('pairs a typed weight with a stored height of the same date', () => {
+    const { points } = previewEntry(series, { ...UNSAVED_ENTRY, date: '2026-01-25', weightKg: 4 });
+    expect(points.bmi.value).toBe(16);
+  });
+});
+
+describe('change texts', () => {
+  test('two weighings on one day differ in tenths of an ounce', () => {
+    const specs = [3.4, 5.1].map((ounces) => ({
+      weightKg: convertToSi('weight', 8 + ounces / 16, 'US'),
+    }));
+    expect(describeChange(getLastWeight(specs), US_FORMATTER)).toBe('+1.7 oz');
+  });
+
+  test.each([
+    [1, '-60 g in 1 day'],
+    [6, '-60 g in 6 days'],
+    [7, '-60 g a week'],
+    [14, '-30 g a week'],
+  ])('a change over %i days reads %s', (day, expected) => {
+    const point = getLastWeight([{ weightKg: 3.1 }, { day, weightKg: 3.04 }]);
+    expect(describeWeeklyGain(point, SI_FORMATTER)).toBe(expected);
+  });
+
+  test.each([
+    [3, 3.15, '7.4% below birth weight'],
+    [10, 3.4, 'At birth weight'],
+    [28, 4.25, '25.0% above birth weight'],
+    [29, 4.25, undefined],
+  ])('on day %i, %d kg against a birth weight of 3.4 kg reads %s', (day, weightKg, expected) => {
+    const point = getLastWeight([{ weightKg: 3.4 }, { day, weightKg }]);
+    expect(describeBirthWeightChange(point, SI_FORMATTER)).toBe(expected);
+  });
+});

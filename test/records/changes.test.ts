@@ -1,0 +1,89 @@
+import { deleteBaby, saveBaby } from '../../src/records/babyChanges';
+import { createBabyDraft, validateBabyDraft } from '../../src/records/babyDraft';
+import { saveMeasurement } from '../../src/records/measurementChanges';
+import { EMPTY_RECORDS, getMeasurements } from '../../src/records/records';
+import {
+  createBaby,
+  createEntry,
+  createRecords,
+  createReminder,
+  createWeighings,
+  SI_FORMATTER,
+} from '../support/builders';
+
+const baby = createBaby();
+const records = createRecords([[baby, [{ weightKg: 3 }, { day: 5, weightKg: 3.1 }]]], {
+  reminders: [createReminder(baby)],
+});
+
+function validateDraft(changes) {
+  const context = {
+    today: '2027-01-08',
+    formatter: SI_FORMATTER,
+    storedBaby: baby,
+    measurements: getMeasurements(records, baby.id),
+  };
+  return validateBabyDraft({ ...createBabyDraft(baby), ...changes }, context);
+}
+
+test('a corrected birth date moves the birth entry', () => {
+  const changed = saveBaby(records, { ...baby, birthDate: '2026-01-17' });
+  expect(getMeasurements(changed, baby.id).map(({ date }) => date)).toEqual([
+    '2026-01-17',
+    '2026-01-20',
+  ]);
+});
+
+test('a birth date past another entry is blocked, naming that entry’s date', () => {
+  expect(validateDraft({ birthDate: '2026-01-21' }).errors.birthDate).toContain('Jan 20, 2026');
+});
+
+test.each([
+  ['name', { name: '  ' }],
+  ['name', { name: 'x'.repeat(41) }],
+  ['sex', { sex: undefined }],
+  ['birthDate', { birthDate: '2027-01-09' }],
+  ['gestationWeeks', { gestationWeeksText: '21' }],
+  ['gestationWeeks', { gestationWeeksText: '31.5' }],
+  ['gestationWeeks', { gestationWeeksText: '31w' }],
+  ['gestationWeeks', { gestationDaysText: '3' }],
+  ['gestationDays', { gestationWeeksText: '31', gestationDaysText: '7' }],
+])('%s is reported for %j', (field, changes) => {
+  expect(validateDraft(changes)).toEqual({ errors: { [field]: expect.any(String) } });
+});
+
+test('the theme defaults from the sex', () => {
+  expect(validateDraft({ sex: 'male', theme: undefined }).details.theme).toBe('blue');
+});
+
+test('deleting a baby deletes its entries and reminders', () => {
+  expect(deleteBaby(records, baby.id)).toEqual(EMPTY_RECORDS);
+});
+
+test('moving an entry removes it from the previous baby', () => {
+  const twin = createBaby();
+  const movedEntry = { ...getMeasurements(records, baby.id)[0], babyId: twin.id };
+  const changed = saveMeasurement(saveBaby(records, twin), movedEntry, baby.id);
+  expect(changed.measurementsByBaby).toEqual({
+    [baby.id]: getMeasurements(records, baby.id).slice(1),
+    [twin.id]: [movedEntry],
+  });
+});
+
+test('an entry for a deleted baby is refused', () => {
+  expect(() => saveMeasurement(EMPTY_RECORDS, createEntry(baby, { weightKg: 3 }))).toThrow(
+    'deleted',
+  );
+});
+
+test('the 51st baby is refused', () => {
+  const fullRecords = createRecords(Array.from({ length: 50 }, () => [createBaby(), []]));
+  expect(() => saveBaby(fullRecords, baby)).toThrow('up to 50 babies');
+});
+
+test('the 20,001st entry is refused', () => {
+  const fullRecords = createRecords([[baby, createWeighings(20_000)]]);
+  expect(() => saveMeasurement(fullRecords, createEntry(baby, { weightKg: 3 }))).toThrow(
+    'up to 20,000 entries',
+  );
+});

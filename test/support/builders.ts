@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '../../src/growth/calendarDate';
+import { Formatter } from '../../src/growth/formatter';
+import { getLms } from '../../src/growth/reference';
+import { buildSeries } from '../../src/growth/series';
+import type { Indicator, Sex, Standard, StandardChoice } from '../../src/growth/types';
+import { EMPTY_RECORDS, type Records } from '../../src/records/records';
+import type { Baby, Measurement, Reminder, Settings } from '../../src/records/schemas';
+
+const TIMESTAMP = '2026-01-01T00:00:00.000Z';
+
+export const SI_FORMATTER = new Formatter({ locale: 'en-US', units: 'SI', preciseWeights: false });
+export const US_FORMATTER = SI_FORMATTER.withOptions({ units: 'US' });
+
+/** Includes both date-line extremes, a half-hour shift and a clock change at midnight. */
+export const TIME_ZONES = [
+  'Pacific/Kiritimati',
+  'Australia/Lord_Howe',
+  'Europe/Berlin',
+  'America/Santiago',
+  'America/New_York',
+  'America/Los_Angeles',
+  'Pacific/Pago_Pago',
+];
+
+export const PROPERTY_OPTIONS = { seed: 20_270_108, numRuns: 100 };
+
+export function createBaby(overrides: Partial<Baby> = {}): Baby {
+  return {
+    id: randomUUID(),
+    name: 'Maya',
+    sex: 'female',
+    birthDate: '2026-01-15',
+    theme: 'pink',
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+/** `day` is the age in days; `date` takes precedence over it. */
+export type EntrySpec = Partial<Measurement> & { day?: number };
+
+export function createEntry(baby: Baby, { day = 0, ...overrides }: EntrySpec): Measurement {
+  return {
+    id: randomUUID(),
+    babyId: baby.id,
+    date: addDays(baby.birthDate, day),
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function createReminder(baby: Baby, overrides: Partial<Reminder> = {}): Reminder {
+  return {
+    id: randomUUID(),
+    babyId: baby.id,
+    intervalDays: 7,
+    time: '09:00',
+    startDate: '2027-01-11',
+    enabled: true,
+    ...overrides,
+  };
+}
+
+export function createRecords(
+  logs: [Baby, EntrySpec[]][],
+  { reminders = [], ...settings }: Partial<Settings> & { reminders?: Reminder[] } = {},
+): Records {
+  return {
+    babies: logs.map(([baby]) => baby),
+    measurementsByBaby: Object.fromEntries(
+      logs.map(([baby, specs]) => [baby.id, specs.map((spec) => createEntry(baby, spec))]),
+    ),
+    reminders,
+    settings: { ...EMPTY_RECORDS.settings, ...settings },
+  };
+}
+
+export function createSeries(
+  specs: EntrySpec[],
+  babyOverrides: Partial<Baby> = {},
+  standardChoice: StandardChoice = 'auto',
+) {
+  const baby = createBaby(babyOverrides);
+  return buildSeries(
+    baby,
+    specs.map((spec) => createEntry(baby, spec)),
+    standardChoice,
+  );
+}
+
+export function createWeighings(count: number, note?: string): EntrySpec[] {
+  return Array.from({ length: count }, (_, index) => ({
+    day: index % 300,
+    weightKg: 3 + index / 10_000,
+    note,
+  }));
+}
+
+export function getMedian(
+  standard: Standard,
+  indicator: Indicator,
+  sex: Sex,
+  ageDays: number,
+): number {
+  return getLms({ standard, indicator, sex }, ageDays)!.M;
+}
