@@ -46,3 +46,5 @@ export const THEMES: Record<ThemeName, Theme> = {
     tint: '#FDEEF4',
   },
 };
+
+export const THEME_LABELS: Record<ThemeName, string> = { blue: 'Blue', pink: 'Pink' };

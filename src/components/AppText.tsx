@@ -1,0 +1,51 @@
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import type { ColorRole } from '../styles/themes';
+import { FONT_FAMILIES, TEXT_SIZES, type FontWeight, type TextSize } from '../styles/tokens';
+
+/** Text follows the system size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+/** The lower limit for headers and tab bars, which do not scroll and would crowd out the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+export interface AppTextProps extends TextProps {
+  size?: TextSize;
+  weight?: FontWeight;
+  color?: ColorRole;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  size = 'body',
+  weight = 'medium',
+  color = 'ink',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colorStyles = useColorStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[styles[size], styles[weight], colorStyles[color], align && styles[align], style]}
+    />
+  );
+}
+
+const useColorStyles = createThemedStyles(
+  (theme) =>
+    Object.fromEntries(Object.entries(theme).map(([role, color]) => [role, { color }])) as Record<
+      ColorRole,
+      TextStyle
+    >,
+);
+
+const styles = StyleSheet.create({
+  ...TEXT_SIZES,
+  medium: { fontFamily: FONT_FAMILIES.medium, fontVariant: ['tabular-nums'] },
+  semibold: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
+  bold: { fontFamily: FONT_FAMILIES.bold, fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

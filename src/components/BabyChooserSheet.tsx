@@ -1,0 +1,52 @@
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { useOverlay } from '../contexts/OverlayContext';
+import { useToday } from '../contexts/TodayContext';
+import { formatAge } from '../growth/ageFormat';
+import type { Baby } from '../records/schemas';
+import { Avatar } from './Avatar';
+import { Card, Divider } from './Card';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+interface BabyChooserSheetProps extends PropsWithChildren {
+  title: string;
+  babies: readonly Baby[];
+  onSelect(baby: Baby): void;
+  renderTrailing?(baby: Baby): ReactNode;
+}
+
+export function BabyChooserSheet({
+  title,
+  babies,
+  onSelect,
+  renderTrailing,
+  children,
+}: BabyChooserSheetProps) {
+  const { closeOverlay } = useOverlay();
+  const today = useToday();
+
+  function selectBaby(baby: Baby) {
+    closeOverlay();
+    onSelect(baby);
+  }
+
+  return (
+    <Sheet title={title}>
+      <Card>
+        {babies.map((baby, index) => (
+          <Fragment key={baby.id}>
+            {index > 0 && <Divider />}
+            <ListRow
+              title={baby.name}
+              subtitle={formatAge(baby.birthDate, today)}
+              leading={<Avatar baby={baby} />}
+              trailing={renderTrailing?.(baby)}
+              onPress={() => selectBaby(baby)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { TextField } from './TextField';
+
+interface CountFieldProps {
+  label: string;
+  unit: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+/** A whole-number input followed by its unit. */
+export function CountField({ unit, ...fieldProps }: CountFieldProps) {
+  return (
+    <View style={styles.row}>
+      <TextField inputMode="numeric" {...fieldProps} style={styles.input} />
+      <AppText color="softInk">{unit}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  input: { flexGrow: 1, width: 64 },
+});

@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { useFormatter } from '../contexts/FormatterContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { describeChangeWithInterval } from '../growth/changeText';
+import { explainPoint } from '../growth/explanation';
+import { INDICATOR_LABELS } from '../growth/labels';
+import type { SeriesPoint } from '../growth/series';
+import { RADII, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { FactList } from './FactList';
+import { Sheet } from './Sheet';
+import { ValueText } from './ValueText';
+
+const MARKER_SIZE = 18;
+const GENERAL_NOTE =
+  'A doctor’s number can differ if it uses another standard or a rounded age. A percentile is not a grade, and this is not medical advice.';
+
+export function PercentileSheet({ point }: { point: SeriesPoint }) {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { indicator, value, score } = point;
+  const { summary, facts, notes } = explainPoint(point, formatter);
+  const change = describeChangeWithInterval(point, formatter);
+  return (
+    <Sheet title={`${INDICATOR_LABELS[indicator]} percentile`}>
+      <View style={styles.summaryCard}>
+        <View style={styles.figures}>
+          <View style={styles.value}>
+            <ValueText indicator={indicator} value={value} size="display" />
+            {change !== undefined && (
+              <AppText size="caption" color="softInk">
+                {change}
+              </AppText>
+            )}
+          </View>
+          {score.status === 'scored' && (
+            <AppText size="display" weight="bold" color="primary">
+              {formatter.formatScore(score)}
+            </AppText>
+          )}
+        </View>
+        {score.status === 'scored' && (
+          <View aria-hidden style={styles.track}>
+            <View style={styles.medianTick} />
+            <View style={[styles.marker, { left: `${score.percentile}%` }]} />
+          </View>
+        )}
+        <AppText size="label" weight="semibold">
+          {summary}
+        </AppText>
+      </View>
+      <FactList facts={facts} />
+      <AppText size="caption" color="softInk">
+        {[...notes, GENERAL_NOTE].join(' ')}
+      </AppText>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  summaryCard: {
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    backgroundColor: theme.tint,
+  },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { flexShrink: 1 },
+  track: {
+    height: 8,
+    justifyContent: 'center',
+    marginHorizontal: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: theme.headerStart,
+  },
+  medianTick: { alignSelf: 'center', width: 2, height: 14, backgroundColor: theme.primary },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginLeft: -MARKER_SIZE / 2,
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: theme.card,
+    backgroundColor: theme.childLine,
+  },
+}));

@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { COLORS } from '../styles/themes';
+import { CONTENT_COLUMN, SPACING, TOUCH_TARGET } from '../styles/tokens';
+import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
+import { Header } from './Header';
+import { IconButton } from './IconButton';
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  onBack?(): void;
+  headerAction?: ReactNode;
+  /** Stays in view below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A titled screen with scrolling content. */
+export function Screen({ title, onBack, headerAction, footer, scrollRef, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const bottomPadding = {
+    paddingBottom: SPACING.md + (useIsKeyboardVisible() ? 0 : insets.bottom),
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header>
+        <View style={styles.titleRow}>
+          {onBack && (
+            <IconButton icon="arrow-back" label="Back" variant="header" onPress={onBack} />
+          )}
+          <AppText
+            role="heading"
+            size="heading"
+            weight="bold"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {headerAction}
+        </View>
+      </Header>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.page },
+  titleRow: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  title: { flex: 1 },
+  content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  footer: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+});

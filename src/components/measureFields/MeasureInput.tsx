@@ -1,0 +1,92 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { INDICATOR_LABELS, INDICATOR_NOUNS } from '../../growth/labels';
+import { UNIT_SYMBOLS } from '../../growth/units';
+import {
+  editFieldDraft,
+  hasOuncesInput,
+  toggleFieldUnits,
+  type FieldDraft,
+} from '../../records/fieldDraft';
+import { SPACING } from '../../styles/tokens';
+import { useFieldStyles } from '../TextField';
+import { NumberInput, UnitButton } from './NumberInput';
+
+interface MeasureInputProps {
+  draft: FieldDraft;
+  isInvalid: boolean;
+  autoFocus?: boolean;
+  inputRef?: Ref<TextInput>;
+  onChange(draft: FieldDraft): void;
+  onFocus(): void;
+}
+
+/** The outlined box with a measure's digits and its unit switch. */
+export function MeasureInput({
+  draft,
+  isInvalid,
+  autoFocus,
+  inputRef,
+  onChange,
+  onFocus,
+}: MeasureInputProps) {
+  const fieldStyles = useFieldStyles();
+  const formatter = useFormatter();
+  const { hasLargeText, fontScale } = useDisplay();
+  const [isFocused, setIsFocused] = useState(autoFocus);
+  const { measure, units } = draft;
+  const hasOunces = hasOuncesInput(draft);
+
+  const focusHandlers = {
+    onFocus() {
+      setIsFocused(true);
+      onFocus();
+    },
+    onBlur: () => setIsFocused(false),
+  };
+  const unit = UNIT_SYMBOLS[units][measure];
+  const otherUnit = UNIT_SYMBOLS[units === 'SI' ? 'US' : 'SI'][measure];
+  const unitProps = {
+    accessibleName: `Switch ${INDICATOR_NOUNS[measure]} from ${unit} to ${otherUnit}`,
+    onPress: () => onChange(toggleFieldUnits(draft, formatter.getDecimalSeparator())),
+  };
+
+  return (
+    <View
+      style={[
+        fieldStyles.outline,
+        isFocused && fieldStyles.focusedOutline,
+        isInvalid && fieldStyles.invalidOutline,
+        styles.box,
+        !hasLargeText && { width: (hasOunces ? 160 : 120) * fontScale },
+      ]}
+    >
+      <NumberInput
+        ref={inputRef}
+        aria-label={hasOunces ? 'Pounds' : INDICATOR_LABELS[measure]}
+        autoFocus={autoFocus}
+        value={draft.text}
+        onChangeText={(text) => onChange(editFieldDraft(draft, { text }))}
+        {...focusHandlers}
+      />
+      {hasOunces && (
+        <>
+          <UnitButton unit={unit} isInline {...unitProps} />
+          <NumberInput
+            aria-label="Ounces"
+            value={draft.ouncesText}
+            onChangeText={(ouncesText) => onChange(editFieldDraft(draft, { ouncesText }))}
+            {...focusHandlers}
+          />
+        </>
+      )}
+      <UnitButton unit={hasOunces ? 'oz' : unit} {...unitProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', paddingLeft: SPACING.xs },
+});

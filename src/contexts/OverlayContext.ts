@@ -1,0 +1,30 @@
+import { useCallback, useContext, type ReactNode } from 'react';
+import type { Animated } from 'react-native';
+import type { ThemeName } from '../styles/themes';
+import { createRequiredContext } from './createRequiredContext';
+import { ThemeContext } from './ThemeContext';
+
+type OpenOverlay = (content: ReactNode, themeName: ThemeName) => void;
+
+const [OverlayHostContext, useOverlayHost] =
+  createRequiredContext<OpenOverlay>('OverlayHostContext');
+export { OverlayHostContext };
+
+/** Returns a function that presents a sheet or dialog, in the caller's theme by default. */
+export function useOpenOverlay() {
+  const openOverlay = useOverlayHost();
+  const currentThemeName = useContext(ThemeContext);
+  return useCallback(
+    (content: ReactNode, themeName = currentThemeName) => openOverlay(content, themeName),
+    [openOverlay, currentThemeName],
+  );
+}
+
+/** The enclosing sheet or dialog. */
+interface Overlay {
+  /** Runs from 0 (closed) to 1 (open). */
+  progress: Animated.Value;
+  closeOverlay(): void;
+}
+
+export const [OverlayContext, useOverlay] = createRequiredContext<Overlay>('OverlayContext');

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import type { Records } from '../records/records';
+import type { Settings } from '../records/schemas';
+import type { RecordStore } from '../services/recordStore';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [RecordsContext, useRecordStore] =
+  createRequiredContext<RecordStore>('RecordsContext');
+
+/** `selector` must return a primitive or an object that `records` already holds. */
+export function useRecords<Selection>(selector: (records: Records) => Selection): Selection {
+  const store = useRecordStore();
+  return useSyncExternalStore(store.subscribe, () => selector(store.getRecords()));
+}
+
+export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {
+  return useRecords((records) => records.settings[key]);
+}

@@ -1,0 +1,32 @@
+import { useRef, useState } from 'react';
+import { getSaveErrorMessage } from '../records/errors';
+
+/**
+ * Runs one task at a time and keeps its failure as a user-facing message. A call made while a task
+ * is running is ignored, so a double tap acts once.
+ */
+export function useAsyncTask(getErrorMessage: (error: unknown) => string = getSaveErrorMessage) {
+  const isRunningRef = useRef(false);
+  const [runningTaskName, setRunningTaskName] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  /** Pass `taskName` to have it exposed as `runningTaskName`, for a progress indicator. */
+  async function runTask(task: () => Promise<void>, taskName?: string): Promise<void> {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setRunningTaskName(taskName);
+    setErrorMessage(undefined);
+    try {
+      await task();
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    } finally {
+      isRunningRef.current = false;
+      setRunningTaskName(undefined);
+    }
+  }
+
+  return { runTask, runningTaskName, errorMessage };
+}
+
+export type AsyncTask = ReturnType<typeof useAsyncTask>;

@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { OverlayHost } from '../components/OverlayHost';
+import { ToastView } from '../components/ToastView';
+import { useDisplay } from '../contexts/DisplayContext';
+import { useSetting } from '../contexts/RecordsContext';
+import { ThemeContext } from '../contexts/ThemeContext';
+import { BabyEditorScreen } from '../screens/BabyEditor/BabyEditorScreen';
+import { BabyListScreen } from '../screens/BabyList/BabyListScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { COLORS } from '../styles/themes';
+import { DashboardNavigator } from './DashboardNavigator';
+import type { RootStackParams } from './routes';
+
+const Stack = createStackNavigator<RootStackParams>();
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.page },
+};
+
+/** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
+export function RootNavigator() {
+  const themeName = useSetting('theme');
+  const { prefersReducedMotion } = useDisplay();
+  const animation = prefersReducedMotion ? 'none' : undefined;
+  return (
+    <ThemeContext value={themeName}>
+      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <OverlayHost>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}
+          >
+            <Stack.Screen name="BabyList" component={BabyListScreen} />
+            <Stack.Screen name="BabyEditor" getComponent={() => BabyEditorScreen} />
+            <Stack.Screen name="Dashboard" getComponent={() => DashboardNavigator} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          </Stack.Navigator>
+          <ToastView />
+        </OverlayHost>
+      </NavigationContainer>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

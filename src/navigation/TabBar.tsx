@@ -1,0 +1,106 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useCurrentBaby } from '../contexts/CurrentBabyContext';
+import { useDisplay } from '../contexts/DisplayContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { useMeasurementEditor } from '../screens/MeasurementEditor/useMeasurementEditor';
+import { CONTENT_COLUMN, RADII, RAISED_SHADOW, SPACING } from '../styles/tokens';
+import type { DashboardTabParams } from './routes';
+
+const ADD_BUTTON_SIZE = 62;
+
+const TAB_ICONS: Record<keyof DashboardTabParams, { idle: IconName; selected: IconName }> = {
+  Logs: { idle: 'list-outline', selected: 'list' },
+  Chart: { idle: 'analytics-outline', selected: 'analytics' },
+  Standards: { idle: 'book-outline', selected: 'book' },
+  Reminders: { idle: 'notifications-outline', selected: 'notifications' },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  const baby = useCurrentBaby();
+  const openEditor = useMeasurementEditor();
+  const { isNarrow } = useDisplay();
+  const firstRightIndex = Math.ceil(state.routes.length / 2);
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          const icons = TAB_ICONS[name as keyof DashboardTabParams];
+          const color = isSelected ? 'primary' : 'ink';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={name}
+              onPress={() => navigation.navigate(name)}
+              style={[
+                styles.tab,
+                index === firstRightIndex && (isNarrow ? styles.afterNarrowGap : styles.afterGap),
+              ]}
+            >
+              <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+                <Icon name={isSelected ? icons.selected : icons.idle} color={color} />
+              </View>
+              <AppText
+                size="caption"
+                weight="semibold"
+                color={color}
+                allowFontScaling={false}
+                style={isNarrow && styles.narrowLabel}
+              >
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Touchable
+        aria-label="Add measurement"
+        onPress={() => openEditor(baby.id)}
+        style={styles.addButton}
+      >
+        <Icon name="add" size={30} color="onPrimary" />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  bar: { backgroundColor: theme.headerEnd },
+  tabs: { ...CONTENT_COLUMN, flexDirection: 'row', paddingHorizontal: 2 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  afterGap: { marginLeft: ADD_BUTTON_SIZE + SPACING.sm },
+  afterNarrowGap: { marginLeft: ADD_BUTTON_SIZE - SPACING.md },
+  narrowLabel: { fontSize: 11 },
+  iconPill: {
+    width: 50,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  selectedIconPill: { backgroundColor: theme.card },
+  addButton: {
+    position: 'absolute',
+    top: -SPACING.lg,
+    alignSelf: 'center',
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: theme.card,
+    backgroundColor: theme.primary,
+    boxShadow: RAISED_SHADOW,
+  },
+}));

@@ -1,0 +1,140 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import { useRef } from 'react';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { MeasureFields } from '../../components/measureFields/MeasureFields';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { createOptions, Segments } from '../../components/Segments';
+import { TextField } from '../../components/TextField';
+import { useRecordStore, useSetting } from '../../contexts/RecordsContext';
+import { ThemeContext } from '../../contexts/ThemeContext';
+import { formatEntryCount, SEX_LABELS } from '../../growth/labels';
+import { SEXES } from '../../growth/types';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { deleteBaby } from '../../records/babyChanges';
+import { getDraftTheme } from '../../records/babyDraft';
+import type { Baby } from '../../records/schemas';
+import { THEME_LABELS, THEME_NAMES } from '../../styles/themes';
+import { BirthDateSection } from './BirthDateSection';
+import { GestationSection } from './GestationSection';
+import { useBabyForm } from './useBabyForm';
+
+const SEX_OPTIONS = createOptions(SEXES, SEX_LABELS);
+const THEME_OPTIONS = createOptions(THEME_NAMES, THEME_LABELS);
+
+export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string }>) {
+  const navigation = useNavigation();
+  const store = useRecordStore();
+  const confirm = useConfirm();
+  const appTheme = useSetting('theme');
+  const { runTask, errorMessage } = useAsyncTask();
+  const form = useBabyForm(route.params.babyId);
+  const scrollRef = useRef<ScrollView>(null);
+  const isFinishedRef = useRef(false);
+  const { draft, updateDraft, errors, storedBaby } = form;
+
+  usePreventRemove(form.isDirty, async ({ data }) => {
+    if (isFinishedRef.current || (await confirm(DISCARD_CONFIRMATION)))
+      navigation.dispatch(data.action);
+  });
+
+  async function saveAndLeave() {
+    if (isFinishedRef.current) return;
+    const babyId = await form.submitBaby();
+    if (!babyId) {
+      if (form.hasValidDetails) scrollRef.current?.scrollToEnd();
+      else scrollRef.current?.scrollTo({ y: 0 });
+      return;
+    }
+    isFinishedRef.current = true;
+    AccessibilityInfo.announceForAccessibility('Saved');
+    navigation.dispatch(
+      storedBaby ? StackActions.pop() : StackActions.popTo('Dashboard', { babyId }),
+    );
+  }
+
+  async function deleteAndLeave({ id, name }: Baby) {
+    const isConfirmed = await confirm({
+      title: `Delete ${name}?`,
+      message: `This also deletes ${formatEntryCount(form.measurements.length)} and any reminders. It can’t be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await store.commitChange((records) => deleteBaby(records, id));
+    isFinishedRef.current = true;
+    navigation.dispatch(StackActions.popToTop());
+  }
+
+  return (
+    <ThemeContext value={getDraftTheme(draft) ?? appTheme}>
+      <Screen
+        title={route.params.babyId ? 'Edit baby' : 'New baby'}
+        onBack={navigation.goBack}
+        scrollRef={scrollRef}
+        footer={
+          <>
+            <Banner tone="error" message={errorMessage} />
+            <Button label="Save" onPress={() => runTask(saveAndLeave)} />
+          </>
+        }
+      >
+        <Section label="Name" error={errors.name}>
+          <TextField
+            label="Name"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            value={draft.name}
+            onChangeText={(name) => updateDraft({ name })}
+          />
+        </Section>
+        <Section label="Sex" error={errors.sex}>
+          <Segments
+            label="Sex"
+            options={SEX_OPTIONS}
+            value={draft.sex}
+            onSelect={(sex) => updateDraft({ sex })}
+          />
+        </Section>
+        <BirthDateSection form={form} />
+        <GestationSection form={form} />
+        {!route.params.babyId && (
+          <Section
+            label="At birth (optional)"
+            hint="Saved as the first entry. Height is the length lying down."
+          >
+            <Card>
+              <MeasureFields fields={form.birthFields} />
+            </Card>
+          </Section>
+        )}
+        <Section label="Theme">
+          <Segments
+            label="Theme"
+            options={THEME_OPTIONS}
+            value={getDraftTheme(draft)}
+            onSelect={(theme) => updateDraft({ theme })}
+          />
+        </Section>
+        {storedBaby && (
+          <Button
+            label="Delete baby"
+            icon="trash-outline"
+            variant="destructive"
+            onPress={() => runTask(() => deleteAndLeave(storedBaby))}
+          />
+        )}
+      </Screen>
+    </ThemeContext>
+  );
+}

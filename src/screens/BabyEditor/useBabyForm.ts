@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useMeasureFields } from '../../components/measureFields/useMeasureFields';
+import { usePlausibilityCheck } from '../../components/measureFields/usePlausibilityCheck';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useRecords, useRecordStore } from '../../contexts/RecordsContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useToday } from '../../contexts/TodayContext';
+import { previewEntry } from '../../growth/entryPreview';
+import { buildSeries } from '../../growth/series';
+import { MEASURES } from '../../growth/types';
+import { saveBaby } from '../../records/babyChanges';
+import {
+  createBabyDraft,
+  validateBabyDraft,
+  type BabyDraft,
+  type BabyErrors,
+} from '../../records/babyDraft';
+import { saveMeasurement } from '../../records/measurementChanges';
+import { findBaby, getMeasurements } from '../../records/records';
+import { hasAnyValue } from '../../records/schemas';
+
+/** The Baby Editor's input and its save. Without `babyId` it adds a baby. */
+export function useBabyForm(babyId: string | undefined) {
+  const store = useRecordStore();
+  const { createId, haptics } = useServices();
+  const formatter = useFormatter();
+  const today = useToday();
+  const confirmValues = usePlausibilityCheck();
+  const storedBaby = useRecords((records) => findBaby(records, babyId));
+  const measurements = useRecords((records) => getMeasurements(records, babyId ?? ''));
+  const [initialDraft] = useState(() => createBabyDraft(storedBaby));
+  const [draft, setDraft] = useState(initialDraft);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const birthFields = useMeasureFields();
+
+  const { details, errors } = validateBabyDraft(draft, {
+    today,
+    formatter,
+    storedBaby,
+    measurements,
+  });
+  const visibleErrors: BabyErrors = wasSubmitted
+    ? errors
+    : { birthDate: draft.birthDate && errors.birthDate };
+
+  /** Resolves to the saved baby's id, or to undefined if the input is invalid or unconfirmed. */
+  async function submitBaby(): Promise<string | undefined> {
+    setWasSubmitted(true);
+    birthFields.revealErrors();
+    if (!details || birthFields.hasErrors) {
+      haptics.playFeedback('error');
+      return undefined;
+    }
+
+    const now = new Date().toISOString();
+    const baby = {
+      ...details,
+      id: storedBaby?.id ?? createId(),
+      createdAt: storedBaby?.createdAt ?? now,
+      updatedAt: now,
+    };
+    const birthEntry = {
+      id: createId(),
+      babyId: baby.id,
+      date: baby.birthDate,
+      ...birthFields.values,
+      createdAt: now,
+      updatedAt: now,
+    };
+    const { points } = previewEntry(buildSeries(baby, [], 'auto'), birthEntry);
+    if (!(await confirmValues(points, birthFields.drafts, MEASURES))) return undefined;
+
+    await store.commitChange((records) => {
+      const recordsWithBaby = saveBaby(records, baby);
+      return hasAnyValue(birthEntry)
+        ? saveMeasurement(recordsWithBaby, birthEntry)
+        : recordsWithBaby;
+    });
+    haptics.playFeedback('success');
+    return baby.id;
+  }
+
+  return {
+    storedBaby,
+    measurements,
+    draft,
+    updateDraft: (changes: Partial<BabyDraft>) =>
+      setDraft((current) => ({ ...current, ...changes })),
+    errors: visibleErrors,
+    hasValidDetails: details !== undefined,
+    birthFields,
+    isDirty: birthFields.isDirty || JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    submitBaby,
+  };
+}
+
+export type BabyForm = ReturnType<typeof useBabyForm>;

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { ValueText } from '../../components/ValueText';
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useToday } from '../../contexts/TodayContext';
+import { formatAge } from '../../growth/ageFormat';
+import { getRelativeDayName } from '../../growth/formatter';
+import { INDICATOR_LABELS } from '../../growth/labels';
+import { MEASURES } from '../../growth/types';
+import { useSeries } from '../../hooks/useSeries';
+import type { Baby } from '../../records/schemas';
+import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
+import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
+
+export function BabyCard({ baby }: { baby: Baby }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openEditor = useMeasurementEditor();
+  const formatter = useFormatter();
+  const today = useToday();
+  const { hasLargeText } = useDisplay();
+  const { rows, points } = useSeries(baby);
+  const lastDate = rows.at(-1)?.entry.date;
+  const lastDateText =
+    lastDate &&
+    (getRelativeDayName(lastDate, today)?.toLowerCase() ??
+      formatter.formatShortDate(lastDate, today));
+
+  return (
+    <Card>
+      <Touchable
+        onPress={() => navigation.navigate('Dashboard', { babyId: baby.id })}
+        style={styles.content}
+      >
+        <View style={styles.identity}>
+          {!hasLargeText && <Avatar baby={baby} isLarge />}
+          <View style={styles.identityText}>
+            <AppText size="title" weight="bold">
+              {baby.name}
+            </AppText>
+            <AppText size="caption" color="softInk">
+              {formatAge(baby.birthDate, today)}
+            </AppText>
+            <AppText size="caption" color="softInk">
+              {lastDateText ? `Measured ${lastDateText}` : 'Not measured yet'}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.values}>
+          {MEASURES.map((measure) => (
+            <View key={measure} style={styles.value}>
+              <AppText size="caption" color="softInk">
+                {INDICATOR_LABELS[measure]}
+              </AppText>
+              <ValueText indicator={measure} value={points[measure].at(-1)?.value} />
+            </View>
+          ))}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="add"
+        label={`Add measurement for ${baby.name}`}
+        onPress={() => openEditor(baby.id)}
+        style={styles.addButton}
+      />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginRight: TOUCH_TARGET + SPACING.sm,
+  },
+  identityText: { flex: 1 },
+  addButton: { position: 'absolute', top: SPACING.xl, right: SPACING.lg },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADII.control,
+    backgroundColor: theme.tint,
+  },
+  value: { flexGrow: 1 },
+}));

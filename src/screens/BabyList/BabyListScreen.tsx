@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { AddCard } from '../../components/AddCard';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useRecords } from '../../contexts/RecordsContext';
+import { ThemeContext } from '../../contexts/ThemeContext';
+import { SettingsButton } from '../Settings/SettingsButton';
+import { BabyCard } from './BabyCard';
+
+export function BabyListScreen() {
+  const navigation = useNavigation();
+  const babies = useRecords((records) => records.babies);
+  const addBaby = () => navigation.navigate('BabyEditor', {});
+
+  return (
+    <Screen title="Inchling" headerAction={<SettingsButton />}>
+      {babies.map((baby) => (
+        <ThemeContext key={baby.id} value={baby.theme}>
+          <BabyCard baby={baby} />
+        </ThemeContext>
+      ))}
+      {babies.length > 0 ? (
+        <AddCard label="Add a baby" onPress={addBaby} />
+      ) : (
+        <EmptyState
+          title="Add your first baby"
+          message="Log weight, height and head size, and see them on the WHO and CDC curves. Everything stays on this phone."
+        >
+          <Button label="Add a baby" icon="add" onPress={addBaby} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

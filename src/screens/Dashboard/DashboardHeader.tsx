@@ -1,0 +1,32 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { SPACING } from '../../styles/tokens';
+import { SettingsButton } from '../Settings/SettingsButton';
+import { ChildPill } from './ChildPill';
+import { LatestValues } from './LatestValues';
+
+export const DashboardHeader = memo(function DashboardHeader() {
+  const navigation = useNavigation();
+  return (
+    <Header>
+      <View style={styles.row}>
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          variant="header"
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
+        <ChildPill />
+        <SettingsButton />
+      </View>
+      <LatestValues />
+    </Header>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
+import { PercentileBadge } from '../../components/PercentileBadge';
+import { ValueText } from '../../components/ValueText';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { formatCorrectedAge } from '../../growth/ageFormat';
+import { INDICATOR_LABELS } from '../../growth/labels';
+import type { GrowthSeries } from '../../growth/series';
+import { INDICATORS } from '../../growth/types';
+import { useSeries } from '../../hooks/useSeries';
+import { COLORS } from '../../styles/themes';
+import { RADII, SPACING } from '../../styles/tokens';
+
+const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+
+function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
+  const latestDate = rows.at(-1)?.entry.date;
+  const latestAge = latestDate && formatCorrectedAge(context.child, latestDate);
+  if (latestAge) return `Last measured at ${latestAge}`;
+  const correctedLabels = INDICATORS.filter(
+    (indicator) => points[indicator].at(-1)?.age.isCorrected,
+  ).map((indicator) => INDICATOR_LABELS[indicator]);
+  return correctedLabels.length > 0 ? `${correctedLabels.join(', ')} at corrected age` : undefined;
+}
+
+export function LatestValues() {
+  const series = useSeries(useCurrentBaby());
+  const correctionText = describeCorrection(series);
+  return (
+    <View role="group" aria-label="Latest values" style={styles.card}>
+      <View style={styles.cells}>
+        {INDICATORS.map((indicator, index) => {
+          const point = series.points[indicator].at(-1);
+          return (
+            <View key={indicator} style={[styles.cell, index > 0 && styles.dividedCell]}>
+              <AppText size="caption" color="softInk" {...TEXT_PROPS}>
+                {INDICATOR_LABELS[indicator]}
+              </AppText>
+              <ValueText indicator={indicator} value={point?.value} {...TEXT_PROPS} />
+              {point && <PercentileBadge point={point} isStacked {...TEXT_PROPS} />}
+            </View>
+          );
+        })}
+      </View>
+      {correctionText !== undefined && (
+        <AppText size="caption" color="softInk" {...TEXT_PROPS}>
+          {correctionText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: 6,
+    paddingVertical: 10,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.card,
+  },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  cell: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 2 },
+  dividedCell: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
+});

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { INDICATOR_ICONS } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { PercentileBadge } from '../../components/PercentileBadge';
+import { ValueText } from '../../components/ValueText';
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { describeBirthWeightChange, describeChange } from '../../growth/changeText';
+import { INDICATOR_LABELS } from '../../growth/labels';
+import { arePointsEqual, type SeriesPoint, type SeriesRow } from '../../growth/series';
+import { INDICATORS } from '../../growth/types';
+import { SPACING } from '../../styles/tokens';
+import { EntryTitle } from './EntryTitle';
+import { RowRemark } from './RowRemark';
+import { SwipeRow } from './SwipeRow';
+import { ValueLine } from './ValueLine';
+
+function ValueGrid({ points }: { points: SeriesPoint[] }) {
+  const formatter = useFormatter();
+  return (
+    <View style={styles.grid}>
+      {points.map((point) => (
+        <View key={point.indicator} style={styles.cell}>
+          <AppText size="caption" color="softInk">
+            {INDICATOR_LABELS[point.indicator]}
+          </AppText>
+          <ValueText indicator={point.indicator} value={point.value} />
+          <PercentileBadge point={point} variant="plain" isStacked />
+          {point.previous && (
+            <AppText size="caption" color="softInk">
+              {describeChange(point, formatter)}
+            </AppText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function EntryCardContent({ row }: { row: SeriesRow }) {
+  const formatter = useFormatter();
+  const { isNarrow } = useDisplay();
+  const points = INDICATORS.flatMap((indicator) => row[indicator] ?? []);
+  const onlyPoint = points.length === 1 ? points[0] : undefined;
+  const title = <EntryTitle entry={row.entry} isUnderMonthHeading isInline={!onlyPoint} />;
+  return (
+    <Card testID="log-row" style={styles.card}>
+      <SwipeRow entryId={row.entry.id}>
+        <View style={styles.content}>
+          {onlyPoint ? (
+            <ValueLine point={onlyPoint} changeText={describeChange(onlyPoint, formatter)}>
+              {!isNarrow && <IconTile name={INDICATOR_ICONS[onlyPoint.indicator]} />}
+              {title}
+            </ValueLine>
+          ) : (
+            <>
+              {title}
+              <ValueGrid points={points} />
+            </>
+          )}
+          <RowRemark
+            icon="scale-outline"
+            text={row.weight && describeBirthWeightChange(row.weight, formatter)}
+          />
+          <RowRemark icon="chatbubble-outline" text={row.entry.note} />
+        </View>
+      </SwipeRow>
+    </Card>
+  );
+}
+
+/** One entry in the log by date. A save rebuilds the series but renders only the rows it affects. */
+export const EntryCard = memo(EntryCardContent, (previous, next) =>
+  INDICATORS.every((indicator) => arePointsEqual(previous.row[indicator], next.row[indicator])),
+);
+
+const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: SPACING.sm },
+  cell: { flexGrow: 1, alignItems: 'flex-start' },
+});

@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SectionLabel } from '../../components/Section';
+import { useFormatter } from '../../contexts/FormatterContext';
+import type { CalendarDate } from '../../growth/calendarDate';
+import type { GrowthSeries } from '../../growth/series';
+import type { Indicator } from '../../growth/types';
+import type { Settings } from '../../records/schemas';
+import { SPACING, TAB_BUTTON_CLEARANCE } from '../../styles/tokens';
+import { HighlightedEntryContext } from './EntryActionsContext';
+import { EntryCard } from './EntryCard';
+import {
+  DEFAULT_EXTENTS,
+  expandToEntry,
+  getItemEntryId,
+  getItemKey,
+  listItemsByDate,
+  listItemsByType,
+  type LogItem,
+  type SectionExtent,
+} from './logItems';
+import { SectionFooter, SectionHeader, SectionValue } from './SectionRows';
+
+/** Holding the scroll position, which is FlashList's default, would hide a new top row. */
+const NO_POSITION_HOLDING = { disabled: true };
+const DRAW_DISTANCE = 250;
+
+const getItemType = (item: LogItem) => item.type;
+
+function MonthHeading({ date }: { date: CalendarDate }) {
+  return (
+    <SectionLabel
+      label={useFormatter().formatDate(date, 'monthYear')}
+      style={styles.monthHeading}
+    />
+  );
+}
+
+interface LogListProps {
+  series: GrowthSeries;
+  grouping: Settings['logGrouping'];
+  /** This entry is scrolled into view and marked. */
+  highlightedEntryId: string | undefined;
+}
+
+export function LogList({ series, grouping, highlightedEntryId }: LogListProps) {
+  const listRef = useRef<FlashListRef<LogItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [extents, setExtents] = useState(DEFAULT_EXTENTS);
+  const [expandedEntryId, setExpandedEntryId] = useState<string>();
+  if (expandedEntryId !== highlightedEntryId) {
+    setExpandedEntryId(highlightedEntryId);
+    if (highlightedEntryId && grouping === 'type')
+      setExtents(expandToEntry(extents, series, highlightedEntryId));
+  }
+
+  const items = useMemo(
+    () => (grouping === 'date' ? listItemsByDate(series) : listItemsByType(series, extents)),
+    [series, grouping, extents],
+  );
+
+  const scrollToEntry = useEffectEvent((entryId: string) => {
+    const index = items.findIndex((item) => getItemEntryId(item) === entryId);
+    // Index 0 is the heading above the newest row.
+    if (index === 1) listRef.current?.scrollToTop();
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    if (isLoaded && highlightedEntryId) scrollToEntry(highlightedEntryId);
+  }, [isLoaded, highlightedEntryId]);
+
+  const renderItem = useCallback(({ item }: { item: LogItem }) => {
+    const changeExtent = (indicator: Indicator, extent: SectionExtent) =>
+      setExtents((current) => ({ ...current, [indicator]: extent }));
+    switch (item.type) {
+      case 'month':
+        return <MonthHeading date={item.date} />;
+      case 'entry':
+        return <EntryCard row={item.row} />;
+      case 'sectionHeader':
+        return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
+      case 'value':
+        return <SectionValue point={item.point} isLast={item.isLast} />;
+      case 'sectionFooter':
+        return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
+    }
+  }, []);
+
+  return (
+    <HighlightedEntryContext value={highlightedEntryId}>
+      <FlashList
+        ref={listRef}
+        testID="log-list"
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={NO_POSITION_HOLDING}
+        onLoad={() => setIsLoaded(true)}
+        contentContainerStyle={styles.content}
+      />
+    </HighlightedEntryContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: TAB_BUTTON_CLEARANCE },
+  monthHeading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,97 @@
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { createOptions, Segments } from '../../components/Segments';
+import { TabScrollView } from '../../components/TabScrollView';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useSetting } from '../../contexts/RecordsContext';
+import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useSeries } from '../../hooks/useSeries';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { updateSettings } from '../../records/records';
+import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
+import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
+import { EntryActionsContext } from './EntryActionsContext';
+import { LogList } from './LogList';
+
+const HIGHLIGHT_DURATION_MS = 2500;
+const GROUPING_OPTIONS = createOptions(['date', 'type'], { date: 'By date', type: 'By type' });
+
+/** `savedEntry` is a new object on each save, so saving the same entry again marks it again. */
+export type LogsParams = { savedEntry: { id: string } } | undefined;
+
+function useHighlightedEntryId(savedEntry: { id: string } | undefined): string | undefined {
+  const [expiredEntry, setExpiredEntry] = useState<{ id: string }>();
+  useEffect(() => {
+    const timer = setTimeout(() => setExpiredEntry(savedEntry), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [savedEntry]);
+  return savedEntry === expiredEntry ? undefined : savedEntry?.id;
+}
+
+export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
+  const baby = useCurrentBaby();
+  const series = useSeries(baby);
+  const grouping = useSetting('logGrouping');
+  const tryCommit = useTryCommit();
+  const openEditor = useMeasurementEditor();
+  const deleteEntry = useDeleteEntry();
+  const highlightedEntryId = useHighlightedEntryId(route.params?.savedEntry);
+  const entryActions = useMemo(
+    () => ({
+      editEntry: (entryId: string) => openEditor(baby.id, entryId),
+      deleteEntry: (entryId: string) => deleteEntry(baby.id, entryId),
+    }),
+    [baby.id, openEditor, deleteEntry],
+  );
+
+  if (series.rows.length === 0) {
+    return (
+      <TabScrollView>
+        <EmptyState
+          title="No measurements yet"
+          message="Log today’s weight, height or head size, or start from an earlier date."
+        >
+          <Button label="Log the first one" icon="add" onPress={() => openEditor(baby.id)} />
+        </EmptyState>
+      </TabScrollView>
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.toolbar}>
+        <Segments
+          label="Grouping"
+          options={GROUPING_OPTIONS}
+          value={grouping}
+          onSelect={(logGrouping) =>
+            tryCommit((records) => updateSettings(records, { logGrouping }))
+          }
+          style={styles.segments}
+        />
+      </View>
+      <EntryActionsContext value={entryActions}>
+        <LogList
+          key={`${baby.id}/${grouping}`}
+          series={series}
+          grouping={grouping}
+          highlightedEntryId={highlightedEntryId}
+        />
+      </EntryActionsContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { ...CONTENT_COLUMN, flex: 1 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  segments: { flex: 1 },
+});

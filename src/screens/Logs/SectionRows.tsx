@@ -1,0 +1,138 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Icon, INDICATOR_ICONS } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Touchable } from '../../components/Touchable';
+import { useFormatter } from '../../contexts/FormatterContext';
+import {
+  describeBirthWeightChange,
+  describeChange,
+  describeTotalChange,
+  describeWeeklyGain,
+} from '../../growth/changeText';
+import { formatEntryCount, INDICATOR_LABELS } from '../../growth/labels';
+import { arePointsEqual, type SeriesPoint } from '../../growth/series';
+import type { Indicator } from '../../growth/types';
+import { COLORS } from '../../styles/themes';
+import { RADII, SPACING } from '../../styles/tokens';
+import { EntryTitle } from './EntryTitle';
+import type { LogSection, SectionExtent } from './logItems';
+import { SwipeRow } from './SwipeRow';
+import { ValueLine } from './ValueLine';
+
+interface SectionProps {
+  section: LogSection;
+  onChangeExtent(indicator: Indicator, extent: SectionExtent): void;
+}
+
+export function SectionHeader({
+  section: { indicator, points, extent },
+  onChangeExtent,
+}: SectionProps) {
+  const formatter = useFormatter();
+  const isEmpty = points.length === 0;
+  const isExpanded = extent !== 'folded' && !isEmpty;
+  const emptyText = indicator === 'bmi' ? 'Needs weight and height on one date' : 'No entries yet';
+  const summary = [formatEntryCount(points.length), describeTotalChange(points, formatter)]
+    .filter(Boolean)
+    .join(' · ');
+  const style = [styles.slice, styles.header, !isExpanded && styles.lastSlice];
+  const content = (
+    <>
+      <IconTile name={INDICATOR_ICONS[indicator]} />
+      <View style={styles.headerText}>
+        <AppText weight="semibold">{INDICATOR_LABELS[indicator]}</AppText>
+        <AppText size="caption" color="softInk">
+          {isEmpty ? emptyText : summary}
+        </AppText>
+      </View>
+    </>
+  );
+  if (isEmpty) return <View style={style}>{content}</View>;
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      onPress={() => onChangeExtent(indicator, isExpanded ? 'folded' : 'recent')}
+      style={style}
+    >
+      {content}
+      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="ink" />
+    </Touchable>
+  );
+}
+
+function SectionValueContent({ point, isLast }: { point: SeriesPoint; isLast: boolean }) {
+  const formatter = useFormatter();
+  const describePointChange = point.indicator === 'weight' ? describeWeeklyGain : describeChange;
+  const birthWeightText = describeBirthWeightChange(point, formatter);
+  return (
+    <View testID="log-row" style={[styles.slice, isLast && styles.lastSlice]}>
+      <SwipeRow entryId={point.entry.id}>
+        <View style={styles.value}>
+          <ValueLine point={point} changeText={describePointChange(point, formatter)}>
+            <EntryTitle entry={point.entry} />
+          </ValueLine>
+          {birthWeightText !== undefined && (
+            <AppText size="caption" color="softInk">
+              {birthWeightText}
+            </AppText>
+          )}
+        </View>
+      </SwipeRow>
+    </View>
+  );
+}
+
+export const SectionValue = memo(
+  SectionValueContent,
+  (previous, next) => previous.isLast === next.isLast && arePointsEqual(previous.point, next.point),
+);
+
+export function SectionFooter({
+  section: { indicator, points, extent },
+  onChangeExtent,
+}: SectionProps) {
+  const isShowingAll = extent === 'all';
+  const label = isShowingAll ? 'Show fewer' : `Show all ${points.length}`;
+  return (
+    <View style={[styles.slice, styles.lastSlice]}>
+      <Button
+        label={label}
+        aria-label={`${label}, ${INDICATOR_LABELS[indicator]}`}
+        variant="plain"
+        isCompact
+        onPress={() => onChangeExtent(indicator, isShowingAll ? 'recent' : 'all')}
+      />
+    </View>
+  );
+}
+
+// A section is one card drawn in slices, so that the list can recycle its rows.
+const styles = StyleSheet.create({
+  slice: {
+    backgroundColor: COLORS.card,
+    borderColor: COLORS.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: 'hidden',
+  },
+  lastSlice: {
+    marginBottom: SPACING.md,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  headerText: { flex: 1 },
+  value: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+});

@@ -1,0 +1,132 @@
+import { useContext, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useAnimation } from '../../hooks/useAnimation';
+import { HighlightedEntryContext, useEntryActions } from './EntryActionsContext';
+
+const ACTION_WIDTH = 72;
+const OPEN_OFFSET = -2 * ACTION_WIDTH;
+const ACTIVATION_DISTANCE = 12;
+/** A release is projected this far ahead, so a short flick also opens or closes the row. */
+const PROJECTION_SECONDS = 0.1;
+
+function SwipeActions({ entryId, onDone }: { entryId: string; onDone(): void }) {
+  const styles = useStyles();
+  const { editEntry, deleteEntry } = useEntryActions();
+  const actions = [
+    { label: 'Edit', icon: 'create-outline', style: styles.editAction, runAction: editEntry },
+    { label: 'Delete', icon: 'trash-outline', style: styles.deleteAction, runAction: deleteEntry },
+  ] as const;
+  return (
+    <View style={styles.actions}>
+      {actions.map(({ label, icon, style, runAction }) => (
+        <Touchable
+          key={label}
+          onPress={() => {
+            onDone();
+            runAction(entryId);
+          }}
+          style={[styles.action, style]}
+        >
+          <Icon name={icon} size={20} color="onPrimary" />
+          <AppText
+            size="caption"
+            weight="semibold"
+            color="onPrimary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** A log row: a tap edits the entry, and a swipe to the left reveals Edit and Delete. */
+export function SwipeRow({ entryId, children }: PropsWithChildren<{ entryId: string }>) {
+  const styles = useStyles();
+  const { editEntry } = useEntryActions();
+  const isHighlighted = useContext(HighlightedEntryContext) === entryId;
+  const [translateX, animateTo] = useAnimation(0);
+  const [isOpen, setIsOpen] = useState(false);
+  const [hasActions, setHasActions] = useState(false);
+
+  // The list recycles this component for other entries, which must start closed.
+  const [renderedEntryId, setRenderedEntryId] = useState(entryId);
+  if (renderedEntryId !== entryId) {
+    setRenderedEntryId(entryId);
+    setIsOpen(false);
+    setHasActions(false);
+  }
+  useLayoutEffect(() => translateX.setValue(0), [translateX, entryId]);
+
+  const panGesture = useMemo(() => {
+    const startOffset = isOpen ? OPEN_OFFSET : 0;
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .onStart(() => setHasActions(true))
+      .onUpdate(({ translationX }) =>
+        translateX.setValue(Math.max(OPEN_OFFSET, Math.min(0, startOffset + translationX))),
+      )
+      .onEnd(({ translationX, velocityX }) => {
+        const shouldOpen =
+          startOffset + translationX + velocityX * PROJECTION_SECONDS < OPEN_OFFSET / 2;
+        setIsOpen(shouldOpen);
+        animateTo(shouldOpen ? OPEN_OFFSET : 0);
+      });
+  }, [isOpen, translateX, animateTo]);
+
+  function closeRow() {
+    setIsOpen(false);
+    animateTo(0);
+  }
+
+  return (
+    <>
+      {hasActions && (
+        <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
+          <SwipeActions entryId={entryId} onDone={closeRow} />
+        </View>
+      )}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX }] }}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={isOpen ? closeRow : () => editEntry(entryId)}
+            style={({ pressed }) =>
+              pressed || isHighlighted ? styles.markedContent : styles.content
+            }
+          >
+            {children}
+            {isHighlighted && <View testID="saved-marker" style={styles.marker} />}
+          </Pressable>
+        </Animated.View>
+      </GestureDetector>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  content: { backgroundColor: theme.card },
+  markedContent: { backgroundColor: theme.tint },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: theme.primary,
+  },
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  editAction: { backgroundColor: theme.softInk },
+  deleteAction: { backgroundColor: theme.error },
+}));

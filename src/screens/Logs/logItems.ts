@@ -1,0 +1,100 @@
+import type { CalendarDate } from '../../growth/calendarDate';
+import type { GrowthSeries, SeriesPoint, SeriesRow } from '../../growth/series';
+import { INDICATORS, type Indicator } from '../../growth/types';
+
+/** The number of values that a section lists until "Show all" is pressed. */
+const RECENT_COUNT = 4;
+
+export type SectionExtent = 'folded' | 'recent' | 'all';
+export type SectionExtents = Record<Indicator, SectionExtent>;
+
+export const DEFAULT_EXTENTS: SectionExtents = {
+  weight: 'recent',
+  height: 'recent',
+  head: 'recent',
+  bmi: 'recent',
+};
+
+export interface LogSection {
+  indicator: Indicator;
+  points: readonly SeriesPoint[];
+  extent: SectionExtent;
+}
+
+export type LogItem =
+  | { type: 'month'; date: CalendarDate }
+  | { type: 'entry'; row: SeriesRow }
+  | { type: 'sectionHeader' | 'sectionFooter'; section: LogSection }
+  | { type: 'value'; point: SeriesPoint; isLast: boolean };
+
+const getMonth = (date: CalendarDate) => date.slice(0, 7);
+
+export function getItemKey(item: LogItem): string {
+  switch (item.type) {
+    case 'month':
+      return getMonth(item.date);
+    case 'entry':
+      return item.row.entry.id;
+    case 'value':
+      return `${item.point.indicator}/${item.point.entry.id}`;
+    default:
+      return `${item.section.indicator}/${item.type}`;
+  }
+}
+
+export function getItemEntryId(item: LogItem): string | undefined {
+  if (item.type === 'entry') return item.row.entry.id;
+  return item.type === 'value' ? item.point.entry.id : undefined;
+}
+
+/** Newest first, with a heading before each month. */
+export function listItemsByDate({ rows }: GrowthSeries): LogItem[] {
+  const items: LogItem[] = [];
+  let month: string | undefined;
+  for (const row of [...rows].reverse()) {
+    const { date } = row.entry;
+    if (month === undefined || !date.startsWith(month)) {
+      month = getMonth(date);
+      items.push({ type: 'month', date });
+    }
+    items.push({ type: 'entry', row });
+  }
+  return items;
+}
+
+function listSectionItems(section: LogSection): LogItem[] {
+  const header: LogItem = { type: 'sectionHeader', section };
+  if (section.extent === 'folded') return [header];
+
+  const hasFooter = section.points.length > RECENT_COUNT;
+  const points = section.points.slice(section.extent === 'all' ? 0 : -RECENT_COUNT).reverse();
+  const values = points.map((point, index): LogItem => ({
+    type: 'value',
+    point,
+    isLast: !hasFooter && index === points.length - 1,
+  }));
+  return hasFooter ? [header, ...values, { type: 'sectionFooter', section }] : [header, ...values];
+}
+
+export function listItemsByType({ points }: GrowthSeries, extents: SectionExtents): LogItem[] {
+  return INDICATORS.flatMap((indicator) =>
+    listSectionItems({ indicator, points: points[indicator], extent: extents[indicator] }),
+  );
+}
+
+/** Opens the first section that has a value of `entryId` far enough to list that value. */
+export function expandToEntry(
+  extents: SectionExtents,
+  { points }: GrowthSeries,
+  entryId: string,
+): SectionExtents {
+  for (const indicator of INDICATORS) {
+    const index = points[indicator].findLastIndex(({ entry }) => entry.id === entryId);
+    if (index < 0) continue;
+    const isRecent = index >= points[indicator].length - RECENT_COUNT;
+    return extents[indicator] === 'all'
+      ? extents
+      : { ...extents, [indicator]: isRecent ? 'recent' : 'all' };
+  }
+  return extents;
+}

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PercentileBadge } from '../../components/PercentileBadge';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useToday } from '../../contexts/TodayContext';
+import { describeBirthWeightChange, describeChangeWithInterval } from '../../growth/changeText';
+import type { SeriesPoint } from '../../growth/series';
+
+interface MeasureHintProps {
+  point: SeriesPoint | undefined;
+  previous: SeriesPoint | undefined;
+}
+
+/** The typed value's percentile and change, and the previous value. */
+export function MeasureHint({ point, previous }: MeasureHintProps) {
+  const formatter = useFormatter();
+  const today = useToday();
+  if (!point && !previous) return null;
+
+  const texts = [
+    point && describeChangeWithInterval(point, formatter),
+    previous &&
+      `Last ${formatter.formatValue(previous.indicator, previous.value)}, ${formatter.formatShortDate(previous.date, today)}`,
+    point && describeBirthWeightChange(point, formatter),
+  ].filter((text) => text !== undefined);
+
+  return (
+    <View style={styles.hint}>
+      {point && <PercentileBadge point={point} variant="plain" />}
+      {texts.map((text, index) => (
+        <AppText key={index} size="caption" color="softInk" style={styles.text}>
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { useCallback } from 'react';
+import { useOpenOverlay } from '../../contexts/OverlayContext';
+import { useRecordStore } from '../../contexts/RecordsContext';
+import { findBaby, findMeasurement } from '../../records/records';
+import { MeasurementEditorSheet } from './MeasurementEditorSheet';
+
+/** Returns a function that opens the editor on `measurementId`, or on a new entry without it. */
+export function useMeasurementEditor() {
+  const store = useRecordStore();
+  const openOverlay = useOpenOverlay();
+  return useCallback(
+    (babyId: string, measurementId?: string) => {
+      const records = store.getRecords();
+      const baby = findBaby(records, babyId);
+      if (!baby) return;
+      const storedEntry = findMeasurement(records, babyId, measurementId);
+      openOverlay(
+        <MeasurementEditorSheet initialBaby={baby} storedEntry={storedEntry} />,
+        baby.theme,
+      );
+    },
+    [store, openOverlay],
+  );
+}

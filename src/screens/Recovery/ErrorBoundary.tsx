@@ -1,0 +1,27 @@
+import { Component, type PropsWithChildren } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+/** Replaces a subtree that threw while rendering. Leaving the fallback remounts that subtree. */
+export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen title="Inchling">
+        <EmptyState
+          title="Something went wrong"
+          message="This screen couldn’t be shown. Everything you saved is safe."
+        >
+          <Button label="Back to my babies" onPress={() => this.setState({ hasError: false })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

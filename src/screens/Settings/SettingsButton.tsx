@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '../../components/IconButton';
+
+export function SettingsButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      variant="header"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { createOptions, Segments } from '../../components/Segments';
+import { Toggle } from '../../components/Toggle';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useRecords } from '../../contexts/RecordsContext';
+import { STANDARD_CHOICES, UNIT_SYSTEMS, type StandardChoice } from '../../growth/types';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { updateSettings } from '../../records/records';
+import type { Settings } from '../../records/schemas';
+import { THEME_LABELS, THEME_NAMES } from '../../styles/themes';
+
+const EXAMPLE_WEIGHT_KG = 3.456;
+const UNIT_OPTIONS = createOptions(UNIT_SYSTEMS, { SI: 'SI (kg, cm)', US: 'US (lb, in)' });
+const THEME_OPTIONS = createOptions(THEME_NAMES, THEME_LABELS);
+const STANDARD_OPTIONS = createOptions(STANDARD_CHOICES, { auto: 'Auto', WHO: 'WHO', CDC: 'CDC' });
+
+const STANDARD_HINTS: Record<StandardChoice, string> = {
+  auto: 'WHO under two years and CDC from two. Head size returns to WHO from three to five.',
+  WHO: 'WHO covers birth to five years.',
+  CDC: 'CDC covers two to twenty years, and head size from birth to three.',
+};
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const settings = useRecords((records) => records.settings);
+  const preciseFormatter = useFormatter().withOptions({ preciseWeights: true });
+  const tryCommit = useTryCommit();
+  const changeSettings = (changes: Partial<Settings>) =>
+    tryCommit((records) => updateSettings(records, changes));
+
+  return (
+    <Screen title="Settings" onBack={navigation.goBack}>
+      <Section label="Units">
+        <Segments
+          label="Units"
+          options={UNIT_OPTIONS}
+          value={settings.units}
+          onSelect={(units) => changeSettings({ units })}
+        />
+        <Card>
+          <ListRow
+            icon="scale-outline"
+            title="Precise weights"
+            subtitle={`Show ${preciseFormatter.formatValue('weight', EXAMPLE_WEIGHT_KG)}, unrounded`}
+            trailing={
+              <Toggle
+                label="Precise weights"
+                isOn={settings.preciseWeights}
+                onChange={(preciseWeights) => changeSettings({ preciseWeights })}
+              />
+            }
+          />
+        </Card>
+      </Section>
+      <Section label="Growth standard" hint={STANDARD_HINTS[settings.defaultSource]}>
+        <Segments
+          label="Growth standard"
+          options={STANDARD_OPTIONS}
+          value={settings.defaultSource}
+          onSelect={(defaultSource) => changeSettings({ defaultSource })}
+        />
+      </Section>
+      <Section label="Theme" hint="Each baby’s own screens keep that baby’s theme.">
+        <Segments
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={settings.theme}
+          onSelect={(theme) => changeSettings({ theme })}
+        />
+      </Section>
+    </Screen>
+  );
+}
