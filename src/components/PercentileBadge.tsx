@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 /** Extends the one-line label to a full touch target. */
 const HIT_SLOP = { top: 14, bottom: 14, left: 6, right: 6 };
 
-const STACKED_WIDTH = 62;
+const STACKED_WIDTH = 60;
 
 interface PercentileBadgeProps extends AppTextProps {
   point: SeriesPoint;

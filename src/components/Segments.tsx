@@ -3,23 +3,9 @@ import { useDisplay } from '../contexts/DisplayContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { Option } from './options';
 import { Touchable } from './Touchable';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  accessibleName?: string;
-  icon?: IconName;
-}
-
-/** Builds one option for each of `values`, labelled from `labels` or with the value itself. */
-export function createOptions<Value extends string>(
-  values: readonly Value[],
-  labels?: Record<Value, string>,
-): Option<Value>[] {
-  return values.map((value) => ({ value, label: labels?.[value] ?? value }));
-}
 
 interface SegmentsProps<Value> {
   /** The accessible name of the group. */
@@ -27,7 +13,7 @@ interface SegmentsProps<Value> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   /** Also called when the selected option is pressed again. */
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 

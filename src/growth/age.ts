@@ -6,7 +6,7 @@ export const DAYS_PER_MONTH = 30.4375;
 export const TERM_GESTATION_DAYS = 40 * DAYS_PER_WEEK;
 
 const PRETERM_LIMIT_WEEKS = 37;
-const CORRECTION_END_DAYS = 24 * DAYS_PER_MONTH;
+export const CORRECTION_END_DAYS = 24 * DAYS_PER_MONTH;
 
 /** The age at which a value is looked up in a reference table. */
 export interface ScoringAge {

@@ -2,7 +2,7 @@ import { getCorrectionDays } from './age';
 import { countDaysBetween } from './calendarDate';
 import { scoreValue, type Score } from './score';
 import type { SeriesPoint } from './series';
-import type { Standard } from './types';
+import { getOtherStandard, type Standard } from './types';
 
 /** The largest change in z that counts as following the same curve. */
 export const SAME_CURVE_Z_LIMIT = 0.67;
@@ -35,10 +35,7 @@ export function comparePoints(
     return scoreValue({ standardChoice: standard, indicator, sex: child.sex, ageDays, value });
   };
 
-  for (const standard of [
-    preferredStandard,
-    preferredStandard === 'WHO' ? 'CDC' : 'WHO',
-  ] as const) {
+  for (const standard of [preferredStandard, getOtherStandard(preferredStandard)]) {
     const earlierScore = scorePoint(earlier, standard);
     const laterScore = scorePoint(later, standard);
     if (earlierScore.status === 'scored' && laterScore.status === 'scored') {

@@ -2,8 +2,8 @@ import { DAYS_PER_MONTH, TERM_GESTATION_DAYS } from './age';
 import { formatAge, formatCorrectedAge, formatGestation } from './ageFormat';
 import { addDays } from './calendarDate';
 import type { Formatter } from './formatter';
-import { INDICATOR_NOUNS, POSSESSIVE_PRONOUNS, SEX_LABELS, STANDARD_TITLES } from './labels';
-import { getCoverage } from './reference';
+import { POSSESSIVE_PRONOUNS, SEX_LABELS, STANDARD_TITLES } from './labels';
+import { describeCoverage } from './reference';
 import type { SeriesPoint } from './series';
 import type { Indicator } from './types';
 
@@ -39,8 +39,7 @@ function summarizeScore(point: SeriesPoint, formatter: Formatter): string {
     const dueDate = formatter.formatDate(addDays(point.date, -age.days));
     return `Measured at ${gestation}. Percentiles start on the due date, ${dueDate}.`;
   }
-  const coverage = getCoverage(score.standard, indicator).label;
-  return `${score.standard} covers ${INDICATOR_NOUNS[indicator]} from ${coverage}, so there is no percentile at this age.`;
+  return `${describeCoverage(score.standard, indicator)} There is no percentile at this age.`;
 }
 
 function listNotes({ indicator, age }: SeriesPoint): string[] {

@@ -1,7 +1,7 @@
 import { comparePoints, SAME_CURVE_Z_LIMIT } from './comparison';
 import { scoreValue } from './score';
 import type { SeriesPoint } from './series';
-import type { UnitSystem } from './types';
+import { getOtherUnitSystem, type UnitSystem } from './types';
 import { convertFromSi, convertToSi, trimFloatError } from './units';
 
 const LARGE_CHANGE_RATIO = 0.2;
@@ -32,7 +32,7 @@ function checkChange(point: SeriesPoint, previous: SeriesPoint): PlausibilityWar
 }
 
 function checkUnit(point: SeriesPoint, typedUnits: UnitSystem): PlausibilityWarning | undefined {
-  const likelyUnits = typedUnits === 'SI' ? 'US' : 'SI';
+  const likelyUnits = getOtherUnitSystem(typedUnits);
   const typedNumber = convertFromSi(point.indicator, point.value, typedUnits);
   const likelyValue = convertToSi(point.indicator, typedNumber, likelyUnits);
   const z = computeAutoZScore(point, point.value);

@@ -1,4 +1,5 @@
 import { DAYS_PER_MONTH } from './age';
+import { INDICATOR_NOUNS } from './labels';
 import type { Lms } from './lms';
 import { decodeTable, type EncodedTable, type ReferenceColumns } from './tableEncoding';
 import cdcTables from './tables/cdc.json';
@@ -38,6 +39,10 @@ const CDC_COVERAGE = {
 export function getCoverage(standard: Standard, indicator: Indicator): Coverage {
   if (standard === 'WHO') return WHO_COVERAGE;
   return indicator === 'head' ? CDC_HEAD_COVERAGE : CDC_COVERAGE;
+}
+
+export function describeCoverage(standard: Standard, indicator: Indicator): string {
+  return `${standard} covers ${INDICATOR_NOUNS[indicator]} from ${getCoverage(standard, indicator).label}.`;
 }
 
 export function isAgeCovered(standard: Standard, indicator: Indicator, ageDays: number): boolean {
@@ -80,22 +85,18 @@ function findIntervalIndex(ages: number[], age: number): number {
   return low;
 }
 
-function convertToTableAge({ standard, indicator }: TableKey, ageDays: number): number {
-  if (standard === 'CDC') return ageDays / DAYS_PER_MONTH;
-  const isWithinStep =
-    hasStandingStep(standard, indicator) && Math.ceil(ageDays) === WHO_FIRST_STANDING_DAY;
-  return isWithinStep ? Math.round(ageDays) : ageDays;
-}
-
 /**
- * Interpolates L, M and S linearly at `ageDays`, which may be fractional. Recumbent and standing
- * rows are never blended. Returns undefined outside the table's coverage.
+ * Interpolates L, M and S linearly at `ageDays`, which may be fractional. An age between the last
+ * recumbent row and the first standing row is extrapolated from the standing rows alone.
+ * Returns undefined outside the table's coverage.
  */
 export function getLms(key: TableKey, ageDays: number): Lms | undefined {
   if (!isAgeCovered(key.standard, key.indicator, ageDays)) return undefined;
   const table = loadTable(key);
-  const age = convertToTableAge(key, ageDays);
-  const rowIndex = findIntervalIndex(table.age, age);
+  const age = key.standard === 'CDC' ? ageDays / DAYS_PER_MONTH : ageDays;
+  const isWithinStep =
+    hasStandingStep(key.standard, key.indicator) && Math.ceil(age) === WHO_FIRST_STANDING_DAY;
+  const rowIndex = findIntervalIndex(table.age, isWithinStep ? WHO_FIRST_STANDING_DAY : age);
   const startAge = readCell(table.age, rowIndex);
   const fraction = (age - startAge) / (readCell(table.age, rowIndex + 1) - startAge);
   const interpolateColumn = (column: number[]) =>
@@ -105,4 +106,9 @@ export function getLms(key: TableKey, ageDays: number): Lms | undefined {
     M: interpolateColumn(table.M),
     S: interpolateColumn(table.S),
   };
+}
+
+/** Returns the ages of the table's rows: days for WHO, months for CDC. */
+export function getPublishedAges(key: TableKey): readonly number[] {
+  return loadTable(key).age;
 }

@@ -1,4 +1,5 @@
 import type { Lms } from './lms';
+import { countDecimals } from './units';
 
 /** `age` is in days for WHO and in months for CDC. */
 export interface ReferenceRow extends Lms {
@@ -12,12 +13,6 @@ interface EncodedColumn {
 }
 
 export type EncodedTable = Record<keyof ReferenceRow, EncodedColumn>;
-
-function countDecimals(value: number): number {
-  let decimals = 0;
-  while (Number(value.toFixed(decimals)) !== value) decimals += 1;
-  return decimals;
-}
 
 function encodeColumn(values: number[]): EncodedColumn {
   const decimals = Math.max(...values.map(countDecimals));

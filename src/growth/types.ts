@@ -47,3 +47,11 @@ export interface Child {
   /** Defaults to true; has no effect at 37 weeks of gestation or more. */
   usesCorrectedAge?: boolean;
 }
+
+export function getOtherStandard(standard: Standard): Standard {
+  return standard === 'WHO' ? 'CDC' : 'WHO';
+}
+
+export function getOtherUnitSystem(units: UnitSystem): UnitSystem {
+  return units === 'SI' ? 'US' : 'SI';
+}

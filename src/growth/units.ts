@@ -29,6 +29,13 @@ export function roundToDecimals(value: number, decimals: number): number {
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
+/** Returns the fewest decimals that represent the finite `value` exactly. */
+export function countDecimals(value: number): number {
+  let decimals = 0;
+  while (Number(value.toFixed(decimals)) !== value) decimals += 1;
+  return decimals;
+}
+
 /** Converts `value` in the units of `units` to kilograms or centimeters. */
 export function convertToSi(indicator: Indicator, value: number, units: UnitSystem): number {
   return units === 'SI' ? value : trimFloatError(value * SI_UNITS_PER_US_UNIT[indicator]);

@@ -6,6 +6,7 @@ import { ToastView } from '../components/ToastView';
 import { useDisplay } from '../contexts/DisplayContext';
 import { useSetting } from '../contexts/RecordsContext';
 import { ThemeContext } from '../contexts/ThemeContext';
+import { AboutScreen } from '../screens/About/AboutScreen';
 import { BabyEditorScreen } from '../screens/BabyEditor/BabyEditorScreen';
 import { BabyListScreen } from '../screens/BabyList/BabyListScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -35,6 +36,7 @@ export function RootNavigator() {
             <Stack.Screen name="BabyEditor" getComponent={() => BabyEditorScreen} />
             <Stack.Screen name="Dashboard" getComponent={() => DashboardNavigator} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
           </Stack.Navigator>
           <ToastView />
         </OverlayHost>

@@ -1,4 +1,10 @@
-import { MEASURE_KEYS, type Measure, type MeasureValues, type UnitSystem } from '../growth/types';
+import {
+  getOtherUnitSystem,
+  MEASURE_KEYS,
+  type Measure,
+  type MeasureValues,
+  type UnitSystem,
+} from '../growth/types';
 import {
   convertFromSi,
   convertToOunces,
@@ -76,7 +82,7 @@ export function editFieldDraft(
 
 /** Typed digits stay as they are; an unedited stored value is converted. */
 export function toggleFieldUnits(draft: FieldDraft, decimalSeparator: string): FieldDraft {
-  const units = draft.units === 'SI' ? 'US' : 'SI';
+  const units = getOtherUnitSystem(draft.units);
   if (draft.storedValue === undefined) return { ...draft, units };
   return createFieldDraft(draft.measure, units, draft.storedValue, decimalSeparator);
 }

@@ -15,6 +15,7 @@ export const COLORS = {
   translucentCard: 'rgba(255, 255, 255, 0.6)',
   backdrop: 'rgba(26, 32, 44, 0.45)',
   childLine: '#5B4B9E',
+  siblingLine: '#0B7269',
   tableHead: '#F4F0FF',
   good: '#1B6E45',
   goodTint: '#E3F5EA',
@@ -46,5 +47,3 @@ export const THEMES: Record<ThemeName, Theme> = {
     tint: '#FDEEF4',
   },
 };
-
-export const THEME_LABELS: Record<ThemeName, string> = { blue: 'Blue', pink: 'Pink' };

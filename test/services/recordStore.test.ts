@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { deleteBaby } from '../../src/records/babyChanges';
 import { deleteMeasurements, saveMeasurement } from '../../src/records/measurementChanges';

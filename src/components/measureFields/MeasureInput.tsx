@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { INDICATOR_LABELS, INDICATOR_NOUNS } from '../../growth/labels';
+import { getOtherUnitSystem } from '../../growth/types';
 import { UNIT_SYMBOLS } from '../../growth/units';
 import {
   editFieldDraft,
@@ -47,7 +48,7 @@ export function MeasureInput({
     onBlur: () => setIsFocused(false),
   };
   const unit = UNIT_SYMBOLS[units][measure];
-  const otherUnit = UNIT_SYMBOLS[units === 'SI' ? 'US' : 'SI'][measure];
+  const otherUnit = UNIT_SYMBOLS[getOtherUnitSystem(units)][measure];
   const unitProps = {
     accessibleName: `Switch ${INDICATOR_NOUNS[measure]} from ${unit} to ${otherUnit}`,
     onPress: () => onChange(toggleFieldUnits(draft, formatter.getDecimalSeparator())),

@@ -11,25 +11,21 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
 import { MeasureFields } from '../../components/measureFields/MeasureFields';
+import { SEX_OPTIONS, THEME_OPTIONS } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { createOptions, Segments } from '../../components/Segments';
+import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
 import { useRecordStore, useSetting } from '../../contexts/RecordsContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
-import { formatEntryCount, SEX_LABELS } from '../../growth/labels';
-import { SEXES } from '../../growth/types';
+import { formatEntryCount } from '../../growth/labels';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { deleteBaby } from '../../records/babyChanges';
 import { getDraftTheme } from '../../records/babyDraft';
 import type { Baby } from '../../records/schemas';
-import { THEME_LABELS, THEME_NAMES } from '../../styles/themes';
 import { BirthDateSection } from './BirthDateSection';
 import { GestationSection } from './GestationSection';
 import { useBabyForm } from './useBabyForm';
-
-const SEX_OPTIONS = createOptions(SEXES, SEX_LABELS);
-const THEME_OPTIONS = createOptions(THEME_NAMES, THEME_LABELS);
 
 export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string }>) {
   const navigation = useNavigation();

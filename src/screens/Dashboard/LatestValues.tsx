@@ -3,6 +3,7 @@ import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useDisplay } from '../../contexts/DisplayContext';
 import { formatCorrectedAge } from '../../growth/ageFormat';
 import { INDICATOR_LABELS } from '../../growth/labels';
 import type { GrowthSeries } from '../../growth/series';
@@ -25,14 +26,19 @@ function describeCorrection({ points, rows, context }: GrowthSeries): string | u
 
 export function LatestValues() {
   const series = useSeries(useCurrentBaby());
+  const { hasLargeText } = useDisplay();
   const correctionText = describeCorrection(series);
   return (
     <View role="group" aria-label="Latest values" style={styles.card}>
-      <View style={styles.cells}>
+      <View style={[styles.cells, hasLargeText && styles.wrappingCells]}>
         {INDICATORS.map((indicator, index) => {
           const point = series.points[indicator].at(-1);
+          const rowCellStyle = index === 0 ? styles.weightCell : styles.dividedCell;
           return (
-            <View key={indicator} style={[styles.cell, index > 0 && styles.dividedCell]}>
+            <View
+              key={indicator}
+              style={[styles.cell, hasLargeText ? styles.halfCell : rowCellStyle]}
+            >
               <AppText size="caption" color="softInk" {...TEXT_PROPS}>
                 {INDICATOR_LABELS[indicator]}
               </AppText>
@@ -59,7 +65,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.card,
   },
-  cells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
+  cells: { flexDirection: 'row' },
+  wrappingCells: { flexWrap: 'wrap', rowGap: SPACING.xs },
   cell: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 2 },
+  halfCell: { width: '50%' },
+  weightCell: { flexShrink: 1 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
 });

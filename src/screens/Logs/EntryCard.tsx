@@ -20,10 +20,14 @@ import { ValueLine } from './ValueLine';
 
 function ValueGrid({ points }: { points: SeriesPoint[] }) {
   const formatter = useFormatter();
+  const { hasLargeText } = useDisplay();
   return (
-    <View style={styles.grid}>
+    <View style={hasLargeText ? styles.wrappingGrid : styles.grid}>
       {points.map((point) => (
-        <View key={point.indicator} style={styles.cell}>
+        <View
+          key={point.indicator}
+          style={[styles.cell, point.indicator === 'weight' && styles.weightCell]}
+        >
           <AppText size="caption" color="softInk">
             {INDICATOR_LABELS[point.indicator]}
           </AppText>
@@ -80,6 +84,9 @@ export const EntryCard = memo(EntryCardContent, (previous, next) =>
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: SPACING.sm },
+  grid: { flexDirection: 'row', gap: SPACING.xs },
+  wrappingGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cell: { flexGrow: 1, alignItems: 'flex-start' },
+  // Pounds and ounces can take two lines.
+  weightCell: { flexShrink: 1 },
 });

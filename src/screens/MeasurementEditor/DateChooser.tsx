@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { Segments, type Option } from '../../components/Segments';
+import type { Option } from '../../components/options';
+import { Segments } from '../../components/Segments';
 import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';

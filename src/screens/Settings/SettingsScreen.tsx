@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { createOptions, THEME_OPTIONS } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { createOptions, Segments } from '../../components/Segments';
+import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useRecords } from '../../contexts/RecordsContext';
@@ -11,11 +12,9 @@ import { STANDARD_CHOICES, UNIT_SYSTEMS, type StandardChoice } from '../../growt
 import { useTryCommit } from '../../hooks/useTryCommit';
 import { updateSettings } from '../../records/records';
 import type { Settings } from '../../records/schemas';
-import { THEME_LABELS, THEME_NAMES } from '../../styles/themes';
 
 const EXAMPLE_WEIGHT_KG = 3.456;
 const UNIT_OPTIONS = createOptions(UNIT_SYSTEMS, { SI: 'SI (kg, cm)', US: 'US (lb, in)' });
-const THEME_OPTIONS = createOptions(THEME_NAMES, THEME_LABELS);
 const STANDARD_OPTIONS = createOptions(STANDARD_CHOICES, { auto: 'Auto', WHO: 'WHO', CDC: 'CDC' });
 
 const STANDARD_HINTS: Record<StandardChoice, string> = {
@@ -72,6 +71,13 @@ export function SettingsScreen() {
           onSelect={(theme) => changeSettings({ theme })}
         />
       </Section>
+      <Card>
+        <ListRow
+          icon="information-circle-outline"
+          title="About"
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
     </Screen>
   );
 }
