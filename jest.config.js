@@ -29,6 +29,7 @@ module.exports = {
       displayName: 'logic',
       roots: ['growth', 'records', 'reports', 'services'].map((name) => `<rootDir>/test/${name}`),
       testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns,
     },
     createPlatformProject('ios'),

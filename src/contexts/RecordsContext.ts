@@ -7,7 +7,7 @@ import { createRequiredContext } from './createRequiredContext';
 export const [RecordsContext, useRecordStore] =
   createRequiredContext<RecordStore>('RecordsContext');
 
-/** `selector` must return a primitive or an object that `records` already holds. */
+/** `selector` must return the identical value whenever it is given the same `records`. */
 export function useRecords<Selection>(selector: (records: Records) => Selection): Selection {
   const store = useRecordStore();
   return useSyncExternalStore(store.subscribe, () => selector(store.getRecords()));

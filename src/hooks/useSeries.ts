@@ -1,29 +1,30 @@
-import { useRecords, useSetting } from '../contexts/RecordsContext';
+import { useRecords } from '../contexts/RecordsContext';
 import { buildSeries, type GrowthSeries } from '../growth/series';
-import type { StandardChoice } from '../growth/types';
-import { getMeasurements } from '../records/records';
+import { getMeasurements, type Records } from '../records/records';
 import type { Baby, Measurement } from '../records/schemas';
 
-interface CacheEntry {
-  measurements: readonly Measurement[];
-  series: GrowthSeries;
-}
-
 /** Shared between components, so a change rebuilds a baby's series once. */
-const seriesCache = new WeakMap<Baby, CacheEntry>();
+const seriesCache = new WeakMap<
+  Baby,
+  { measurements: readonly Measurement[]; series: GrowthSeries }
+>();
 
-function getSeries(baby: Baby, measurements: readonly Measurement[], choice: StandardChoice) {
+/** Returns the series of `baby` on the default standard; the same object until an input changes. */
+export function selectSeries(records: Records, baby: Baby): GrowthSeries {
+  const measurements = getMeasurements(records, baby.id);
+  const { defaultSource } = records.settings;
   const cached = seriesCache.get(baby);
-  if (cached?.measurements === measurements && cached.series.context.standardChoice === choice) {
+  if (
+    cached?.measurements === measurements &&
+    cached.series.context.standardChoice === defaultSource
+  ) {
     return cached.series;
   }
-  const series = buildSeries(baby, measurements, choice);
+  const series = buildSeries(baby, measurements, defaultSource);
   seriesCache.set(baby, { measurements, series });
   return series;
 }
 
-/** Returns the series of `baby`, scored on the default standard. */
 export function useSeries(baby: Baby): GrowthSeries {
-  const measurements = useRecords((records) => getMeasurements(records, baby.id));
-  return getSeries(baby, measurements, useSetting('defaultSource'));
+  return useRecords((records) => selectSeries(records, baby));
 }

@@ -4,8 +4,10 @@ import { CurrentBabyContext } from '../contexts/CurrentBabyContext';
 import { useRecords } from '../contexts/RecordsContext';
 import { ThemeContext } from '../contexts/ThemeContext';
 import { findBaby } from '../records/records';
+import { ChartScreen } from '../screens/Chart/ChartScreen';
 import { DashboardHeader } from '../screens/Dashboard/DashboardHeader';
 import { LogsScreen } from '../screens/Logs/LogsScreen';
+import { StandardsScreen } from '../screens/Standards/StandardsScreen';
 import type { DashboardTabParams, RootStackParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -24,6 +26,8 @@ export function DashboardNavigator({ route }: StackScreenProps<RootStackParams, 
         <DashboardHeader />
         <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
           <Tabs.Screen name="Logs" component={LogsScreen} />
+          <Tabs.Screen name="Chart">{() => <ChartScreen key={baby.id} />}</Tabs.Screen>
+          <Tabs.Screen name="Standards">{() => <StandardsScreen key={baby.id} />}</Tabs.Screen>
         </Tabs.Navigator>
       </ThemeContext>
     </CurrentBabyContext>

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { useFormatter } from '../contexts/FormatterContext';
+import { INDICATOR_LABELS } from '../growth/labels';
+import type { Indicator } from '../growth/types';
+import { UNIT_SYMBOLS } from '../growth/units';
+import { AppText } from './AppText';
+
+export function ChartTitle({ indicator }: { indicator: Indicator }) {
+  const { units } = useFormatter().options;
+  return (
+    <AppText role="heading" weight="semibold" style={styles.title}>
+      {INDICATOR_LABELS[indicator]}{' '}
+      <AppText size="caption" color="softInk">
+        {UNIT_SYMBOLS[units][indicator]}
+      </AppText>
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1 },
+});

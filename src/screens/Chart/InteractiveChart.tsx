@@ -1,0 +1,114 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { ChartCanvas } from '../../components/ChartCanvas';
+import { IconButton } from '../../components/IconButton';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { getInitialWindow } from '../../reports/chart/ageWindow';
+import { describeChartPoint, summarizeChart } from '../../reports/chart/description';
+import { computeChartGeometry, type Size } from '../../reports/chart/geometry';
+import type { AgeWindow, ChartModel, ChartPoint } from '../../reports/chart/model';
+import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
+import { createChartGesture } from './chartGesture';
+import { PointTooltip } from './PointTooltip';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface InteractiveChartProps {
+  model: ChartModel;
+  size: Size;
+  currentAgeDays: number;
+}
+
+export function InteractiveChart({ model, size, currentAgeDays }: InteractiveChartProps) {
+  const baby = useCurrentBaby();
+  const formatter = useFormatter();
+  const openEditor = useMeasurementEditor();
+  const [adjustedWindow, setAdjustedWindow] = useState<AgeWindow>();
+  const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
+
+  // Another measure, standard or set of entries is framed afresh.
+  const [renderedModel, setRenderedModel] = useState(model);
+  if (renderedModel !== model) {
+    setRenderedModel(model);
+    setAdjustedWindow(undefined);
+    setSelectedPoint(undefined);
+  }
+
+  const { units } = formatter.options;
+  const geometry = useMemo(
+    () =>
+      computeChartGeometry(
+        model,
+        adjustedWindow ?? getInitialWindow(model, currentAgeDays),
+        size,
+        units,
+      ),
+    [model, adjustedWindow, currentAgeDays, size, units],
+  );
+  const summary = useMemo(
+    () => summarizeChart(model, baby.name, formatter),
+    [model, baby.name, formatter],
+  );
+  const gesture = createChartGesture(geometry, {
+    setWindow: setAdjustedWindow,
+    selectPoint: setSelectedPoint,
+  });
+  const selectedPosition = geometry.childLine.find(
+    ({ point, isVisible }) => isVisible && point === selectedPoint,
+  );
+  const description = selectedPoint && describeChartPoint(model, selectedPoint, formatter);
+  const selectedIndex = selectedPoint ? model.points.indexOf(selectedPoint) : -1;
+
+  function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
+    const previousIndex = selectedPoint ? selectedIndex - 1 : model.points.length - 1;
+    const nextIndex = nativeEvent.actionName === 'increment' ? selectedIndex + 1 : previousIndex;
+    setAdjustedWindow(undefined);
+    setSelectedPoint(model.points[nextIndex] ?? selectedPoint);
+  }
+
+  return (
+    <>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          accessible
+          accessibilityRole="adjustable"
+          aria-label={summary}
+          aria-valuemin={0}
+          aria-valuemax={model.points.length}
+          aria-valuenow={selectedIndex + 1}
+          aria-valuetext={
+            description ? `${description.headline}, ${description.detail}` : 'No point selected'
+          }
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={stepSelection}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          <ChartCanvas geometry={geometry} />
+        </View>
+      </GestureDetector>
+      {adjustedWindow && (
+        <IconButton
+          icon="scan-outline"
+          label="Reset zoom"
+          onPress={() => setAdjustedWindow(undefined)}
+          style={styles.resetButton}
+        />
+      )}
+      {selectedPosition && description && (
+        <PointTooltip
+          position={selectedPosition}
+          chartSize={size}
+          description={description}
+          onEdit={() => openEditor(baby.id, selectedPosition.point.source.entry.id)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  resetButton: { position: 'absolute', top: 0, left: 42 },
+});

@@ -1,0 +1,50 @@
+import type { Dispatch, SetStateAction } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { panWindow, zoomWindow } from '../../reports/chart/ageWindow';
+import { findNearestPoint, type ChartGeometry } from '../../reports/chart/geometry';
+import type { AgeWindow, ChartPoint } from '../../reports/chart/model';
+
+const PAN_ACTIVATION_DISTANCE = 8;
+const TAP_RADIUS = 32;
+
+interface ChartGestureHandlers {
+  /** Undefined resets the window. */
+  setWindow: Dispatch<SetStateAction<AgeWindow | undefined>>;
+  selectPoint(point: ChartPoint | undefined): void;
+}
+
+/** Pan and pinch move the age window, a tap selects a point, and a double tap resets. */
+export function createChartGesture(
+  geometry: ChartGeometry,
+  { setWindow, selectPoint }: ChartGestureHandlers,
+) {
+  const { plot, window, model } = geometry;
+  const plotWidth = plot.right - plot.left;
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+    .onChange(({ changeX }) =>
+      setWindow((current = window) => panWindow(current, -changeX / plotWidth, model.bounds)),
+    );
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX }) =>
+      setWindow((current = window) =>
+        zoomWindow(current, scaleChange, (focalX - plot.left) / plotWidth, model.bounds),
+      ),
+    );
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(PAN_ACTIVATION_DISTANCE)
+    .onStart((position) => selectPoint(findNearestPoint(geometry, position, TAP_RADIUS)));
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDelay(300)
+    .maxDistance(TAP_RADIUS / 2)
+    .onStart(() => setWindow(undefined));
+
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Simultaneous(tap, doubleTap));
+}
