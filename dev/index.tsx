@@ -9,6 +9,8 @@ import { generateFamily } from './samples/generateFamily';
 import { SAMPLE_FAMILY } from './samples/profiles';
 import { serializeRecords } from './samples/serializeRecords';
 import { standInDateTimePicker } from './standIns/dateTimePicker';
+import { standInFiles } from './standIns/files';
+import { MailPreview, standInMailer } from './standIns/mailer';
 import { createMemoryStorage } from './standIns/memoryStorage';
 
 async function createSampleStorage() {
@@ -22,11 +24,17 @@ async function startApp() {
     storage: isSample ? await createSampleStorage() : AsyncStorage,
     dateTimePicker: standInDateTimePicker,
     haptics: { playFeedback: () => undefined },
+    files: standInFiles,
+    mailer: standInMailer,
+    // The real capture works in a browser, through a large library that only the browser needs.
+    captureView: async (viewRef) =>
+      (await import('../src/services/device/viewCapture')).captureView(viewRef),
     createId: randomUUID,
   };
   registerRootComponent(() => (
     <PhoneFrame>
       <App services={services} />
+      <MailPreview />
     </PhoneFrame>
   ));
 }

@@ -1,10 +1,10 @@
-import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { useOverlay } from '../contexts/OverlayContext';
 import { useToday } from '../contexts/TodayContext';
 import { formatAge } from '../growth/ageFormat';
 import type { Baby } from '../records/schemas';
 import { Avatar } from './Avatar';
-import { Card, Divider } from './Card';
+import { ListCard } from './Card';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
@@ -32,20 +32,18 @@ export function BabyChooserSheet({
 
   return (
     <Sheet title={title}>
-      <Card>
-        {babies.map((baby, index) => (
-          <Fragment key={baby.id}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={baby.name}
-              subtitle={formatAge(baby.birthDate, today)}
-              leading={<Avatar baby={baby} />}
-              trailing={renderTrailing?.(baby)}
-              onPress={() => selectBaby(baby)}
-            />
-          </Fragment>
+      <ListCard>
+        {babies.map((baby) => (
+          <ListRow
+            key={baby.id}
+            title={baby.name}
+            subtitle={formatAge(baby.birthDate, today)}
+            leading={<Avatar baby={baby} />}
+            trailing={renderTrailing?.(baby)}
+            onPress={() => selectBaby(baby)}
+          />
         ))}
-      </Card>
+      </ListCard>
       {children}
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { COLORS } from '../styles/themes';
 import { RADII, SPACING } from '../styles/tokens';
@@ -6,8 +7,17 @@ export function Card({ isPadded, style, ...viewProps }: ViewProps & { isPadded?:
   return <View {...viewProps} style={[styles.card, isPadded && styles.padded, style]} />;
 }
 
-export function Divider() {
-  return <View style={styles.divider} />;
+/** A card with a divider between its children. */
+export function ListCard({ children }: PropsWithChildren) {
+  return (
+    <Card>
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} style={index > 0 && styles.dividedRow}>
+          {child}
+        </View>
+      ))}
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -19,5 +29,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   padded: { padding: SPACING.lg, gap: SPACING.md },
-  divider: { height: 1, backgroundColor: COLORS.border },
+  dividedRow: { borderTopWidth: 1, borderTopColor: COLORS.border },
 });

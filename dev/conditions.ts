@@ -1,0 +1,20 @@
+import { ObservableValue } from '../src/services/observableValue';
+
+/** The device conditions that the dev panel can simulate. The first of each is the default. */
+export const CONDITION_CHOICES = {
+  dropbox: ['online', 'offline', '401', 'slow'],
+  notifications: ['allowed', 'denied', 'failing'],
+  mail: ['iOS', 'Android', 'none'],
+  storage: ['working', 'full'],
+} as const;
+
+export type Conditions = {
+  [Name in keyof typeof CONDITION_CHOICES]: (typeof CONDITION_CHOICES)[Name][number];
+};
+
+export const conditions = new ObservableValue<Conditions>({
+  dropbox: 'online',
+  notifications: 'allowed',
+  mail: 'iOS',
+  storage: 'working',
+});
