@@ -1,8 +1,8 @@
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 const FRACTION_PATTERN = /^(?:(\d+)[\s-]+)?(\d+)[/⁄](\d+)$/;
 
-/** Regional number pads emit these Arabic, Persian, Devanagari and Bengali digits. */
-const REGIONAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯';
+/** Regional keyboards emit these Arabic, Persian, Devanagari, Bengali and full-width digits. */
+const REGIONAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯０１２３４５６７８９';
 const REGIONAL_DIGIT_PATTERN = new RegExp(`[${REGIONAL_DIGITS}]`, 'g');
 
 function normalizeNumberText(text: string): string {

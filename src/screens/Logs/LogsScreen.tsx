@@ -2,16 +2,20 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { createOptions } from '../../components/options';
 import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useSetting } from '../../contexts/RecordsContext';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useSeries } from '../../hooks/useSeries';
 import { useTryCommit } from '../../hooks/useTryCommit';
 import { updateSettings } from '../../records/records';
 import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
+import { ExportSheet } from '../Export/ExportSheet';
+import { useCsvImport } from '../Import/useCsvImport';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 import { EntryActionsContext } from './EntryActionsContext';
 import { LogList } from './LogList';
@@ -37,6 +41,8 @@ export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
   const grouping = useSetting('logGrouping');
   const tryCommit = useTryCommit();
   const openEditor = useMeasurementEditor();
+  const openOverlay = useOpenOverlay();
+  const importCsv = useCsvImport(baby);
   const deleteEntry = useDeleteEntry();
   const highlightedEntryId = useHighlightedEntryId(route.params?.savedEntry);
   const entryActions = useMemo(
@@ -55,6 +61,7 @@ export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
           message="Log today’s weight, height or head size, or start from an earlier date."
         >
           <Button label="Log the first one" icon="add" onPress={() => openEditor(baby.id)} />
+          <Button label="Import a CSV file" variant="plain" onPress={importCsv} />
         </EmptyState>
       </TabScrollView>
     );
@@ -71,6 +78,12 @@ export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
             tryCommit((records) => updateSettings(records, { logGrouping }))
           }
           style={styles.segments}
+        />
+        <IconButton icon="download-outline" label="Import" onPress={importCsv} />
+        <IconButton
+          icon="share-outline"
+          label="Export"
+          onPress={() => openOverlay(<ExportSheet baby={baby} />)}
         />
       </View>
       <EntryActionsContext value={entryActions}>

@@ -11,6 +11,7 @@ import { MEASURES } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import { getEntryDateError } from '../../records/entryValidation';
 import { saveMeasurement } from '../../records/measurementChanges';
+import { normalizeNote } from '../../records/note';
 import { hasAnyValue, type Baby, type Measurement } from '../../records/schemas';
 
 /** The Measurement Editor's input, its live preview and its save. */
@@ -58,7 +59,7 @@ export function useEntryForm(initialBaby: Baby, storedEntry: Measurement | undef
       babyId: baby.id,
       date,
       ...fields.values,
-      note: note.trim() || undefined,
+      note: normalizeNote(note),
       createdAt: storedEntry?.createdAt ?? now,
       updatedAt: now,
     };

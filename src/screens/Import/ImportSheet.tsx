@@ -1,0 +1,131 @@
+import { useMemo, useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useOverlay } from '../../contexts/OverlayContext';
+import { useRecordStore } from '../../contexts/RecordsContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useToday } from '../../contexts/TodayContext';
+import { formatCount, formatEntryCount } from '../../growth/labels';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { selectSeries } from '../../hooks/useSeries';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { detectColumnRoles, reassignColumn } from '../../records/csv/columns';
+import { hasOpenQuestion, planImport, type ImportPlan } from '../../records/csv/importPlan';
+import type { ImportAnswers } from '../../records/csv/readRows';
+import type { Table } from '../../records/csv/table';
+import type { ColumnRole } from '../../records/csv/vocabulary';
+import { MAX_MEASUREMENTS } from '../../records/limits';
+import { addMeasurements, deleteMeasurements } from '../../records/measurementChanges';
+import { countMeasurements, getMeasurements } from '../../records/records';
+import type { Baby } from '../../records/schemas';
+import { ColumnList } from './ColumnList';
+import { PlanPreview } from './PlanPreview';
+import { QuestionList } from './QuestionList';
+
+function getButtonLabel(
+  { entries, skippedRows, questions }: ImportPlan,
+  answers: ImportAnswers,
+): string {
+  if (hasOpenQuestion(questions, answers)) return 'Answer to continue';
+  if (entries.length === 0) return 'Nothing to import';
+  const label = `Import ${formatEntryCount(entries.length)}`;
+  return skippedRows.length > 0
+    ? `${label}, skip ${formatCount(skippedRows.length, 'row')}`
+    : label;
+}
+
+interface ImportSheetProps {
+  baby: Baby;
+  fileName: string;
+  table: Table;
+}
+
+export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
+  const store = useRecordStore();
+  const { createId, haptics } = useServices();
+  const { closeOverlay } = useOverlay();
+  const formatter = useFormatter();
+  const today = useToday();
+  const showToast = useShowToast();
+  const tryCommit = useTryCommit();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const [roles, setRoles] = useState(() => detectColumnRoles(table));
+  const [answers, setAnswers] = useState<ImportAnswers>({});
+  // Only this sheet can change the records while it is open, and it closes when it has.
+  const [records] = useState(store.getRecords);
+  const [series] = useState(() => selectSeries(records, baby));
+
+  const plan = useMemo(() => {
+    const capacity = MAX_MEASUREMENTS - countMeasurements(records);
+    return planImport(table, roles, answers, {
+      baby,
+      measurements: getMeasurements(records, baby.id),
+      capacity,
+      today,
+      formatter,
+    });
+  }, [table, roles, answers, baby, records, today, formatter]);
+
+  function assignColumn(columnIndex: number, role: ColumnRole) {
+    if (role === 'child' || roles[columnIndex] === 'child')
+      setAnswers({ ...answers, child: undefined });
+    setRoles(reassignColumn(roles, columnIndex, role));
+  }
+
+  async function importEntries() {
+    const now = new Date().toISOString();
+    const measurements = plan.entries.map(({ date, weightKg, heightCm, headCm, note }) => {
+      return {
+        id: createId(),
+        babyId: baby.id,
+        date,
+        weightKg,
+        heightCm,
+        headCm,
+        note,
+        createdAt: now,
+        updatedAt: now,
+      };
+    });
+    await store.commitChange((current) => addMeasurements(current, baby.id, measurements));
+    haptics.playFeedback('success');
+    closeOverlay();
+
+    const importedIds = measurements.map(({ id }) => id);
+    const undoImport = () =>
+      tryCommit((current) => deleteMeasurements(current, baby.id, importedIds));
+    showToast({
+      message: `Imported ${formatEntryCount(importedIds.length)}`,
+      action: { label: 'Undo', onPress: undoImport },
+    });
+  }
+
+  const footer = (
+    <>
+      <Banner tone="notice" message={plan.problem} />
+      <Banner tone="error" message={errorMessage} />
+      <Button
+        label={getButtonLabel(plan, answers)}
+        disabled={plan.entries.length === 0}
+        isBusy={runningTaskName === 'import'}
+        onPress={() => runTask(importEntries, 'import')}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title="Import preview" subtitle={`${fileName} · for ${baby.name}`} footer={footer}>
+      <QuestionList questions={plan.questions} answers={answers} onChange={setAnswers} />
+      <PlanPreview plan={plan} series={series} />
+      <ColumnList
+        table={table}
+        roles={roles}
+        isInitiallyExpanded={plan.problem !== undefined}
+        onAssign={assignColumn}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { detectColumnRoles } from '../../src/records/csv/columns';
+import { planImport } from '../../src/records/csv/importPlan';
+import { parseTable } from '../../src/records/csv/table';
+import { createBaby, SI_FORMATTER } from './builders';
+
+export function planCsv(text: string, { roles = undefined, answers = {}, ...target } = {}) {
+  const table = parseTable(text);
+  const defaults = {
+    baby: createBaby(),
+    measurements: [],
+    capacity: 20_000,
+    today: '2027-01-08',
+    formatter: SI_FORMATTER,
+  };
+  return planImport(table, roles ?? detectColumnRoles(table), answers, { ...defaults, ...target });
+}
