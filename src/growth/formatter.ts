@@ -1,6 +1,7 @@
-import { countDaysBetween, type CalendarDate } from './calendarDate';
+import { countDaysBetween, toCalendarDate, type CalendarDate } from './calendarDate';
 import { formatLocaleDate, formatLocaleNumber, type DateStyle } from './localeFormat';
 import type { Score } from './score';
+import { toTimeOfDay, type TimeOfDay } from './timeOfDay';
 import type { Indicator, UnitSystem } from './types';
 import {
   convertFromSi,
@@ -55,9 +56,22 @@ export class Formatter {
   }
 
   /** Omits the year for dates within six months of `today`, where it is unambiguous. */
-  formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  formatShortDate(
+    date: CalendarDate,
+    today: CalendarDate,
+    nearStyle: DateStyle = 'monthDay',
+  ): string {
     const isNear = Math.abs(countDaysBetween(date, today)) <= 183;
-    return this.formatDate(date, isNear ? 'monthDay' : 'monthDayYear');
+    return this.formatDate(date, isNear ? nearStyle : 'monthDayYear');
+  }
+
+  formatTime(time: TimeOfDay): string {
+    return formatLocaleDate(this.options.locale, `2000-01-01T${time}:00Z`, 'time');
+  }
+
+  /** The date and time of `instant` in the device's time zone. */
+  formatInstant(instant: Date): string {
+    return `${this.formatDate(toCalendarDate(instant))}, ${this.formatTime(toTimeOfDay(instant))}`;
   }
 
   formatValueParts(indicator: Indicator, siValue: number): ValuePart[] {

@@ -1,4 +1,3 @@
-import type { CalendarDate } from './calendarDate';
 import { roundToDecimals } from './units';
 
 const DATE_STYLES = {
@@ -6,6 +5,7 @@ const DATE_STYLES = {
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
   monthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
   monthYear: { year: 'numeric', month: 'long' },
+  time: { hour: 'numeric', minute: '2-digit' },
   long: { year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -29,9 +29,9 @@ export function formatLocaleNumber(locale: string, value: number, decimals: numb
   return getOrCreate(numberFormats, `${locale}/${decimals}`, createFormat).format(rounded);
 }
 
-export function formatLocaleDate(locale: string, date: CalendarDate, style: DateStyle): string {
-  // `date` parses as UTC midnight, so formatting in UTC is independent of the device's time zone.
+/** Formats `isoText`, a date or a UTC timestamp, as written: the device's time zone has no effect. */
+export function formatLocaleDate(locale: string, isoText: string, style: DateStyle): string {
   const createFormat = () =>
     new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
-  return getOrCreate(dateFormats, `${locale}/${style}`, createFormat).format(new Date(date));
+  return getOrCreate(dateFormats, `${locale}/${style}`, createFormat).format(new Date(isoText));
 }

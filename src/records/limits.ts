@@ -2,6 +2,8 @@ import type { Measure } from '../growth/types';
 
 export const MAX_BABIES = 50;
 export const MAX_MEASUREMENTS = 20_000;
+/** Each reminder needs at least one of the 64 pending notifications that iOS allows. */
+export const MAX_REMINDERS = 60;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_NAME_LENGTH = 40;

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { ObservableValue } from '../services/observableValue';
+
+export function useObservable<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.subscribe, observable.getValue);
+}

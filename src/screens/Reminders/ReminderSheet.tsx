@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { CountField } from '../../components/CountField';
+import { IconButton } from '../../components/IconButton';
+import { PickerField } from '../../components/PickerField';
+import { Section } from '../../components/Section';
+import { Select } from '../../components/Select';
+import { Sheet } from '../../components/Sheet';
+import { useDateTimePicker } from '../../components/useDateTimePicker';
+import { useControllers } from '../../contexts/ControllersContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useOverlay } from '../../contexts/OverlayContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { parseNumber } from '../../growth/parseNumber';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { REMINDER_INTERVAL_RANGE } from '../../records/limits';
+import { deleteReminder, saveReminder } from '../../records/reminderChanges';
+import { ReminderSchema, type Reminder } from '../../records/schemas';
+
+const CUSTOM_INTERVAL = 'custom';
+const INTERVAL_OPTIONS = [
+  { value: '7', label: 'Weekly' },
+  { value: '30', label: 'Monthly (30 days)' },
+  { value: CUSTOM_INTERVAL, label: 'Custom' },
+];
+const INTERVAL_ERROR = `Enter whole days from ${REMINDER_INTERVAL_RANGE.min} to ${REMINDER_INTERVAL_RANGE.max}.`;
+
+function createDraft({ intervalDays, time, startDate }: Reminder) {
+  const daysText = String(intervalDays);
+  const isPreset = INTERVAL_OPTIONS.some(({ value }) => value === daysText);
+  return { interval: isPreset ? daysText : CUSTOM_INTERVAL, daysText, time, startDate };
+}
+
+export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?: boolean }) {
+  const { store, reminderSync } = useControllers();
+  const { haptics } = useServices();
+  const { closeOverlay } = useOverlay();
+  const formatter = useFormatter();
+  const confirm = useConfirm();
+  const showToast = useShowToast();
+  const tryCommit = useTryCommit();
+  const { pickDate, pickTime } = useDateTimePicker();
+  const { runTask, errorMessage } = useAsyncTask();
+  const [draft, setDraft] = useState(() => createDraft(reminder));
+  const updateDraft = (changes: Partial<typeof draft>) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  const { time, startDate } = draft;
+  const intervalDays = parseNumber(
+    draft.interval === CUSTOM_INTERVAL ? draft.daysText : draft.interval,
+  );
+  const result = v.safeParse(ReminderSchema, { ...reminder, intervalDays, time, startDate });
+
+  async function saveAndClose() {
+    if (!result.success) return haptics.playFeedback('error');
+    await store.commitChange((records) => saveReminder(records, result.output));
+    haptics.playFeedback('success');
+    closeOverlay();
+    showToast({ message: 'Reminder saved' });
+    await reminderSync.syncNotifications({ shouldRequestPermission: true });
+  }
+
+  async function deleteAndClose() {
+    await store.commitChange((records) => deleteReminder(records, reminder.id));
+    closeOverlay();
+    const undoDelete = () => tryCommit((records) => saveReminder(records, reminder));
+    showToast({ message: 'Reminder deleted', action: { label: 'Undo', onPress: undoDelete } });
+  }
+
+  async function requestClose() {
+    const isDirty = JSON.stringify(draft) !== JSON.stringify(createDraft(reminder));
+    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) closeOverlay();
+  }
+
+  return (
+    <Sheet
+      title={isNew ? 'New reminder' : 'Edit reminder'}
+      headerAction={
+        !isNew && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete reminder"
+            variant="plain"
+            onPress={() => runTask(deleteAndClose)}
+          />
+        )
+      }
+      onDismiss={requestClose}
+      footer={
+        <>
+          <Banner tone="error" message={errorMessage} />
+          <Button label="Save" onPress={() => runTask(saveAndClose)} />
+        </>
+      }
+    >
+      <Section label="How often" error={result.success ? undefined : INTERVAL_ERROR}>
+        <Select
+          label="Repeat"
+          options={INTERVAL_OPTIONS}
+          value={draft.interval}
+          onSelect={(interval) => updateDraft({ interval })}
+        />
+        {draft.interval === CUSTOM_INTERVAL && (
+          <CountField
+            label="Days between reminders"
+            unit="days apart"
+            value={draft.daysText}
+            onChangeText={(daysText) => updateDraft({ daysText })}
+          />
+        )}
+      </Section>
+      <Section label="Time">
+        <PickerField
+          label="Time"
+          icon="time-outline"
+          valueText={formatter.formatTime(time)}
+          onPress={async () => updateDraft({ time: (await pickTime('Time', time)) ?? time })}
+        />
+      </Section>
+      <Section label="Start date">
+        <PickerField
+          label="Start date"
+          icon="calendar-outline"
+          valueText={formatter.formatDate(startDate, 'long')}
+          onPress={async () =>
+            updateDraft({ startDate: (await pickDate('Start date', startDate)) ?? startDate })
+          }
+        />
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { AddCard } from '../../components/AddCard';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { TabScrollView } from '../../components/TabScrollView';
+import { Toggle } from '../../components/Toggle';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useOpenOverlay } from '../../contexts/OverlayContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useNow, useToday } from '../../contexts/TodayContext';
+import { addDays } from '../../growth/calendarDate';
+import { getRelativeDayName } from '../../growth/formatter';
+import { useRecords } from '../../hooks/useRecords';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { saveReminder } from '../../records/reminderChanges';
+import { getNextReminderDate } from '../../records/reminderPlan';
+import type { Reminder } from '../../records/schemas';
+import { DeliveryBanner } from './DeliveryBanner';
+import { ReminderSheet } from './ReminderSheet';
+
+const INTERVAL_NAMES: Partial<Record<number, string>> = { 1: 'day', 7: 'week' };
+
+function ReminderCard({ reminder }: { reminder: Reminder }) {
+  const formatter = useFormatter();
+  const today = useToday();
+  const openOverlay = useOpenOverlay();
+  const tryCommit = useTryCommit();
+  const interval = INTERVAL_NAMES[reminder.intervalDays] ?? `${reminder.intervalDays} days`;
+  const title = `Every ${interval}, ${formatter.formatTime(reminder.time)}`;
+  const nextDate = getNextReminderDate(reminder, useNow());
+  const nextDateText =
+    getRelativeDayName(nextDate, today) ??
+    formatter.formatShortDate(nextDate, today, 'weekdayMonthDay');
+  const setEnabled = (enabled: boolean) =>
+    tryCommit((records) => saveReminder(records, { ...reminder, enabled }));
+  return (
+    <Card>
+      <ListRow
+        icon="alarm-outline"
+        title={title}
+        subtitle={reminder.enabled ? `Next: ${nextDateText}` : 'Paused'}
+        trailing={<Toggle label={title} isOn={reminder.enabled} onChange={setEnabled} />}
+        onPress={() => openOverlay(<ReminderSheet reminder={reminder} />)}
+      />
+    </Card>
+  );
+}
+
+export function RemindersScreen() {
+  const baby = useCurrentBaby();
+  const { createId } = useServices();
+  const today = useToday();
+  const openOverlay = useOpenOverlay();
+  const reminders = useRecords((records) => records.reminders).filter(
+    ({ babyId }) => babyId === baby.id,
+  );
+
+  function addReminder() {
+    const reminder = {
+      id: createId(),
+      babyId: baby.id,
+      intervalDays: 7,
+      time: '09:00',
+      startDate: addDays(today, 1),
+      enabled: true,
+    };
+    openOverlay(<ReminderSheet reminder={reminder} isNew />);
+  }
+
+  return (
+    <TabScrollView>
+      <DeliveryBanner hasEnabledReminder={reminders.some(({ enabled }) => enabled)} />
+      {reminders.map((reminder) => (
+        <ReminderCard key={reminder.id} reminder={reminder} />
+      ))}
+      {reminders.length > 0 ? (
+        <AddCard label="Add a reminder" onPress={addReminder} />
+      ) : (
+        <EmptyState
+          title="No reminders yet"
+          message={`Get a nudge to measure ${baby.name} every week, every month or as often as you like.`}
+        >
+          <Button label="Add a reminder" icon="add" onPress={addReminder} />
+        </EmptyState>
+      )}
+    </TabScrollView>
+  );
+}

@@ -1,0 +1,49 @@
+import { saveReminder } from '../../src/records/reminderChanges';
+import { ReminderSync } from '../../src/services/reminderSync';
+import { createBaby, createRecords, createReminder } from '../support/builders';
+import { createTestScheduler } from '../support/testServices';
+
+const baby = createBaby();
+const reminder = createReminder(baby, { intervalDays: 3, startDate: '2026-02-01' });
+
+let records;
+let scheduler;
+let sync: ReminderSync;
+
+beforeEach(async () => {
+  records = createRecords([[baby, []]], { reminders: [reminder] });
+  scheduler = createTestScheduler();
+  sync = new ReminderSync(scheduler, () => records);
+  await sync.syncNotifications();
+});
+
+test('an edit leaves no old notification', async () => {
+  records = saveReminder(records, { ...reminder, intervalDays: 1 });
+  await sync.syncNotifications();
+  expect([...scheduler.pending.keys()]).toEqual([`${reminder.id}:repeating`]);
+});
+
+test('a scheduling failure is reported', async () => {
+  scheduler.schedule.mockRejectedValueOnce(new Error('Alarm limit'));
+  await sync.syncNotifications();
+  expect(sync.status.getValue()).toBe('failed');
+});
+
+test('one failure does not stop the other notifications', async () => {
+  scheduler.schedule.mockRejectedValueOnce(new Error('Alarm limit'));
+  scheduler.pending.clear();
+  await sync.syncNotifications();
+  expect(scheduler.pending.size).toBe(59);
+});
+
+test('a failed rebuild keeps the notifications that are still planned', async () => {
+  scheduler.schedule.mockRejectedValue(new Error('Unavailable'));
+  await sync.syncNotifications();
+  expect(scheduler.pending.size).toBe(60);
+});
+
+test('notifications that the device already lists are scheduled again', async () => {
+  scheduler.schedule.mockClear();
+  await sync.syncNotifications();
+  expect(scheduler.schedule).toHaveBeenCalledTimes(60);
+});
