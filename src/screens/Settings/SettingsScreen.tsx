@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../components/Card';
+import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { createOptions, THEME_OPTIONS } from '../../components/options';
 import { Screen } from '../../components/Screen';
@@ -7,11 +7,12 @@ import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { useRecords } from '../../contexts/RecordsContext';
 import { STANDARD_CHOICES, UNIT_SYSTEMS, type StandardChoice } from '../../growth/types';
+import { useRecords } from '../../hooks/useRecords';
 import { useTryCommit } from '../../hooks/useTryCommit';
 import { updateSettings } from '../../records/records';
 import type { Settings } from '../../records/schemas';
+import { PasscodeSection } from './PasscodeSection';
 
 const EXAMPLE_WEIGHT_KG = 3.456;
 const UNIT_OPTIONS = createOptions(UNIT_SYSTEMS, { SI: 'SI (kg, cm)', US: 'US (lb, in)' });
@@ -44,7 +45,7 @@ export function SettingsScreen() {
           <ListRow
             icon="scale-outline"
             title="Precise weights"
-            subtitle={`Show ${preciseFormatter.formatValue('weight', EXAMPLE_WEIGHT_KG)}, unrounded`}
+            subtitle={`Such as ${preciseFormatter.formatValue('weight', EXAMPLE_WEIGHT_KG)}`}
             trailing={
               <Toggle
                 label="Precise weights"
@@ -71,13 +72,20 @@ export function SettingsScreen() {
           onSelect={(theme) => changeSettings({ theme })}
         />
       </Section>
-      <Card>
+      <PasscodeSection />
+      <ListCard>
+        <ListRow
+          icon="cloud-upload-outline"
+          title="Backup"
+          subtitle="Dropbox or a file"
+          onPress={() => navigation.navigate('Backup')}
+        />
         <ListRow
           icon="information-circle-outline"
           title="About"
           onPress={() => navigation.navigate('About')}
         />
-      </Card>
+      </ListCard>{' '}
     </Screen>
   );
 }

@@ -1,0 +1,105 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { useControllers } from '../../contexts/ControllersContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import type { LockState } from '../../services/passcodeLock';
+import { COLORS } from '../../styles/themes';
+import { RADII, SPACING } from '../../styles/tokens';
+import { PasscodePad, WRONG_PASSCODE_MESSAGE } from './PasscodePad';
+
+function LockBadge() {
+  return (
+    <View style={styles.badge}>
+      <Icon name="lock-closed" size={26} />
+    </View>
+  );
+}
+
+function UnlockForm() {
+  const { lock } = useControllers();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const submitPasscode = async (passcode: string) =>
+    (await lock.verifyPasscode(passcode)) ? undefined : WRONG_PASSCODE_MESSAGE;
+
+  if (isHelpOpen) {
+    return (
+      <Card isPadded>
+        <EmptyState
+          title="Forgot your passcode?"
+          message="It can’t be reset. The only way back in is to delete Inchling and install it again, which erases the records on this phone. You can then restore a backup from Dropbox or a file."
+        >
+          <Button label="Back to the passcode" onPress={() => setIsHelpOpen(false)} />
+        </EmptyState>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <LockBadge />
+      <PasscodePad prompt="Enter your passcode" isOnGradient onSubmit={submitPasscode} />
+      <Button label="Forgot?" variant="plain" onPress={() => setIsHelpOpen(true)} />
+    </>
+  );
+}
+
+export function LockScreen({ status }: Pick<LockState, 'status'>) {
+  const { lock } = useControllers();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  // The keyboard would stay above the lock, and the back button would act on the screens below it.
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(() => BackHandler.exitApp());
+
+  return (
+    <LinearGradient
+      colors={[theme.headerStart, theme.headerEnd, theme.tint]}
+      style={StyleSheet.absoluteFill}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: insets.top + SPACING.sm, paddingBottom: insets.bottom + SPACING.sm },
+        ]}
+      >
+        {status === 'covered' && <LockBadge />}
+        {status === 'locked' && <UnlockForm />}
+        {status === 'unreadable' && (
+          <Card isPadded>
+            <EmptyState
+              title="Inchling stays locked"
+              message="The phone’s secure storage couldn’t be read. Your records are untouched. If trying again doesn’t help, restart the phone."
+            >
+              <Button label="Try again" onPress={() => lock.loadPasscode()} />
+            </EmptyState>
+          </Card>
+        )}
+      </ScrollView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  badge: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.card,
+  },
+});

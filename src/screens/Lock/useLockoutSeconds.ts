@@ -1,0 +1,25 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useControllers } from '../../contexts/ControllersContext';
+import { useObservable } from '../../hooks/useObservable';
+
+const POLL_INTERVAL_MS = 250;
+
+function subscribeToTicks(onTick: () => void) {
+  const timer = setInterval(onTick, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Returns the whole seconds left of the passcode lockout, or 0. */
+export function useLockoutSeconds(): number {
+  const { lock } = useControllers();
+  const { lockoutEndsAt } = useObservable(lock.state);
+  const seconds = useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.ceil((lockoutEndsAt - performance.now()) / 1000)),
+  );
+
+  useEffect(() => {
+    // If this write fails, the only effect is that a relaunch repeats the lockout.
+    if (seconds === 0) lock.clearExpiredLockout().catch(() => undefined);
+  }, [lock, seconds]);
+  return seconds;
+}
