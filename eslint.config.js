@@ -51,6 +51,9 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
   expoConfig,
   prettierConfig,
+  {
+    rules: { 'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }] },
+  },
   ...layerConfigs,
   {
     files: ['App.tsx'],

@@ -1,15 +1,20 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS } from '../src/styles/themes';
+import { DevPanel } from './DevPanel';
 
 const MIN_FRAMED_WINDOW_WIDTH = 900;
 
 /** Shows `children` at phone size on a wide window, and at full size on a phone or tablet. */
-export function PhoneFrame({ children }: PropsWithChildren) {
+export function PhoneFrame({
+  isPanelForced,
+  children,
+}: PropsWithChildren<{ isPanelForced: boolean }>) {
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
   return (
     <View role="main" style={styles.window}>
       <View style={[styles.screen, isFramed && styles.framedScreen]}>{children}</View>
+      {(isFramed || isPanelForced) && <DevPanel />}
     </View>
   );
 }

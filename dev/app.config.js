@@ -1,3 +1,9 @@
 const { name, slug, version } = require('../app.config');
 
-module.exports = { name, slug, version, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+  web: { favicon: require.resolve('../assets/favicon.png') },
+};

@@ -18,3 +18,9 @@ export const conditions = new ObservableValue<Conditions>({
   mail: 'iOS',
   storage: 'working',
 });
+
+/** Also signals a return to the foreground, as when the user comes back from system settings. */
+export function updateConditions(changes: Partial<Conditions>): void {
+  conditions.setValue({ ...conditions.getValue(), ...changes });
+  document.dispatchEvent(new Event('visibilitychange'));
+}

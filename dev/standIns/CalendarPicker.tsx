@@ -90,7 +90,14 @@ export function CalendarPicker({
       </View>
       <View style={styles.grid}>
         {WEEKDAY_NAMES.map((name) => (
-          <AppText key={name} size="caption" color="softInk" align="center" style={styles.weekday}>
+          <AppText
+            key={name}
+            allowFontScaling={false}
+            size="caption"
+            color="softInk"
+            align="center"
+            style={styles.weekday}
+          >
             {name}
           </AppText>
         ))}

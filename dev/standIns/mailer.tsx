@@ -1,7 +1,7 @@
-import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
+import { useObservable } from '../../src/hooks/useObservable';
 import { html, Html } from '../../src/reports/html';
 import type { Mail, Mailer } from '../../src/services/mailer';
 import { ObservableValue } from '../../src/services/observableValue';
@@ -24,7 +24,7 @@ export const standInMailer: Mailer = {
 
 /** Shows the composed mail in place of the device's mail app. */
 export function MailPreview() {
-  const mail = useSyncExternalStore(openMail.subscribe, openMail.getValue);
+  const mail = useObservable(openMail);
   if (!mail) return null;
   const body = mail.isHtml
     ? new Html(mail.body)

@@ -4,7 +4,12 @@ import { useOpenOverlay, useOverlay } from '../contexts/OverlayContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { toCalendarDate, toLocalNoon, type CalendarDate } from '../growth/calendarDate';
-import { toTimeOfDay, toTimePickerValue, type TimeOfDay } from '../growth/timeOfDay';
+import {
+  toLocalInstant,
+  toTimeOfDay,
+  toTimePickerValue,
+  type TimeOfDay,
+} from '../growth/timeOfDay';
 import type { InlinePickerProps, PickerRequest } from '../services/dateTimePicker';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -82,8 +87,8 @@ export function useDateTimePicker() {
     const result = await openPicker(title, {
       mode: 'date',
       value: toLocalNoon(value),
-      minimumDate: hasUsableMinimum ? toLocalNoon(minimum) : undefined,
-      maximumDate: maximum === undefined ? undefined : toLocalNoon(maximum),
+      minimumDate: hasUsableMinimum ? toLocalInstant(minimum, '00:00') : undefined,
+      maximumDate: maximum === undefined ? undefined : toLocalInstant(maximum, '23:59'),
     });
     return result && toCalendarDate(result);
   }

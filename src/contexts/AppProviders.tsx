@@ -1,18 +1,18 @@
 import { useState, type PropsWithChildren } from 'react';
-import { RecordStore } from '../services/recordStore';
+import { createControllers } from '../services/controllers';
 import type { Services } from '../services/services';
+import { ControllersContext } from './ControllersContext';
 import { DisplayProvider } from './DisplayContext';
 import { FormatterProvider } from './FormatterContext';
-import { RecordsContext } from './RecordsContext';
 import { ServicesContext } from './ServicesContext';
 import { ToastProvider } from './ToastContext';
 import { TodayProvider } from './TodayContext';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
-  const [store] = useState(() => new RecordStore(services.storage, services.createId));
+  const [controllers] = useState(() => createControllers(services));
   return (
     <ServicesContext value={services}>
-      <RecordsContext value={store}>
+      <ControllersContext value={controllers}>
         <DisplayProvider>
           <TodayProvider>
             <FormatterProvider>
@@ -20,7 +20,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
             </FormatterProvider>
           </TodayProvider>
         </DisplayProvider>
-      </RecordsContext>
+      </ControllersContext>
     </ServicesContext>
   );
 }

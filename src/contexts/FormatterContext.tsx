@@ -1,8 +1,8 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, type PropsWithChildren } from 'react';
 import { Formatter } from '../growth/formatter';
+import { useSetting } from '../hooks/useRecords';
 import { createRequiredContext } from './createRequiredContext';
-import { useSetting } from './RecordsContext';
 
 export const [FormatterContext, useFormatter] =
   createRequiredContext<Formatter>('FormatterContext');

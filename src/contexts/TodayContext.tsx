@@ -1,31 +1,27 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { AppState } from 'react-native';
 import { toCalendarDate, type CalendarDate } from '../growth/calendarDate';
+import { useForegroundChange } from '../hooks/useForegroundChange';
 import { createRequiredContext } from './createRequiredContext';
 
 const MINUTE_MS = 60_000;
 
+const [NowContext, useNow] = createRequiredContext<Date>('NowContext');
 const [TodayContext, useToday] = createRequiredContext<CalendarDate>('TodayContext');
-export { useToday };
+export { useNow, useToday };
 
-/** Provides the device's current date, rechecked on each whole minute and on return to the app. */
+/** Provides the device's time and date, refreshed on each whole minute and on return to the app. */
 export function TodayProvider({ children }: PropsWithChildren) {
-  const [today, setToday] = useState(() => toCalendarDate(new Date()));
+  const [now, setNow] = useState(() => new Date());
 
+  useForegroundChange(() => setNow(new Date()));
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function refreshToday() {
-      setToday(toCalendarDate(new Date()));
-      clearTimeout(timer);
-      timer = setTimeout(refreshToday, MINUTE_MS - (Date.now() % MINUTE_MS));
-    }
-    refreshToday();
-    const subscription = AppState.addEventListener('change', refreshToday);
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, []);
+    const timer = setTimeout(() => setNow(new Date()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
 
-  return <TodayContext value={today}>{children}</TodayContext>;
+  return (
+    <NowContext value={now}>
+      <TodayContext value={toCalendarDate(now)}>{children}</TodayContext>
+    </NowContext>
+  );
 }

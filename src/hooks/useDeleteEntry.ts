@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useRecordStore } from '../contexts/RecordsContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { useRecordStore } from '../hooks/useRecords';
 import { deleteMeasurements, saveMeasurement } from '../records/measurementChanges';
 import { findMeasurement } from '../records/records';
 import { useTryCommit } from './useTryCommit';

@@ -1,5 +1,5 @@
-import { useRecords } from '../contexts/RecordsContext';
 import { buildSeries, type GrowthSeries } from '../growth/series';
+import { useRecords } from '../hooks/useRecords';
 import { getMeasurements, type Records } from '../records/records';
 import type { Baby, Measurement } from '../records/schemas';
 

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useRecordStore } from '../contexts/RecordsContext';
 import { useShowToast } from '../contexts/ToastContext';
+import { useRecordStore } from '../hooks/useRecords';
 import { getSaveErrorMessage } from '../records/errors';
 import type { RecordsChange } from '../records/records';
 

@@ -1,12 +1,15 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import { useCallback } from 'react';
 import { CurrentBabyContext } from '../contexts/CurrentBabyContext';
-import { useRecords } from '../contexts/RecordsContext';
 import { ThemeContext } from '../contexts/ThemeContext';
+import { useRecords } from '../hooks/useRecords';
 import { findBaby } from '../records/records';
 import { ChartScreen } from '../screens/Chart/ChartScreen';
 import { DashboardHeader } from '../screens/Dashboard/DashboardHeader';
 import { LogsScreen } from '../screens/Logs/LogsScreen';
+import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { StandardsScreen } from '../screens/Standards/StandardsScreen';
 import type { DashboardTabParams, RootStackParams } from './routes';
 import { TabBar } from './TabBar';
@@ -16,9 +19,19 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-export function DashboardNavigator({ route }: StackScreenProps<RootStackParams, 'Dashboard'>) {
+export function DashboardNavigator({
+  route,
+  navigation,
+}: StackScreenProps<RootStackParams, 'Dashboard'>) {
   const baby = useRecords((records) => findBaby(records, route.params.babyId));
-  // A deleted baby's Dashboard stays in the stack until the navigation away from it completes.
+
+  // A restore can remove the baby while its Dashboard is lower in the stack.
+  useFocusEffect(
+    useCallback(() => {
+      if (!baby) navigation.popToTop();
+    }, [baby, navigation]),
+  );
+
   if (!baby) return null;
   return (
     <CurrentBabyContext value={baby}>
@@ -28,6 +41,7 @@ export function DashboardNavigator({ route }: StackScreenProps<RootStackParams, 
           <Tabs.Screen name="Logs" component={LogsScreen} />
           <Tabs.Screen name="Chart">{() => <ChartScreen key={baby.id} />}</Tabs.Screen>
           <Tabs.Screen name="Standards">{() => <StandardsScreen key={baby.id} />}</Tabs.Screen>
+          <Tabs.Screen name="Reminders" getComponent={() => RemindersScreen} />
         </Tabs.Navigator>
       </ThemeContext>
     </CurrentBabyContext>

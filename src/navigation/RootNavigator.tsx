@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { OverlayHost } from '../components/OverlayHost';
 import { ToastView } from '../components/ToastView';
 import { useDisplay } from '../contexts/DisplayContext';
-import { useSetting } from '../contexts/RecordsContext';
-import { ThemeContext } from '../contexts/ThemeContext';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { BabyEditorScreen } from '../screens/BabyEditor/BabyEditorScreen';
 import { BabyListScreen } from '../screens/BabyList/BabyListScreen';
+import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { COLORS } from '../styles/themes';
+import { BackgroundTasks } from './BackgroundTasks';
 import { DashboardNavigator } from './DashboardNavigator';
 import type { RootStackParams } from './routes';
 
@@ -22,26 +22,23 @@ const NAVIGATION_THEME = {
 
 /** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
 export function RootNavigator() {
-  const themeName = useSetting('theme');
   const { prefersReducedMotion } = useDisplay();
   const animation = prefersReducedMotion ? 'none' : undefined;
   return (
-    <ThemeContext value={themeName}>
-      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-        <OverlayHost>
-          <Stack.Navigator
-            screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}
-          >
-            <Stack.Screen name="BabyList" component={BabyListScreen} />
-            <Stack.Screen name="BabyEditor" getComponent={() => BabyEditorScreen} />
-            <Stack.Screen name="Dashboard" getComponent={() => DashboardNavigator} />
-            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-            <Stack.Screen name="About" getComponent={() => AboutScreen} />
-          </Stack.Navigator>
-          <ToastView />
-        </OverlayHost>
-      </NavigationContainer>
-    </ThemeContext>
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+          <Stack.Screen name="BabyList" component={BabyListScreen} />
+          <Stack.Screen name="BabyEditor" getComponent={() => BabyEditorScreen} />
+          <Stack.Screen name="Dashboard" getComponent={() => DashboardNavigator} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+          <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        </Stack.Navigator>
+        <ToastView />
+        <BackgroundTasks />
+      </OverlayHost>
+    </NavigationContainer>
   );
 }
 

@@ -74,9 +74,9 @@ export type Reminder = v.InferOutput<typeof ReminderSchema>;
 
 export const SettingsSchema = v.object({
   units: v.picklist(UNIT_SYSTEMS),
-  preciseWeights: v.boolean(),
+  preciseWeights: v.optional(v.boolean(), false),
   theme: v.picklist(THEME_NAMES),
   defaultSource: v.picklist(STANDARD_CHOICES),
-  logGrouping: v.picklist(['date', 'type']),
+  logGrouping: v.optional(v.picklist(['date', 'type']), 'date'),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;

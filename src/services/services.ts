@@ -1,20 +1,34 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
+import type { BackupStore } from './backupStore';
 import type { DateTimePicker } from './dateTimePicker';
+import type { DocumentStorage } from './documentStorage';
 import type { FileExchange } from './files';
 import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Mailer } from './mailer';
+import type { ReminderScheduler } from './reminderScheduler';
+import type { SecureStorage } from './secureStorage';
 
 /** Everything outside the app. An entry point supplies the implementations. */
 export interface Services {
   storage: KeyValueStorage;
-  dateTimePicker: DateTimePicker;
-  haptics: Haptics;
+  secureStorage: SecureStorage;
+  documents: DocumentStorage;
   files: FileExchange;
   mailer: Mailer;
-  /** Returns a base64 PNG of a visible view. */
-  captureView(viewRef: RefObject<View | null>): Promise<string>;
+  reminderScheduler: ReminderScheduler;
+  /** Undefined in a build without a Dropbox app key. */
+  backupStore: BackupStore | undefined;
+  dateTimePicker: DateTimePicker;
+  haptics: Haptics;
   /** Returns a random UUID. */
   createId(): string;
+  /** Returns the digest in hex. */
+  computeSha256(text: string): Promise<string>;
+  /** Returns a base64 PNG of a laid-out view. */
+  captureView(viewRef: RefObject<View | null>): Promise<string>;
+  /** Hides or shows the app's content in the system's list of recent apps. */
+  setAppSwitcherPrivacy(isPrivate: boolean): Promise<void>;
+  hideSplashScreen(): void;
 }

@@ -7,9 +7,9 @@ import { Section } from '../../components/Section';
 import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useRecords } from '../../contexts/RecordsContext';
 import { useToday } from '../../contexts/TodayContext';
 import type { Formatter } from '../../growth/formatter';
+import { useRecords } from '../../hooks/useRecords';
 import { getBirthDraft } from '../../records/babyDraft';
 import type { BabyForm } from './useBabyForm';
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useMeasureFields } from '../../components/measureFields/useMeasureFields';
 import { usePlausibilityCheck } from '../../components/measureFields/usePlausibilityCheck';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { useRecords, useRecordStore } from '../../contexts/RecordsContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
 import { previewEntry } from '../../growth/entryPreview';
 import { buildSeries } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
+import { useRecords, useRecordStore } from '../../hooks/useRecords';
 import { saveBaby } from '../../records/babyChanges';
 import {
   createBabyDraft,

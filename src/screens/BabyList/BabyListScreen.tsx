@@ -3,8 +3,8 @@ import { AddCard } from '../../components/AddCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { useRecords } from '../../contexts/RecordsContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
+import { useRecords } from '../../hooks/useRecords';
 import { SettingsButton } from '../Settings/SettingsButton';
 import { BabyCard } from './BabyCard';
 

@@ -10,13 +10,13 @@ import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useRecords } from '../../contexts/RecordsContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getScoringAge } from '../../growth/age';
 import { INDICATOR_NOUNS } from '../../growth/labels';
 import { describeCoverage } from '../../growth/reference';
 import { computeTrend } from '../../growth/trend';
 import { getOtherStandard, type Indicator, type Standard } from '../../growth/types';
+import { useRecords } from '../../hooks/useRecords';
 import { selectSeries, useSeries } from '../../hooks/useSeries';
 import { useViewSize } from '../../hooks/useViewSize';
 import { buildChartModel, getDefaultStandard, hasUncoveredPoints } from '../../reports/chart/model';
@@ -88,7 +88,7 @@ export function ChartScreen() {
             style={styles.standards}
           />
         </View>
-        <View {...chartAreaProps} style={styles.chartArea}>
+        <View {...chartAreaProps} testID="chart-area" style={styles.chartArea}>
           {chartSize && (
             <InteractiveChart model={model} size={chartSize} currentAgeDays={currentAgeDays} />
           )}

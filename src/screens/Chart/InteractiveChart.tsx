@@ -10,7 +10,7 @@ import { describeChartPoint, summarizeChart } from '../../reports/chart/descript
 import { computeChartGeometry, type Size } from '../../reports/chart/geometry';
 import type { AgeWindow, ChartModel, ChartPoint } from '../../reports/chart/model';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
-import { createChartGesture } from './chartGesture';
+import { useChartGesture } from './useChartGesture';
 import { PointTooltip } from './PointTooltip';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -51,7 +51,7 @@ export function InteractiveChart({ model, size, currentAgeDays }: InteractiveCha
     () => summarizeChart(model, baby.name, formatter),
     [model, baby.name, formatter],
   );
-  const gesture = createChartGesture(geometry, {
+  const gesture = useChartGesture(geometry, {
     setWindow: setAdjustedWindow,
     selectPoint: setSelectedPoint,
   });

@@ -8,6 +8,8 @@ import { RADII, RAISED_SHADOW, SPACING } from '../../styles/tokens';
 
 const RING_SIZE = 20;
 const POINT_GAP = 16;
+/** The gap plus the tooltip's height. A point nearer to the top gets its tooltip below. */
+const MIN_SPACE_ABOVE = 68;
 
 interface PointTooltipProps {
   position: Position;
@@ -23,9 +25,7 @@ export function PointTooltip({
   onEdit,
 }: PointTooltipProps) {
   const verticalStyle =
-    y > chartSize.height / 2.5
-      ? { bottom: chartSize.height - y + POINT_GAP }
-      : { top: y + POINT_GAP };
+    y > MIN_SPACE_ABOVE ? { bottom: chartSize.height - y + POINT_GAP } : { top: y + POINT_GAP };
   return (
     <>
       <View style={[styles.ring, { left: x - RING_SIZE / 2, top: y - RING_SIZE / 2 }]} />

@@ -10,11 +10,14 @@ import { Touchable } from '../../components/Touchable';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useOpenOverlay, useOverlay } from '../../contexts/OverlayContext';
-import { useRecords } from '../../contexts/RecordsContext';
 import { useToday } from '../../contexts/TodayContext';
 import { formatAge } from '../../growth/ageFormat';
+import { useRecords } from '../../hooks/useRecords';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
+
+/** Of a longer name the pill shows the first word; the sheet that it opens shows all of it. */
+const MAX_PILL_NAME_LENGTH = 16;
 
 function ChildSwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
   const navigation = useNavigation();
@@ -61,7 +64,7 @@ export function ChildPill() {
       {!isNarrow && <Avatar baby={baby} />}
       <View style={styles.text}>
         <AppText weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {baby.name}
+          {baby.name.length > MAX_PILL_NAME_LENGTH ? baby.name.split(' ')[0] : baby.name}
         </AppText>
         <AppText size="caption" color="softInk" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {age}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
@@ -16,7 +16,7 @@ const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE 
 
 function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
   const latestDate = rows.at(-1)?.entry.date;
-  const latestAge = latestDate && formatCorrectedAge(context.child, latestDate);
+  const latestAge = latestDate && formatCorrectedAge(context.child, latestDate, 'short');
   if (latestAge) return `Last measured at ${latestAge}`;
   const correctedLabels = INDICATORS.filter(
     (indicator) => points[indicator].at(-1)?.age.isCorrected,
@@ -30,14 +30,19 @@ export function LatestValues() {
   const correctionText = describeCorrection(series);
   return (
     <View role="group" aria-label="Latest values" style={styles.card}>
-      <View style={[styles.cells, hasLargeText && styles.wrappingCells]}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        style={styles.scroller}
+        contentContainerStyle={hasLargeText ? styles.scrollingCells : styles.fittedCells}
+      >
         {INDICATORS.map((indicator, index) => {
           const point = series.points[indicator].at(-1);
-          const rowCellStyle = index === 0 ? styles.weightCell : styles.dividedCell;
+
           return (
             <View
               key={indicator}
-              style={[styles.cell, hasLargeText ? styles.halfCell : rowCellStyle]}
+              style={[styles.cell, index === 0 ? styles.weightCell : styles.dividedCell]}
             >
               <AppText size="caption" color="softInk" {...TEXT_PROPS}>
                 {INDICATOR_LABELS[indicator]}
@@ -47,7 +52,7 @@ export function LatestValues() {
             </View>
           );
         })}
-      </View>
+      </ScrollView>
       {correctionText !== undefined && (
         <AppText size="caption" color="softInk" {...TEXT_PROPS}>
           {correctionText}
@@ -65,10 +70,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     backgroundColor: COLORS.card,
   },
-  cells: { flexDirection: 'row' },
-  wrappingCells: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  scroller: { flexGrow: 0 },
+  fittedCells: { width: '100%' },
+  scrollingCells: { flexGrow: 1 },
   cell: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 2 },
-  halfCell: { width: '50%' },
+
   weightCell: { flexShrink: 1 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
 });

@@ -1,7 +1,7 @@
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Button } from '../../components/Button';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useRecords } from '../../contexts/RecordsContext';
+import { useRecords } from '../../hooks/useRecords';
 import type { EntryForm } from './useEntryForm';
 
 export function MoveEntryButton({ form }: { form: EntryForm }) {

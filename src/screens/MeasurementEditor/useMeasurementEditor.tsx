@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useRecordStore } from '../../contexts/RecordsContext';
+import { useRecordStore } from '../../hooks/useRecords';
 import { findBaby, findMeasurement } from '../../records/records';
 import { MeasurementEditorSheet } from './MeasurementEditorSheet';
 

@@ -5,11 +5,11 @@ import { INDICATOR_OPTIONS, SEX_OPTIONS, STANDARD_OPTIONS } from '../../componen
 import { Select } from '../../components/Select';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
-import { useSetting } from '../../contexts/RecordsContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getScoringAge, type ScoringAge } from '../../growth/age';
 import { describeCoverage, isAgeCovered, type TableKey } from '../../growth/reference';
 import { resolveStandard } from '../../growth/score';
+import { useSetting } from '../../hooks/useRecords';
 import { StandardsTable } from './StandardsTable';
 
 function describeMarkedRow(

@@ -1,11 +1,12 @@
 import { useSyncExternalStore } from 'react';
+import { useControllers } from '../contexts/ControllersContext';
 import type { Records } from '../records/records';
 import type { Settings } from '../records/schemas';
 import type { RecordStore } from '../services/recordStore';
-import { createRequiredContext } from './createRequiredContext';
 
-export const [RecordsContext, useRecordStore] =
-  createRequiredContext<RecordStore>('RecordsContext');
+export function useRecordStore(): RecordStore {
+  return useControllers().store;
+}
 
 /** `selector` must return the identical value whenever it is given the same `records`. */
 export function useRecords<Selection>(selector: (records: Records) => Selection): Selection {

@@ -1,4 +1,4 @@
-import type { Dispatch, SetStateAction } from 'react';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { panWindow, zoomWindow } from '../../reports/chart/ageWindow';
 import { findNearestPoint, type ChartGeometry } from '../../reports/chart/geometry';
@@ -14,11 +14,13 @@ interface ChartGestureHandlers {
 }
 
 /** Pan and pinch move the age window, a tap selects a point, and a double tap resets. */
-export function createChartGesture(
+export function useChartGesture(
   geometry: ChartGeometry,
   { setWindow, selectPoint }: ChartGestureHandlers,
 ) {
   const { plot, window, model } = geometry;
+  // The pinch event's own focal point is not relative to the view on every platform; touches are.
+  const [focalX, setFocalX] = useState(0);
   const plotWidth = plot.right - plot.left;
 
   const pan = Gesture.Pan()
@@ -30,7 +32,10 @@ export function createChartGesture(
     );
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX }) =>
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second) setFocalX((first.x + second.x) / 2);
+    })
+    .onChange(({ scaleChange }) =>
       setWindow((current = window) =>
         zoomWindow(current, scaleChange, (focalX - plot.left) / plotWidth, model.bounds),
       ),

@@ -1,0 +1,52 @@
+import { BackupError, type BackupStore } from '../../src/services/backupStore';
+import type { DocumentStorage } from '../../src/services/documentStorage';
+import type { SecureStorage } from '../../src/services/secureStorage';
+import { conditions } from '../conditions';
+
+const LATENCY_MS = 300;
+const TIMEOUT_MS = 30_000;
+
+/** Keeps backups in `files`, and fails as the dev panel's Dropbox condition says. */
+export function createStandInBackupStore(
+  files: DocumentStorage,
+  secureStorage: SecureStorage,
+): BackupStore {
+  const removeToken = () => secureStorage.deleteSecret('dropboxRefreshToken');
+
+  async function simulateRequest() {
+    const { dropbox } = conditions.getValue();
+    if (dropbox === 'offline' || !navigator.onLine) throw new BackupError('offline');
+    await new Promise((resolve) =>
+      setTimeout(resolve, dropbox === 'slow' ? TIMEOUT_MS : LATENCY_MS),
+    );
+    if (dropbox === 'slow') throw new BackupError('timeout');
+    if (dropbox === '401') {
+      await removeToken();
+      throw new BackupError('unauthorized');
+    }
+  }
+
+  async function readBackup(name: string): Promise<string> {
+    const json = await files.readDocument(name);
+    if (json === null) throw new BackupError('notFound');
+    return json;
+  }
+
+  async function describeBackup(name: string) {
+    const json = await readBackup(name);
+    return { name, modifiedAt: new Date(JSON.parse(json).exportedAt), size: new Blob([json]).size };
+  }
+
+  return {
+    isConnected: async () => (await secureStorage.readSecret('dropboxRefreshToken')) !== null,
+    connect: () =>
+      simulateRequest().then(() => secureStorage.writeSecret('dropboxRefreshToken', 'stand-in')),
+    disconnect: () => simulateRequest().then(removeToken),
+    upload: (name, json) => simulateRequest().then(() => files.writeDocument(name, json)),
+    list: () =>
+      simulateRequest().then(async () =>
+        Promise.all((await files.listDocuments()).map(describeBackup)),
+      ),
+    download: (name) => simulateRequest().then(() => readBackup(name)),
+  };
+}

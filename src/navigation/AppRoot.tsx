@@ -1,0 +1,59 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useControllers } from '../contexts/ControllersContext';
+import { useServices } from '../contexts/ServicesContext';
+import { ThemeContext } from '../contexts/ThemeContext';
+import { useAppFonts } from '../hooks/useAppFonts';
+import { useForegroundChange } from '../hooks/useForegroundChange';
+import { useObservable } from '../hooks/useObservable';
+import { useSetting } from '../hooks/useRecords';
+import { LockGate } from '../screens/Lock/LockGate';
+import { ErrorBoundary } from '../screens/Recovery/ErrorBoundary';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { openRecords, type LoadProblem } from '../services/startup';
+import { RootNavigator } from './RootNavigator';
+
+/** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
+export function AppRoot() {
+  const { documents, hideSplashScreen, setAppSwitcherPrivacy } = useServices();
+  const { store, lock } = useControllers();
+  const { status: lockStatus, hasPasscode } = useObservable(lock.state);
+  const themeName = useSetting('theme');
+  const areFontsReady = useAppFonts();
+  const [loadResult, setLoadResult] = useState<{ problem: LoadProblem | undefined }>();
+  const isReady = areFontsReady && lockStatus !== 'loading' && loadResult !== undefined;
+
+  const loadRecords = useCallback(() => {
+    void openRecords(store, documents).then((problem) => setLoadResult({ problem }));
+  }, [store, documents]);
+
+  useEffect(() => {
+    void lock.loadPasscode();
+    loadRecords();
+  }, [lock, loadRecords]);
+
+  useEffect(() => {
+    // If this fails, the lock's own cover still hides the content outside the foreground.
+    setAppSwitcherPrivacy(hasPasscode).catch(() => undefined);
+  }, [setAppSwitcherPrivacy, hasPasscode]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [hideSplashScreen, isReady]);
+
+  useForegroundChange((isForeground) => lock.handleForegroundChange(isForeground));
+
+  if (!isReady) return null;
+  return (
+    <ThemeContext value={themeName}>
+      <LockGate>
+        <ErrorBoundary>
+          {loadResult.problem ? (
+            <RecoveryScreen problem={loadResult.problem} onReload={loadRecords} />
+          ) : (
+            <RootNavigator />
+          )}
+        </ErrorBoundary>
+      </LockGate>
+    </ThemeContext>
+  );
+}

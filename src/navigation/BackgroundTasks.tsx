@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { useControllers } from '../contexts/ControllersContext';
+import { useServices } from '../contexts/ServicesContext';
+import { useLocalCopies } from '../hooks/useLocalCopies';
+import { useReminderSync } from '../hooks/useReminderSync';
+import { useMeasurementEditor } from '../screens/MeasurementEditor/useMeasurementEditor';
+
+/** Opens the baby's editor when a reminder is tapped, waiting until the app is unlocked. */
+function useReminderTaps(): void {
+  const { reminderScheduler } = useServices();
+  const { lock } = useControllers();
+  const openEditor = useMeasurementEditor();
+
+  useEffect(() => {
+    let pendingBabyId: string | undefined;
+    function openPendingEditor() {
+      if (pendingBabyId === undefined || lock.state.getValue().status !== 'unlocked') return;
+      openEditor(pendingBabyId);
+      pendingBabyId = undefined;
+    }
+    const unsubscribeFromLock = lock.state.subscribe(openPendingEditor);
+    const unsubscribeFromTaps = reminderScheduler.subscribeToTaps((babyId) => {
+      pendingBabyId = babyId;
+      openPendingEditor();
+    });
+    return () => {
+      unsubscribeFromLock();
+      unsubscribeFromTaps();
+    };
+  }, [reminderScheduler, lock, openEditor]);
+}
+
+/** Hosts the work that belongs to no screen. Mount it once the records have loaded. */
+export function BackgroundTasks() {
+  const { files } = useServices();
+  useLocalCopies();
+  useReminderSync();
+  useReminderTaps();
+  useEffect(() => {
+    // Files that cannot be removed now are removed on the next launch.
+    files.clearTemporaryFiles().catch(() => undefined);
+  }, [files]);
+  return null;
+}

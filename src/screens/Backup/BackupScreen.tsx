@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useControllers } from '../../contexts/ControllersContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { createBackupName, serializeBackup, type Backup } from '../../records/backupFile';
+import { pickBackup } from '../../services/pickBackup';
+import { DropboxSection } from './DropboxSection';
+import { UndoRestoreSection } from './UndoRestoreSection';
+import { useRestoreConfirmation } from './useRestoreConfirmation';
+
+export function BackupScreen() {
+  const navigation = useNavigation();
+  const { backupStore, files, haptics } = useServices();
+  const { store, localCopies } = useControllers();
+  const confirmRestore = useRestoreConfirmation();
+  const showToast = useShowToast();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+
+  async function restoreBackup(backup: Backup | undefined) {
+    if (!backup || !(await confirmRestore(backup, store.getRecords()))) return;
+    await localCopies.restoreRecords(backup.records);
+    haptics.playFeedback('success');
+    showToast({ message: 'Restored' });
+  }
+
+  function saveBackupFile() {
+    const exportedAt = new Date();
+    const content = serializeBackup({ exportedAt, records: store.getRecords() });
+    return files.shareFile({
+      name: createBackupName(exportedAt),
+      mimeType: 'application/json',
+      content,
+      encoding: 'utf8',
+    });
+  }
+
+  return (
+    <Screen title="Backup" onBack={navigation.goBack}>
+      {backupStore ? (
+        <DropboxSection backupStore={backupStore} restoreBackup={restoreBackup} />
+      ) : (
+        <Banner
+          tone="info"
+          title="Dropbox isn’t set up in this build"
+          message="You can still save and restore backup files."
+        />
+      )}
+      <Section
+        label="Backup file"
+        hint="A backup holds every baby, entry, reminder and setting, but not your passcode. Anyone who has it can read it."
+      >
+        <Banner tone="error" message={errorMessage} />
+        <ListCard>
+          <ListRow
+            icon="document-outline"
+            title="Save a backup file"
+            isBusy={runningTaskName === 'save'}
+            onPress={() => runTask(saveBackupFile, 'save')}
+          />
+          <ListRow
+            icon="folder-open-outline"
+            title="Restore from a file"
+            isBusy={runningTaskName === 'restore'}
+            onPress={() => runTask(() => pickBackup(files).then(restoreBackup), 'restore')}
+          />
+        </ListCard>
+      </Section>
+      <UndoRestoreSection restoreBackup={restoreBackup} />
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useRecords } from '../../hooks/useRecords';
+import {
+  createBackupName,
+  parseBackup,
+  serializeBackup,
+  type Backup,
+} from '../../records/backupFile';
+import { getUserMessage } from '../../records/errors';
+import {
+  computeContentHash,
+  readBackupMeta,
+  writeBackupMeta,
+  type BackupMeta,
+} from '../../services/backupMeta';
+import type { BackupStore, RemoteBackup } from '../../services/backupStore';
+import { assertFileSize } from '../../services/files';
+
+interface Connection {
+  isConnected: boolean;
+  /** Newest first. Undefined until listed. */
+  backups?: RemoteBackup[];
+  listError?: string;
+}
+
+/** An unreadable token counts as no connection; connecting again overwrites it. */
+const checkConnection = (backupStore: BackupStore) => backupStore.isConnected().catch(() => false);
+
+async function loadConnection(backupStore: BackupStore): Promise<Connection> {
+  if (!(await checkConnection(backupStore))) return { isConnected: false };
+  try {
+    const backups = await backupStore.list();
+    return {
+      isConnected: true,
+      backups: backups.sort(
+        (first, second) => second.modifiedAt.getTime() - first.modifiedAt.getTime(),
+      ),
+    };
+  } catch (error) {
+    return {
+      isConnected: await checkConnection(backupStore),
+      listError: getUserMessage(error, 'The backups couldn’t be listed.'),
+    };
+  }
+}
+
+/** The Dropbox connection, its backups and the actions on them. */
+export function useDropbox(
+  backupStore: BackupStore,
+  restoreBackup: (backup: Backup) => Promise<void>,
+) {
+  const services = useServices();
+  const records = useRecords((current) => current);
+  const showToast = useShowToast();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const [connection, setConnection] = useState<Connection>();
+  const [meta, setMeta] = useState<BackupMeta>();
+  const [contentHash, setContentHash] = useState<string>();
+  const [refreshCount, setRefreshCount] = useState(0);
+  const refreshConnection = useCallback(() => setRefreshCount((count) => count + 1), []);
+
+  useEffect(() => {
+    let isCurrent = true;
+    void checkConnection(backupStore)
+      .then(
+        (isConnected) =>
+          isCurrent && setConnection((previous) => ({ isConnected, backups: previous?.backups })),
+      )
+      .then(() => loadConnection(backupStore))
+      .then((loaded) => isCurrent && setConnection(loaded));
+    return () => {
+      isCurrent = false;
+    };
+  }, [backupStore, refreshCount]);
+
+  useEffect(() => {
+    readBackupMeta(services).then(setMeta, () => setMeta(undefined));
+    void computeContentHash(services, records).then(setContentHash);
+  }, [services, records]);
+
+  async function uploadBackup() {
+    const exportedAt = new Date();
+    const fileName = createBackupName(exportedAt);
+    await backupStore.upload(fileName, serializeBackup({ exportedAt, records }));
+    const newMeta = {
+      lastBackupAt: exportedAt.toISOString(),
+      fileName,
+      contentHash: await computeContentHash(services, records),
+    };
+    setMeta(newMeta);
+    showToast({ message: 'Backed up to Dropbox' });
+    // The backup exists even if its date cannot be stored.
+    await writeBackupMeta(services, newMeta).catch(() => undefined);
+  }
+
+  async function downloadAndRestore({ name, size }: RemoteBackup) {
+    assertFileSize(size);
+    await restoreBackup(parseBackup(await backupStore.download(name)));
+  }
+
+  /** Any call can end the session or change the list, so both are read again afterward. */
+  const runAction = (action: () => Promise<void>, name: string) =>
+    runTask(() => action().finally(refreshConnection), name);
+
+  return {
+    connection,
+    lastBackupAt: meta && new Date(meta.lastBackupAt),
+    hasChanges: contentHash !== meta?.contentHash,
+    runningTaskName,
+    errorMessage,
+    refreshConnection,
+    connectAccount: () => runAction(() => backupStore.connect(), 'connect'),
+    disconnectAccount: () => runAction(() => backupStore.disconnect(), 'disconnect'),
+    backUpRecords: () => runAction(uploadBackup, 'upload'),
+    restoreRemoteBackup: (backup: RemoteBackup) =>
+      runAction(() => downloadAndRestore(backup), backup.name),
+  };
+}

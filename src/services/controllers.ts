@@ -1,0 +1,18 @@
+import { LocalCopies } from './localCopies';
+import { PasscodeLock } from './passcodeLock';
+import { RecordStore } from './recordStore';
+import { ReminderSync } from './reminderSync';
+import type { Services } from './services';
+
+/** Creates the stateful objects that live as long as the app and drive `services`. */
+export function createControllers(services: Services) {
+  const store = new RecordStore(services.storage, services.createId);
+  return {
+    store,
+    localCopies: new LocalCopies(services.documents, store),
+    lock: new PasscodeLock(services),
+    reminderSync: new ReminderSync(services.reminderScheduler, store.getRecords),
+  };
+}
+
+export type Controllers = ReturnType<typeof createControllers>;

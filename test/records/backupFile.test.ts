@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
+import { serializeRecords } from '../../dev/samples/serializeRecords';
+import { createBackupName, parseBackup, serializeBackup } from '../../src/records/backupFile';
+import { UserFacingError } from '../../src/records/errors';
+import { MAX_FILE_BYTES } from '../../src/records/limits';
+import { entrySpecsArbitrary } from '../support/arbitraries';
+import {
+  createBaby,
+  createRecords,
+  createReminder,
+  createWeighings,
+  PROPERTY_OPTIONS,
+  TIME_ZONES,
+} from '../support/builders';
+
+const exportedAt = new Date('2027-01-08T15:04:05Z');
+const baby = createBaby({ gestationWeeks: 31, gestationDays: 2, usesCorrectedAge: false });
+const reminders = [createReminder(baby)];
+const intactJson = serializeBackup({
+  exportedAt,
+  records: createRecords([[baby, createWeighings(2)]], { reminders }),
+});
+
+function parseEditedBackup(editFile) {
+  const file = JSON.parse(intactJson);
+  editFile(file);
+  return parseBackup(JSON.stringify(file));
+}
+
+test('a backup restores the same records in any time zone', () => {
+  const timeZoneArbitrary = fc.constantFrom(...TIME_ZONES);
+  fc.assert(
+    fc.property(
+      entrySpecsArbitrary,
+      entrySpecsArbitrary,
+      timeZoneArbitrary,
+      timeZoneArbitrary,
+      (specs, siblingSpecs, backupZone, restoreZone) => {
+        const records = createRecords(
+          [
+            [baby, specs],
+            [createBaby(), siblingSpecs],
+            [createBaby(), []],
+          ],
+          { reminders, units: 'US' },
+        );
+        setTimeZone(backupZone);
+        const json = serializeBackup({ exportedAt, records });
+        setTimeZone(restoreZone);
+        expect(parseBackup(json)).toEqual({ exportedAt, records });
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('20,000 entries of the largest size make the round trip within the file limit', () => {
+  const specs = createWeighings(20_000, '重'.repeat(200)).map((spec) => ({
+    ...spec,
+    weightKg: 100 / 3,
+    heightCm: 400 / 3,
+    headCm: 100 / 3,
+  }));
+  const records = createRecords([[baby, specs]]);
+  const json = serializeBackup({ exportedAt, records });
+  expect(Buffer.byteLength(json)).toBeLessThan(MAX_FILE_BYTES);
+  expect(parseBackup(json).records).toEqual(records);
+});
+
+test.each([
+  ['newer Inchling', (file) => (file.version = 2)],
+  ['isn’t an Inchling backup', (file) => delete file.version],
+  ['“settings” is missing', (file) => delete file.settings],
+  ['“measurements.1.weightKg”', (file) => (file.measurements[1].weightKg = 151)],
+  ['“babies.0.birthDate”', (file) => (file.babies[0].birthDate = '2026-02-30')],
+  ['two measurements have the same id', (file) => file.measurements.push(file.measurements[0])],
+  ['a measurement belongs to no baby', (file) => (file.measurements[0].babyId = randomUUID())],
+  ['a reminder belongs to no baby', (file) => (file.reminders[0].babyId = randomUUID())],
+  ['dated before birth', (file) => (file.measurements[0].date = '2020-01-01')],
+  ['more than 50 babies', (file) => (file.babies = Array(51).fill(baby))],
+])('a bad file is refused with "%s"', (expectedMessage, editFile) => {
+  expect(() => parseEditedBackup(editFile)).toThrow(expectedMessage);
+});
+
+test('notification ids and passcode fields in a file are ignored', () => {
+  const backup = parseEditedBackup((file) => {
+    file.reminders[0].notificationId = 'other-device';
+    file.settings.passcodeHash = 'hash';
+  });
+  expect(backup).toEqual(parseBackup(intactJson));
+});
+
+test('a damaged file is either refused with a message or still valid in full', async () => {
+  const damageArbitrary = fc.tuple(
+    fc.nat(intactJson.length),
+    fc.nat(30),
+    fc.constantFrom('', '"', '9', 'null', '{}', '[', '-', '\u0000'),
+  );
+  await fc.assert(
+    fc.asyncProperty(damageArbitrary, async ([index, removedCount, insertedText]) => {
+      const json =
+        intactJson.slice(0, index) + insertedText + intactJson.slice(index + removedCount);
+      const restoreFile = async () => serializeRecords(parseBackup(json).records);
+      const outcome = await restoreFile().catch((error) => error);
+      expect([Map, UserFacingError]).toContain(outcome.constructor);
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 1000 },
+  );
+});
+
+test('a backup is named by its local time', () => {
+  setTimeZone('America/New_York');
+  expect(createBackupName(exportedAt)).toBe('inchling-backup-2027-01-08-100405.json');
+});

@@ -1,0 +1,201 @@
+import { createDropboxBackupStore } from '../../src/services/device/dropbox/backupStore';
+import { APP_KEY, createApiError, DropboxServer, sendReply } from '../support/dropboxServer';
+import { createTestServices } from '../support/testServices';
+
+const UPLOAD_PATH = '/2/files/upload';
+const TOKEN_PATH = '/oauth2/token';
+
+let server: DropboxServer;
+let origin: string;
+let secureStorage;
+
+/** Each store starts without an access token, like a new launch. */
+function createStore({ signIn = async () => server.authorizeApp(), ...config } = {}) {
+  const defaults = {
+    appKey: APP_KEY,
+    apiOrigin: origin,
+    contentOrigin: origin,
+    timeoutMs: 30_000,
+    isOffline: async () => false,
+  };
+  return createDropboxBackupStore({ ...defaults, ...config }, secureStorage, signIn);
+}
+
+async function createConnectedStore() {
+  const store = createStore();
+  await store.connect();
+  server.requestedPaths.length = 0;
+  return store;
+}
+
+function interceptOnce(path, ...reply) {
+  server.interceptors.push({ path, handleRequest: (response) => sendReply(response, ...reply) });
+}
+
+beforeEach(async () => {
+  server = new DropboxServer();
+  origin = await server.startListening();
+  ({ secureStorage } = createTestServices());
+});
+
+afterEach(() => server.stopListening());
+
+describe('connecting', () => {
+  test('stores the refresh token in secure storage', async () => {
+    await createConnectedStore();
+    expect([await secureStorage.readSecret('dropboxRefreshToken')]).toEqual([
+      ...server.refreshTokens,
+    ]);
+  });
+
+  test('fails with a wrong verifier', async () => {
+    const store = createStore({
+      signIn: async () => ({ ...server.authorizeApp(), codeVerifier: 'wrong' }),
+    });
+    await expect(store.connect()).rejects.toMatchObject({ kind: 'signInFailed' });
+  });
+
+  test('can be cancelled', async () => {
+    const store = createStore({ signIn: async () => undefined });
+    await store.connect();
+    expect(await store.isConnected()).toBe(false);
+  });
+});
+
+describe('disconnecting', () => {
+  test('revokes the token', async () => {
+    await (await createConnectedStore()).disconnect();
+    expect(server.refreshTokens.size).toBe(0);
+  });
+
+  test('removes the token even if Dropbox fails', async () => {
+    const store = await createConnectedStore();
+    interceptOnce('/2/auth/token/revoke', 500, 'Internal error');
+    await store.disconnect();
+    expect(await store.isConnected()).toBe(false);
+  });
+});
+
+describe('files', () => {
+  beforeEach(() =>
+    ['/a.json', '/b.json', '/notes.txt', '/c.json', '/d.json'].forEach((path) =>
+      server.files.set(path, '{}'),
+    ),
+  );
+
+  test('round-trip with non-ASCII names and content', async () => {
+    const store = await createConnectedStore();
+    await store.upload('zoë-李.json', '{"note":"重👶"}');
+    expect(await store.download('zoë-李.json')).toBe('{"note":"重👶"}');
+  });
+
+  test('are listed across pages', async () => {
+    const backups = await (await createConnectedStore()).list();
+    expect(backups.map(({ name }) => name)).toEqual(['a.json', 'b.json', 'c.json', 'd.json']);
+  });
+
+  test('are listed again from the start after a cursor reset', async () => {
+    const store = await createConnectedStore();
+    interceptOnce('/2/files/list_folder/continue', 409, createApiError('reset'));
+    expect(await store.list()).toHaveLength(4);
+  });
+
+  test('that are gone are reported as such', async () => {
+    await expect((await createConnectedStore()).download('gone.json')).rejects.toMatchObject({
+      kind: 'notFound',
+    });
+  });
+});
+
+describe('tokens', () => {
+  test('are refreshed and the call repeated when Dropbox reports expiry', async () => {
+    const store = await createConnectedStore();
+    server.accessTokens.forEach((token) => (token.isExpired = true));
+    await store.upload('a.json', '{}');
+    expect(server.requestedPaths).toEqual([UPLOAD_PATH, TOKEN_PATH, UPLOAD_PATH]);
+  });
+
+  test('are refreshed ahead of expires_in', async () => {
+    server.tokenLifetimeSeconds = 30;
+    await (await createConnectedStore()).upload('a.json', '{}');
+    expect(server.requestedPaths).toEqual([TOKEN_PATH, UPLOAD_PATH]);
+  });
+
+  test.each(['access', 'refresh'])('a revoked %s token disconnects', async (kind) => {
+    const connectedStore = await createConnectedStore();
+    const store = kind === 'access' ? connectedStore : createStore();
+    server.accessTokens.clear();
+    server.refreshTokens.clear();
+    await expect(store.list()).rejects.toMatchObject({ kind: 'unauthorized' });
+    expect(await store.isConnected()).toBe(false);
+  });
+});
+
+describe('failures that keep the connection', () => {
+  const replyWith =
+    (...reply) =>
+    (response) =>
+      sendReply(response, ...reply);
+  const cutBodyShort = (response) =>
+    response.writeHead(200, { 'Content-Length': 100 }).write('{"name":', () => response.destroy());
+
+  test.each([
+    [
+      'full',
+      '409',
+      UPLOAD_PATH,
+      replyWith(409, createApiError('path', { reason: { '.tag': 'insufficient_space' } })),
+    ],
+    [
+      'busy',
+      '429',
+      UPLOAD_PATH,
+      replyWith(429, { error: { reason: { '.tag': 'too_many_requests' }, retry_after: 300 } }),
+    ],
+    ['busy', '503', UPLOAD_PATH, replyWith(503, '<html>Unavailable</html>')],
+    ['busy', '500 on refresh', TOKEN_PATH, replyWith(500, '')],
+    ['unexpected', 'a plain-text 400 on refresh', TOKEN_PATH, replyWith(400, 'Bad request')],
+    [
+      'unexpected',
+      'a 401 that is not Dropbox’s',
+      UPLOAD_PATH,
+      replyWith(401, 'Proxy sign-in required'),
+    ],
+    ['interrupted', 'a body cut short', UPLOAD_PATH, cutBodyShort],
+  ])('"%s" for %s', async (kind, _cause, path, handleRequest) => {
+    await createConnectedStore();
+    const store = createStore();
+    server.interceptors.push({ path, handleRequest });
+    await expect(store.upload('a.json', '{}')).rejects.toMatchObject({ kind });
+    expect(await store.isConnected()).toBe(true);
+  });
+
+  test.each([
+    ['before the headers', () => undefined],
+    ['within the body', (response) => response.write('{')],
+  ])('"timeout" for a stall %s', async (_stage, handleRequest) => {
+    await createConnectedStore();
+    const store = createStore({ timeoutMs: 100 });
+    server.interceptors.push({ path: TOKEN_PATH, handleRequest });
+    await expect(store.list()).rejects.toMatchObject({ kind: 'timeout' });
+    expect(await store.isConnected()).toBe(true);
+  });
+
+  test.each(['connect', 'disconnect', 'upload', 'list', 'download'])(
+    '"offline" for %s, with no request sent',
+    async (method) => {
+      await createConnectedStore();
+      await expect(
+        createStore({ isOffline: async () => true })[method]('a.json', '{}'),
+      ).rejects.toMatchObject({ kind: 'offline' });
+      expect(server.requestedPaths).toEqual([]);
+    },
+  );
+});
+
+test('a short rate limit is waited out', async () => {
+  const store = await createConnectedStore();
+  interceptOnce(UPLOAD_PATH, 429, '', { 'Retry-After': '0' });
+  await store.upload('a.json', '{}');
+  expect([...server.files.keys()]).toEqual(['/a.json']);
+});

@@ -1,0 +1,142 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
+import { text as readBody } from 'node:stream/consumers';
+
+export const APP_KEY = 'test-app-key';
+const REDIRECT_URI = 'inchling://dropbox';
+const PAGE_SIZE = 2;
+
+const computeChallenge = (verifier: string) =>
+  createHash('sha256').update(verifier).digest('base64url');
+
+export const createApiError = (tag: string, details = {}) => ({
+  error_summary: `${tag}/`,
+  error: { '.tag': tag, ...details },
+});
+
+export function sendReply(response: ServerResponse, status: number, body: unknown, headers = {}) {
+  response.writeHead(status, headers).end(typeof body === 'string' ? body : JSON.stringify(body));
+}
+
+/** A loopback server with the request checks and response shapes of Dropbox's HTTP API. */
+export class DropboxServer {
+  readonly files = new Map<string, string>();
+  readonly refreshTokens = new Set<string>();
+  readonly accessTokens = new Map<string, { isExpired: boolean }>();
+  readonly requestedPaths: string[] = [];
+  /** Each handler answers one request to its path in place of the normal route. */
+  readonly interceptors: { path: string; handleRequest(response: ServerResponse): void }[] = [];
+  tokenLifetimeSeconds = 14_400;
+  private readonly challengesByCode = new Map<string, string>();
+
+  private readonly server = createServer(async (request, response) => {
+    const body = await readBody(request);
+    this.requestedPaths.push(request.url);
+    if (this.interceptors[0]?.path === request.url)
+      return this.interceptors.shift().handleRequest(response);
+    sendReply(
+      response,
+      ...(request.url === '/oauth2/token'
+        ? this.handleToken(request, body)
+        : this.handleApi(request, body)),
+    );
+  });
+
+  async startListening(): Promise<string> {
+    await once(this.server.listen(0, '127.0.0.1'), 'listening');
+    return `http://127.0.0.1:${this.server.address().port}`;
+  }
+
+  stopListening() {
+    this.server.close().closeAllConnections();
+  }
+
+  /** Simulates the user approving the app in a browser. */
+  authorizeApp() {
+    const authorization = {
+      code: randomUUID(),
+      codeVerifier: randomUUID().repeat(2),
+      redirectUri: REDIRECT_URI,
+    };
+    this.challengesByCode.set(authorization.code, computeChallenge(authorization.codeVerifier));
+    return authorization;
+  }
+
+  private issueAccessToken() {
+    const token = randomUUID();
+    this.accessTokens.set(token, { isExpired: false });
+    return { access_token: token, token_type: 'bearer', expires_in: this.tokenLifetimeSeconds };
+  }
+
+  private handleToken({ headers }, body: string) {
+    const form = Object.fromEntries(new URLSearchParams(body));
+    if (headers['content-type'] !== 'application/x-www-form-urlencoded')
+      return [400, { error: 'invalid_request' }];
+    if (form.client_id !== APP_KEY) return [400, { error: 'invalid_client' }];
+    if (form.grant_type === 'refresh_token') {
+      return this.refreshTokens.has(form.refresh_token)
+        ? [200, this.issueAccessToken()]
+        : [400, { error: 'invalid_grant' }];
+    }
+    if (form.grant_type !== 'authorization_code') return [400, { error: 'unsupported_grant_type' }];
+    const isVerified =
+      this.challengesByCode.get(form.code) === computeChallenge(form.code_verifier ?? '');
+    if (!isVerified || form.redirect_uri !== REDIRECT_URI) return [400, { error: 'invalid_grant' }];
+    const refreshToken = randomUUID();
+    this.challengesByCode.delete(form.code);
+    this.refreshTokens.add(refreshToken);
+    return [200, { ...this.issueAccessToken(), refresh_token: refreshToken }];
+  }
+
+  private handleApi({ url, method, headers }, body: string) {
+    const token = this.accessTokens.get(headers.authorization?.replace(/^Bearer /, ''));
+    if (!token) return [401, createApiError('invalid_access_token')];
+    if (token.isExpired) return [401, createApiError('expired_access_token')];
+
+    const argumentHeader = headers['dropbox-api-arg'] ?? '{}';
+    if (/[^\x20-\x7e]/.test(argumentHeader))
+      return [400, 'Dropbox-API-Arg: could not decode input as JSON'];
+    const { path } = JSON.parse(argumentHeader);
+    switch (`${method} ${url} ${headers['content-type'] ?? ''}`.trim()) {
+      case 'POST /2/auth/token/revoke':
+        this.accessTokens.clear();
+        this.refreshTokens.clear();
+        return [200, null];
+      case 'POST /2/files/upload application/octet-stream': {
+        const storedPath = this.files.has(path) ? path.replace('.json', ' (1).json') : path;
+        this.files.set(storedPath, body);
+        return [200, this.describeFile(storedPath)];
+      }
+      case 'POST /2/files/download':
+        return this.files.has(path)
+          ? [200, this.files.get(path)]
+          : [409, createApiError('path', { path: { '.tag': 'not_found' } })];
+      case 'POST /2/files/list_folder application/json':
+        return JSON.parse(body).path === ''
+          ? [200, this.listPage(0)]
+          : [400, 'Specify the root folder as an empty string.'];
+      case 'POST /2/files/list_folder/continue application/json':
+        return [200, this.listPage(Number(JSON.parse(body).cursor))];
+      default:
+        return [400, 'Unknown API function, or bad HTTP "Content-Type" header.'];
+    }
+  }
+
+  private describeFile(path: string) {
+    return {
+      '.tag': 'file',
+      name: path.slice(1),
+      server_modified: '2027-01-08T15:00:00Z',
+      size: Buffer.byteLength(this.files.get(path)),
+    };
+  }
+
+  private listPage(startIndex: number) {
+    const endIndex = startIndex + PAGE_SIZE;
+    const entries = [...this.files.keys()]
+      .slice(startIndex, endIndex)
+      .map((path) => this.describeFile(path));
+    return { entries, cursor: String(endIndex), has_more: endIndex < this.files.size };
+  }
+}
