@@ -1,5 +1,9 @@
 const { version } = require('./package.json');
 
+const APP_ID = 'app.inchling';
+const BACKGROUND_COLOR = '#CFE7FA';
+const MARK_COLOR = '#5B4B9E';
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Inchling',
@@ -8,7 +12,45 @@ module.exports = {
   scheme: 'inchling',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  ios: { bundleIdentifier: 'app.inchling', supportsTablet: true },
-  android: { package: 'app.inchling' },
-  plugins: ['./plugins/withStorageCapacity'],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // AsyncStorage excludes itself from device backups unless told otherwise.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    // A plugin listed earlier edits the native project later, so this one must stay first.
+    './plugins/withoutPushEntitlement',
+    './plugins/withStorageCapacity',
+    './plugins/withDeviceTransfer',
+    'expo-mail-composer',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: MARK_COLOR }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+  extra: { dropboxAppKey: process.env.DROPBOX_APP_KEY },
 };
