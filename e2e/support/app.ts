@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import type { Records } from '../../src/records/records';
+import { readStoredRecords } from '../../src/services/readStoredRecords';
 
 /** A Friday. */
 export const TODAY = '2027-01-08';
@@ -26,7 +29,8 @@ export const getLogRows = (page: Page) =>
 export async function seedRecords(page: Page, records: Records) {
   await page.addInitScript(
     (entries) => {
-      if (window !== window.top || localStorage.length > 0) return;
+      if (window !== window.top || sessionStorage.getItem('isSeeded')) return;
+      sessionStorage.setItem('isSeeded', 'true');
       for (const [key, value] of entries) localStorage.setItem(key, value);
     },
     [...(await serializeRecords(records))],
@@ -109,4 +113,58 @@ export async function chooseFile(button: Locator, name: string, content: string 
   await (
     await chooser
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+export async function enterPasscode(page: Page, passcode: string) {
+  await page.getByRole('img', { name: '0 of 4 digits entered' }).waitFor();
+  for (const digit of passcode) await getButton(page, digit).click();
+}
+
+/** Starts and ends on the screen that has the Settings button. */
+export async function setPasscode(page: Page, passcode: string) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, 'Set passcode').click();
+  await enterPasscode(page, passcode);
+  await enterPasscode(page, passcode);
+  await getButton(page, 'Back').click();
+}
+
+export async function openBackupScreen(page: Page) {
+  await getButton(page, 'Settings').click();
+  await getButton(page, /^Backup/).click();
+}
+
+/** The dev panel is offered on a wide window. */
+export async function setCondition(page: Page, name: string, value: string) {
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({ ...viewport, width: 1200 });
+  await getButton(page, 'Dev panel').click();
+  await getRadio(page.getByRole('radiogroup', { name }), value).click();
+  await getButton(page, 'Dev panel').click();
+  await page.setViewportSize(viewport);
+}
+
+export async function setVisibility(page: Page, visibility: 'hidden' | 'visible') {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibility);
+}
+
+/** Presses `button` and returns the content of the download that it starts. */
+export async function downloadFile(button: Locator): Promise<Buffer> {
+  const download = button.page().waitForEvent('download');
+  await button.click();
+  return readFile(await (await download).path());
+}
+
+export async function readRecords(page: Page): Promise<Records> {
+  const entries = await page.evaluate(() => Object.entries(localStorage));
+  const state = await readStoredRecords(createMemoryStorage(new Map(entries)));
+  if (state.status !== 'loaded') throw new Error(`Expected loaded storage, got "${state.status}"`);
+  return state.records;
+}
+
+export async function readEntries(page: Page) {
+  return Object.values((await readRecords(page)).measurementsByBaby).flat();
 }

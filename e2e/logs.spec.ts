@@ -1,0 +1,116 @@
+import { createBaby, createRecords, getMedian } from '../test/support/builders';
+import {
+  addMeasurement,
+  chooseSetting,
+  getButton,
+  getLatestValues,
+  getLogRows,
+  getRadio,
+  getSheet,
+  getTab,
+  openBaby,
+  openDashboard,
+  readEntries,
+  readRecords,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+import { swipeHorizontally } from './support/touch';
+
+const specs = Array.from({ length: 50 }, (_, week) => ({
+  day: week * 7,
+  weightKg: getMedian('WHO', 'weight', 'female', week * 7),
+}));
+const records = createRecords([[createBaby(), specs]]);
+
+test.describe('the log', () => {
+  test.beforeEach(({ page }) => openDashboard(page, records));
+
+  test('deletes by swipe, and Undo brings the same entry back', async ({ page }) => {
+    await swipeHorizontally(getLogRows(page).first(), -160);
+    await getButton(page, 'Delete').click();
+    await expect.poll(() => readEntries(page)).toHaveLength(49);
+    await getButton(page, 'Undo').click();
+    await expect.poll(() => readRecords(page)).toEqual(records);
+  });
+
+  test('edits by swipe', async ({ page }) => {
+    await swipeHorizontally(getLogRows(page).first(), -160);
+    await getButton(page, 'Edit').click();
+    await expect(getSheet(page)).toContainText('Edit measurement');
+  });
+
+  test('remembers the grouping', async ({ page }) => {
+    await getRadio(page, 'By type').click();
+    await page.reload();
+    await openBaby(page, 'Maya');
+    await expect(getRadio(page, 'By type')).toBeChecked();
+  });
+
+  test('folds a section', async ({ page }) => {
+    await getRadio(page, 'By type').click();
+    await expect(getLogRows(page)).toHaveCount(4);
+    await getButton(page, /^Weight 50 entries/).click();
+    await expect(getLogRows(page)).toHaveCount(0);
+  });
+
+  for (const grouping of ['By date', 'By type']) {
+    test(`brings a backdated entry into view and marks it briefly: ${grouping}`, async ({
+      page,
+    }) => {
+      await getRadio(page, grouping).click();
+      await addMeasurement(page, { Weight: '5' }, '2026-03-10');
+      const marker = getLogRows(page).filter({ hasText: 'Mar 10' }).getByTestId('saved-marker');
+      await expect(marker).toBeInViewport({ ratio: 0.9 });
+      await expect(marker).toHaveCount(0);
+    });
+  }
+
+  test('brings today’s entry into view from far down', async ({ page }) => {
+    await getLogRows(page).first().hover();
+    await page.mouse.wheel(0, 3000);
+    await addMeasurement(page, { Weight: '9' });
+    await expect(getButton(page, /^Entry: Today/)).toBeInViewport();
+  });
+});
+
+test.describe('percentiles', () => {
+  const boyRecords = createRecords([
+    [createBaby({ sex: 'male' }), [{ day: 274, weightKg: 8.1, heightCm: 71.5 }]],
+  ]);
+
+  test.beforeEach(({ page }) => openDashboard(page, boyRecords));
+
+  test('agree in the header, the log and the chart', async ({ page }) => {
+    await expect(getLatestValues(page)).toContainText(/P19\.4.*P41\.7/);
+    await expect(getLogRows(page)).toContainText(/P19\.4.*P41\.7/);
+    await getTab(page, 'Chart').click();
+    await expect(page.getByRole('slider')).toHaveAccessibleName(/P19\.4/);
+  });
+
+  test('are explained on a tap', async ({ page }) => {
+    await getButton(getLogRows(page), /^Weight percentile/).click();
+    await expect(getSheet(page)).toContainText(
+      /about 19 of 100 boys.*Oct 16, 2026.*274 days.*WHO.*-0\.86/s,
+    );
+  });
+
+  test('follow the default standard', async ({ page }) => {
+    await chooseSetting(page, 'CDC');
+    await expect(getLatestValues(page)).toContainText('outside reference range');
+  });
+
+  test('the Standards table opens at the child’s age', async ({ page }) => {
+    await getTab(page, 'Standards').click();
+    await expect(
+      page.getByRole('group', { name: /^12\smo, nearest age: P3 7.8/ }),
+    ).toBeInViewport();
+  });
+
+  test('the Standards table follows its pickers', async ({ page }) => {
+    await getTab(page, 'Standards').click();
+    await page.getByRole('combobox', { name: 'Sex' }).selectOption('Girl');
+    await page.getByRole('combobox', { name: 'Measure' }).selectOption('BMI');
+    await page.getByRole('combobox', { name: 'Standard' }).selectOption('CDC');
+    await expect(page.getByRole('group', { name: /^2\syr: P5 14.4.*P95 19.1/ })).toBeInViewport();
+  });
+});
