@@ -83,5 +83,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // The benchmark installs the peer chart's dependencies on demand.
+  { files: ['bench/peer/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

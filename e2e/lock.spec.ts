@@ -32,7 +32,7 @@ test('nothing private is visible or spoken beneath the lock', async ({ page }) =
 });
 
 test('unlocking returns to the same part of the log', async ({ page }) => {
-  const row = getButton(page, /^Entry: Wed, Oct 28/);
+  const row = getButton(page, /^Entry: Fri, Oct 23/);
   await getLogRows(page).first().hover();
   await page.mouse.wheel(0, 1200);
   await expect(row).toBeInViewport();

@@ -46,6 +46,16 @@ test.describe('the log', () => {
     await expect(getRadio(page, 'By type')).toBeChecked();
   });
 
+  test('renders only the rows near the screen after other screens have covered it', async ({
+    page,
+  }) => {
+    await getTab(page, 'Chart').click();
+    await getTab(page, 'Logs').click();
+    await chooseSetting(page, /^US/);
+    await expect(getLogRows(page).first()).toContainText('lb');
+    expect(await getLogRows(page).count()).toBeLessThan(25);
+  });
+
   test('folds a section', async ({ page }) => {
     await getRadio(page, 'By type').click();
     await expect(getLogRows(page)).toHaveCount(4);

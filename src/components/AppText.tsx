@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import type { ColorRole } from '../styles/themes';
@@ -15,7 +16,7 @@ export interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'body',
   weight = 'medium',
   color = 'ink',
@@ -31,7 +32,7 @@ export function AppText({
       style={[styles[size], styles[weight], colorStyles[color], align && styles[align], style]}
     />
   );
-}
+});
 
 const useColorStyles = createThemedStyles(
   (theme) =>

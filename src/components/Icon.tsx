@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from '../contexts/ThemeContext';
 import type { Indicator } from '../growth/types';
 import type { ColorRole } from '../styles/themes';
@@ -19,6 +20,6 @@ interface IconProps {
 }
 
 /** Decorative; the enclosing control carries the accessible name. */
-export function Icon({ name, size = 22, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme()[color]} />;
-}
+});

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { useFormatter } from '../contexts/FormatterContext';
 import type { Indicator } from '../growth/types';
 import { AppText, type AppTextProps } from './AppText';
@@ -12,7 +12,11 @@ interface ValueTextProps extends AppTextProps {
 }
 
 /** A bold value with smaller units. */
-export function ValueText({ indicator, value, ...textProps }: ValueTextProps) {
+export const ValueText = memo(function ValueText({
+  indicator,
+  value,
+  ...textProps
+}: ValueTextProps) {
   const formatter = useFormatter();
   if (value === undefined) {
     return (
@@ -40,4 +44,4 @@ export function ValueText({ indicator, value, ...textProps }: ValueTextProps) {
       ))}
     </AppText>
   );
-}
+});

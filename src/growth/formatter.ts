@@ -13,8 +13,8 @@ import {
 } from './units';
 
 export interface FormatOptions {
-  /** BCP 47 tag. */
-  locale: string;
+  /** A BCP 47 tag. Without it, Intl uses the device's regional format. */
+  locale?: string;
   units: UnitSystem;
   preciseWeights: boolean;
 }

@@ -21,7 +21,11 @@ function getOrCreate<Value>(cache: Map<string, Value>, key: string, createValue:
   return value;
 }
 
-export function formatLocaleNumber(locale: string, value: number, decimals: number): string {
+export function formatLocaleNumber(
+  locale: string | undefined,
+  value: number,
+  decimals: number,
+): string {
   const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
   const createFormat = () => new Intl.NumberFormat(locale, options);
   // Rounding first gives the same result on every platform's Intl rounding mode.
@@ -30,7 +34,11 @@ export function formatLocaleNumber(locale: string, value: number, decimals: numb
 }
 
 /** Formats `isoText`, a date or a UTC timestamp, as written: the device's time zone has no effect. */
-export function formatLocaleDate(locale: string, isoText: string, style: DateStyle): string {
+export function formatLocaleDate(
+  locale: string | undefined,
+  isoText: string,
+  style: DateStyle,
+): string {
   const createFormat = () =>
     new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
   return getOrCreate(dateFormats, `${locale}/${style}`, createFormat).format(new Date(isoText));

@@ -11,12 +11,14 @@ import { DashboardHeader } from '../screens/Dashboard/DashboardHeader';
 import { LogsScreen } from '../screens/Logs/LogsScreen';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { StandardsScreen } from '../screens/Standards/StandardsScreen';
+import { FreezeWhenHidden, type FreezeWhenHiddenProps } from './FreezeWhenHidden';
 import type { DashboardTabParams, RootStackParams } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<DashboardTabParams>();
 const SCREEN_OPTIONS = { headerShown: false };
 
+const renderTabLayout = (props: FreezeWhenHiddenProps) => <FreezeWhenHidden {...props} />;
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function DashboardNavigator({
@@ -37,7 +39,11 @@ export function DashboardNavigator({
     <CurrentBabyContext value={baby}>
       <ThemeContext value={baby.theme}>
         <DashboardHeader />
-        <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
+        <Tabs.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderTabLayout}
+          tabBar={renderTabBar}
+        >
           <Tabs.Screen name="Logs" component={LogsScreen} />
           <Tabs.Screen name="Chart">{() => <ChartScreen key={baby.id} />}</Tabs.Screen>
           <Tabs.Screen name="Standards">{() => <StandardsScreen key={baby.id} />}</Tabs.Screen>

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { OverlayHost } from '../components/OverlayHost';
 import { ToastView } from '../components/ToastView';
 import { useDisplay } from '../contexts/DisplayContext';
@@ -12,6 +12,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { COLORS } from '../styles/themes';
 import { BackgroundTasks } from './BackgroundTasks';
 import { DashboardNavigator } from './DashboardNavigator';
+import { FreezeWhenHidden } from './FreezeWhenHidden';
 import type { RootStackParams } from './routes';
 
 const Stack = createStackNavigator<RootStackParams>();
@@ -23,11 +24,21 @@ const NAVIGATION_THEME = {
 /** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
 export function RootNavigator() {
   const { prefersReducedMotion } = useDisplay();
-  const animation = prefersReducedMotion ? 'none' : undefined;
+  // With transitions, `freezeOnBlur` waits until a screen is out of sight.
+  const hasTransitions = !prefersReducedMotion && Platform.OS !== 'web';
+  const animation = hasTransitions ? 'default' : 'none';
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, animation }}>
+        <Stack.Navigator
+          screenLayout={(props) => <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />}
+          screenOptions={{
+            headerShown: false,
+            freezeOnBlur: true,
+            cardStyle: styles.card,
+            animation,
+          }}
+        >
           <Stack.Screen name="BabyList" component={BabyListScreen} />
           <Stack.Screen name="BabyEditor" getComponent={() => BabyEditorScreen} />
           <Stack.Screen name="Dashboard" getComponent={() => DashboardNavigator} />

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -19,57 +20,76 @@ const TAB_ICONS: Record<keyof DashboardTabParams, { idle: IconName; selected: Ic
   Reminders: { idle: 'notifications-outline', selected: 'notifications' },
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps {
+  name: string;
+  isSelected: boolean;
+  /** Leaves room before this tab for the center button. */
+  isAfterGap: boolean;
+  onSelect(name: string): void;
+}
+
+const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabProps) {
+  const styles = useStyles();
+  const { isNarrow } = useDisplay();
+  const icons = TAB_ICONS[name as keyof DashboardTabParams];
+  const color = isSelected ? 'primary' : 'ink';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isAfterGap && (isNarrow ? styles.afterNarrowGap : styles.afterGap)]}
+    >
+      <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+        <Icon name={isSelected ? icons.selected : icons.idle} color={color} />
+      </View>
+      <AppText
+        size="caption"
+        weight="semibold"
+        color={color}
+        allowFontScaling={false}
+        style={isNarrow && styles.narrowLabel}
+      >
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const AddButton = memo(function AddButton() {
   const styles = useStyles();
   const baby = useCurrentBaby();
   const openEditor = useMeasurementEditor();
-  const { isNarrow } = useDisplay();
-  const firstRightIndex = Math.ceil(state.routes.length / 2);
+  return (
+    <Touchable
+      aria-label="Add measurement"
+      onPress={() => openEditor(baby.id)}
+      style={styles.addButton}
+    >
+      <Icon name="add" size={30} color="onPrimary" />
+    </Touchable>
+  );
+});
 
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => {
-          const isSelected = index === state.index;
-          const icons = TAB_ICONS[name as keyof DashboardTabParams];
-          const color = isSelected ? 'primary' : 'ink';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={name}
-              aria-selected={isSelected}
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={name}
-              onPress={() => navigation.navigate(name)}
-              style={[
-                styles.tab,
-                index === firstRightIndex && (isNarrow ? styles.afterNarrowGap : styles.afterGap),
-              ]}
-            >
-              <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
-                <Icon name={isSelected ? icons.selected : icons.idle} color={color} />
-              </View>
-              <AppText
-                size="caption"
-                weight="semibold"
-                color={color}
-                allowFontScaling={false}
-                style={isNarrow && styles.narrowLabel}
-              >
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            isSelected={index === state.index}
+            isAfterGap={index === state.routes.length / 2}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
-      <Touchable
-        aria-label="Add measurement"
-        onPress={() => openEditor(baby.id)}
-        style={styles.addButton}
-      >
-        <Icon name="add" size={30} color="onPrimary" />
-      </Touchable>
+      <AddButton />
     </View>
   );
 }

@@ -1,8 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { LogsParams } from '../screens/Logs/LogsScreen';
 
 export type DashboardTabParams = {
-  Logs: LogsParams;
+  Logs: undefined;
   Chart: undefined;
   Standards: undefined;
   Reminders: undefined;

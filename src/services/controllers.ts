@@ -2,6 +2,7 @@ import { LocalCopies } from './localCopies';
 import { PasscodeLock } from './passcodeLock';
 import { RecordStore } from './recordStore';
 import { ReminderSync } from './reminderSync';
+import { SavedEntryHighlight } from './savedEntryHighlight';
 import type { Services } from './services';
 
 /** Creates the stateful objects that live as long as the app and drive `services`. */
@@ -10,6 +11,7 @@ export function createControllers(services: Services) {
   return {
     store,
     localCopies: new LocalCopies(services.documents, store),
+    highlight: new SavedEntryHighlight(),
     lock: new PasscodeLock(services),
     reminderSync: new ReminderSync(services.reminderScheduler, store.getRecords),
   };

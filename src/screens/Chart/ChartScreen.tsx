@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Banner } from '../../components/Banner';
@@ -26,7 +26,7 @@ import { InteractiveChart } from './InteractiveChart';
 import { SiblingLegend } from './SiblingLegend';
 import { TrendCard } from './TrendCard';
 
-export function ChartScreen() {
+export const ChartScreen = memo(function ChartScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const openOverlay = useOpenOverlay();
@@ -116,7 +116,7 @@ export function ChartScreen() {
       )}
     </TabScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },

@@ -10,8 +10,8 @@ import { describeChartPoint, summarizeChart } from '../../reports/chart/descript
 import { computeChartGeometry, type Size } from '../../reports/chart/geometry';
 import type { AgeWindow, ChartModel, ChartPoint } from '../../reports/chart/model';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
-import { useChartGesture } from './useChartGesture';
 import { PointTooltip } from './PointTooltip';
+import { useChartGesture } from './useChartGesture';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -1,5 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Freeze } from 'react-freeze';
+import { Layer } from '../../components/Layer';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useObservable } from '../../hooks/useObservable';
 import { LockScreen } from './LockScreen';
@@ -17,20 +18,10 @@ export function LockGate({ children }: PropsWithChildren) {
 
   return (
     <>
-      <View
-        aria-hidden={!isUnlocked}
-        collapsable={false}
-        style={[styles.content, status === 'locked' && styles.hidden]}
-      >
-        {wasUnlocked && children}
-      </View>
+      <Layer isCovered={!isUnlocked}>
+        {wasUnlocked && <Freeze freeze={status === 'locked'}>{children}</Freeze>}
+      </Layer>
       {!isUnlocked && <LockScreen status={status} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  // Merely covered controls could still be reached with a hardware keyboard.
-  hidden: { display: 'none' },
-});

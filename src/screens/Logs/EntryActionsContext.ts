@@ -1,4 +1,3 @@
-import { createContext } from 'react';
 import { createRequiredContext } from '../../contexts/createRequiredContext';
 
 interface EntryActions {
@@ -8,6 +7,3 @@ interface EntryActions {
 
 export const [EntryActionsContext, useEntryActions] =
   createRequiredContext<EntryActions>('EntryActionsContext');
-
-/** The id of the entry that is briefly marked after a save. */
-export const HighlightedEntryContext = createContext<string | undefined>(undefined);

@@ -1,14 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/Section';
+import { useControllers } from '../../contexts/ControllersContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import type { CalendarDate } from '../../growth/calendarDate';
 import type { GrowthSeries } from '../../growth/series';
 import type { Indicator } from '../../growth/types';
+import { useObservable } from '../../hooks/useObservable';
 import type { Settings } from '../../records/schemas';
 import { SPACING, TAB_BUTTON_CLEARANCE } from '../../styles/tokens';
-import { HighlightedEntryContext } from './EntryActionsContext';
 import { EntryCard } from './EntryCard';
 import {
   DEFAULT_EXTENTS,
@@ -25,6 +26,8 @@ import { SectionFooter, SectionHeader, SectionValue } from './SectionRows';
 /** Holding the scroll position, which is FlashList's default, would hide a new top row. */
 const NO_POSITION_HOLDING = { disabled: true };
 const DRAW_DISTANCE = 250;
+/** About one screen of items, so that the first layout takes one pass. */
+const FIRST_BATCHES = { date: { initialDrawBatchSize: 8 }, type: { initialDrawBatchSize: 10 } };
 
 const getItemType = (item: LogItem) => item.type;
 
@@ -38,13 +41,13 @@ function MonthHeading({ date }: { date: CalendarDate }) {
 }
 
 interface LogListProps {
+  babyId: string;
   series: GrowthSeries;
   grouping: Settings['logGrouping'];
-  /** This entry is scrolled into view and marked. */
-  highlightedEntryId: string | undefined;
 }
 
-export function LogList({ series, grouping, highlightedEntryId }: LogListProps) {
+export const LogList = memo(function LogList({ babyId, series, grouping }: LogListProps) {
+  const highlightedEntryId = useObservable(useControllers().highlight.entryId);
   const listRef = useRef<FlashListRef<LogItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [extents, setExtents] = useState(DEFAULT_EXTENTS);
@@ -59,6 +62,9 @@ export function LogList({ series, grouping, highlightedEntryId }: LogListProps) 
     () => (grouping === 'date' ? listItemsByDate(series) : listItemsByType(series, extents)),
     [series, grouping, extents],
   );
+
+  // Another baby's log reuses the mounted rows, and starts from its newest entry.
+  useEffect(() => listRef.current?.scrollToTop(), [babyId]);
 
   const scrollToEntry = useEffectEvent((entryId: string) => {
     const index = items.findIndex((item) => getItemEntryId(item) === entryId);
@@ -88,22 +94,21 @@ export function LogList({ series, grouping, highlightedEntryId }: LogListProps) 
   }, []);
 
   return (
-    <HighlightedEntryContext value={highlightedEntryId}>
-      <FlashList
-        ref={listRef}
-        testID="log-list"
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={NO_POSITION_HOLDING}
-        onLoad={() => setIsLoaded(true)}
-        contentContainerStyle={styles.content}
-      />
-    </HighlightedEntryContext>
+    <FlashList
+      ref={listRef}
+      testID="log-list"
+      data={items}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_BATCHES[grouping]}
+      maintainVisibleContentPosition={NO_POSITION_HOLDING}
+      onLoad={() => setIsLoaded(true)}
+      contentContainerStyle={styles.content}
+    />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: TAB_BUTTON_CLEARANCE },

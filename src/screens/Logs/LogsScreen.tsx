@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -20,22 +21,9 @@ import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor'
 import { EntryActionsContext } from './EntryActionsContext';
 import { LogList } from './LogList';
 
-const HIGHLIGHT_DURATION_MS = 2500;
 const GROUPING_OPTIONS = createOptions(['date', 'type'], { date: 'By date', type: 'By type' });
 
-/** `savedEntry` is a new object on each save, so saving the same entry again marks it again. */
-export type LogsParams = { savedEntry: { id: string } } | undefined;
-
-function useHighlightedEntryId(savedEntry: { id: string } | undefined): string | undefined {
-  const [expiredEntry, setExpiredEntry] = useState<{ id: string }>();
-  useEffect(() => {
-    const timer = setTimeout(() => setExpiredEntry(savedEntry), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [savedEntry]);
-  return savedEntry === expiredEntry ? undefined : savedEntry?.id;
-}
-
-export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
+export function LogsScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const grouping = useSetting('logGrouping');
@@ -44,7 +32,6 @@ export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
   const openOverlay = useOpenOverlay();
   const importCsv = useCsvImport(baby);
   const deleteEntry = useDeleteEntry();
-  const highlightedEntryId = useHighlightedEntryId(route.params?.savedEntry);
   const entryActions = useMemo(
     () => ({
       editEntry: (entryId: string) => openEditor(baby.id, entryId),
@@ -87,12 +74,11 @@ export function LogsScreen({ route }: { route: { params?: LogsParams } }) {
         />
       </View>
       <EntryActionsContext value={entryActions}>
-        <LogList
-          key={`${baby.id}/${grouping}`}
-          series={series}
-          grouping={grouping}
-          highlightedEntryId={highlightedEntryId}
-        />
+        {GROUPING_OPTIONS.map(({ value }) => (
+          <Freeze key={value} freeze={value !== grouping}>
+            <LogList babyId={baby.id} series={series} grouping={value} />
+          </Freeze>
+        ))}
       </EntryActionsContext>
     </View>
   );

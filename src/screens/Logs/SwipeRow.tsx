@@ -1,12 +1,19 @@
-import { useContext, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+} from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useControllers } from '../../contexts/ControllersContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useAnimation } from '../../hooks/useAnimation';
-import { HighlightedEntryContext, useEntryActions } from './EntryActionsContext';
+import { useEntryActions } from './EntryActionsContext';
 
 const ACTION_WIDTH = 72;
 const OPEN_OFFSET = -2 * ACTION_WIDTH;
@@ -51,7 +58,8 @@ function SwipeActions({ entryId, onDone }: { entryId: string; onDone(): void }) 
 export function SwipeRow({ entryId, children }: PropsWithChildren<{ entryId: string }>) {
   const styles = useStyles();
   const { editEntry } = useEntryActions();
-  const isHighlighted = useContext(HighlightedEntryContext) === entryId;
+  const { subscribe, getValue } = useControllers().highlight.entryId;
+  const isHighlighted = useSyncExternalStore(subscribe, () => getValue() === entryId);
   const [translateX, animateTo] = useAnimation(0);
   const [isOpen, setIsOpen] = useState(false);
   const [hasActions, setHasActions] = useState(false);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import {
   AccessibilityInfo,
@@ -32,6 +31,7 @@ import { DateChooser } from './DateChooser';
 import { MeasureHint } from './MeasureHint';
 import { MoveEntryButton } from './MoveEntryButton';
 import { useEntryForm } from './useEntryForm';
+import { useShowSavedEntry } from './useShowSavedEntry';
 
 /** Below this window height, or above a keyboard, the two save buttons share one row. */
 const STACKED_BUTTONS_MIN_HEIGHT = 700;
@@ -42,7 +42,7 @@ interface MeasurementEditorSheetProps {
 }
 
 export function MeasurementEditorSheet({ initialBaby, storedEntry }: MeasurementEditorSheetProps) {
-  const navigation = useNavigation();
+  const showSavedEntry = useShowSavedEntry();
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
   const confirm = useConfirm();
@@ -69,13 +69,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   function closeEditor(savedEntry = lastAddedEntry) {
     isClosingRef.current = true;
     closeOverlay();
-    if (!savedEntry) return;
-    const { id, babyId } = savedEntry;
-    navigation.navigate(
-      'Dashboard',
-      { babyId, screen: 'Logs', params: { savedEntry: { id } } },
-      { pop: true },
-    );
+    if (savedEntry) showSavedEntry(savedEntry);
   }
 
   function submitEntry(onSaved: (entry: Measurement) => void) {

@@ -8,7 +8,7 @@ import type { CalendarDate } from '../../growth/calendarDate';
 import { previewEntry, UNSAVED_ENTRY } from '../../growth/entryPreview';
 import { MEASURES } from '../../growth/types';
 import { useRecordStore } from '../../hooks/useRecords';
-import { useSeries } from '../../hooks/useSeries';
+import { selectSeries } from '../../hooks/useSeries';
 import { getEntryDateError } from '../../records/entryValidation';
 import { saveMeasurement } from '../../records/measurementChanges';
 import { normalizeNote } from '../../records/note';
@@ -35,7 +35,9 @@ export function useEntryForm(initialBaby: Baby, storedEntry: Measurement | undef
   const dateError =
     storedEntry && !isMoved ? undefined : getEntryDateError(date, baby, today, formatter);
   const isEmpty = !fields.hasErrors && !hasAnyValue(fields.values);
-  const preview = previewEntry(useSeries(baby), {
+  // Not subscribed: the form's own save is the only change, and must not render a closing sheet.
+  const series = selectSeries(store.getRecords(), baby);
+  const preview = previewEntry(series, {
     ...UNSAVED_ENTRY,
     ...storedEntry,
     ...fields.values,
@@ -44,8 +46,8 @@ export function useEntryForm(initialBaby: Baby, storedEntry: Measurement | undef
 
   /** Resolves to the saved entry, or to undefined if the input is invalid or unconfirmed. */
   async function saveEntry(): Promise<Measurement | undefined> {
-    fields.revealErrors();
     if (dateError || fields.hasErrors || isEmpty) {
+      fields.revealErrors();
       setWasSubmitted(true);
       haptics.playFeedback('error');
       return undefined;

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { IconButton } from '../../components/IconButton';
 
-export function SettingsButton() {
+export const SettingsButton = memo(function SettingsButton() {
   const navigation = useNavigation();
   return (
     <IconButton
@@ -11,4 +12,4 @@ export function SettingsButton() {
       onPress={() => navigation.navigate('Settings')}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { INDICATOR_OPTIONS, SEX_OPTIONS, STANDARD_OPTIONS } from '../../components/options';
@@ -22,7 +22,7 @@ function describeMarkedRow(
   return `The marked row is nearest to ${name}’s ${age.isCorrected ? 'corrected age' : 'age'}.`;
 }
 
-export function StandardsScreen() {
+export const StandardsScreen = memo(function StandardsScreen() {
   const baby = useCurrentBaby();
   const defaultSource = useSetting('defaultSource');
   const age = getScoringAge(baby, useToday());
@@ -72,7 +72,7 @@ export function StandardsScreen() {
       </AppText>
     </TabScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -19,6 +19,7 @@ import { SPACING } from '../../styles/tokens';
 const MIN_CELL_WIDTH = 39;
 const ROWS_ABOVE_MARKED_ROW = 2;
 const DRAW_DISTANCE = 120;
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
 interface TableRowProps {
   variant: 'head' | 'marked' | 'plain';
@@ -113,6 +114,7 @@ export function StandardsTable({ tableKey, markedAgeDays }: StandardsTableProps)
             data={rows}
             renderItem={renderRow}
             drawDistance={DRAW_DISTANCE}
+            overrideProps={FIRST_BATCH}
             initialScrollIndex={Math.max(0, markedIndex - ROWS_ABOVE_MARKED_ROW)}
           />
         </View>
