@@ -44,7 +44,7 @@ module.exports = {
     './plugins/withoutPushEntitlement',
     './plugins/withStorageCapacity',
     './plugins/withDeviceTransfer',
-    'expo-mail-composer',
+    './plugins/withLeftToRightLayout',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: MARK_COLOR }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
