@@ -80,6 +80,11 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Use a color role from src/styles instead of a color literal.',
         },
+        {
+          selector:
+            'JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal',
+          message: 'On a phone, text outside a Text component is an error.',
+        },
       ],
     },
   },

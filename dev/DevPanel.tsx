@@ -21,7 +21,7 @@ export function DevPanel() {
         icon={isOpen ? 'close' : 'construct-outline'}
         label="Dev panel"
         onPress={() => setIsOpen(!isOpen)}
-        style={styles.raised}
+        style={[styles.raised, styles.toggle]}
       />
       {isOpen && (
         <Card isPadded style={[styles.raised, styles.panel]}>
@@ -45,11 +45,13 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     top: SPACING.md,
-    right: 68,
+    right: SPACING.md,
     alignItems: 'flex-end',
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
   raised: { boxShadow: RAISED_SHADOW },
-  panel: { width: 250 },
+  // Clears the app's Settings button on a phone-sized window.
+  toggle: { marginRight: 56 },
+  panel: { width: 290 },
 });

@@ -142,6 +142,7 @@ export async function setCondition(page: Page, name: string, value: string) {
   await getRadio(page.getByRole('radiogroup', { name }), value).click();
   await getButton(page, 'Dev panel').click();
   await page.setViewportSize(viewport);
+  await getButton(page, 'Dev panel').waitFor({ state: 'detached' });
 }
 
 export async function setVisibility(page: Page, visibility: 'hidden' | 'visible') {

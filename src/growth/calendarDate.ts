@@ -9,8 +9,13 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const CALENDAR_DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
 
 export function isCalendarDate(text: string): boolean {
-  // An overflowing day such as February 30 parses to a different day of the month, or to NaN.
-  return CALENDAR_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  if (!CALENDAR_DATE_PATTERN.test(text)) return false;
+  // Depending on the engine, February 30 or month 13 parses to another date or to NaN.
+  const parsed = new Date(text);
+  return (
+    parsed.getUTCMonth() + 1 === Number(text.slice(5, 7)) &&
+    parsed.getUTCDate() === Number(text.slice(8))
+  );
 }
 
 /** Returns the day on which `instant` falls in the device's time zone. */

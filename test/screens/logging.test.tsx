@@ -99,9 +99,6 @@ describe('a screen reader', () => {
 
   test('can step to a point of the chart', async () => {
     await pressControl('Chart', 'tab');
-    fireEvent(screen.getByTestId('chart-area'), 'layout', {
-      nativeEvent: { layout: { width: 356, height: 300 } },
-    });
     await performAction(
       screen.getByRole('adjustable', { name: /Weight chart for Maya/ }),
       'increment',

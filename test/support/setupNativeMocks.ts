@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import { View } from 'react-native';
+
+// React Native's mock of View has only the older, callback-based measuring methods.
+View.prototype.getBoundingClientRect = () => ({ width: 356, height: 300 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { ValueText } from '../../components/ValueText';
@@ -64,6 +65,17 @@ export function BabyCard({ baby }: { baby: Baby }) {
           ))}
         </View>
       </Touchable>
+      {!hasLargeText && (
+        <Touchable
+          aria-label={`Edit ${baby.name}`}
+          onPress={() => navigation.navigate('BabyEditor', { babyId: baby.id })}
+          style={styles.editButton}
+        >
+          <View style={styles.editBadge}>
+            <Icon name="pencil" size={11} />
+          </View>
+        </Touchable>
+      )}
       <IconButton
         icon="add"
         label={`Add measurement for ${baby.name}`}
@@ -76,13 +88,28 @@ export function BabyCard({ baby }: { baby: Baby }) {
 
 const useStyles = createThemedStyles((theme) => ({
   content: { gap: SPACING.md, padding: SPACING.lg },
-  identity: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginRight: TOUCH_TARGET + SPACING.sm,
-  },
+  identity: { flexDirection: 'row', gap: SPACING.md, marginRight: TOUCH_TARGET + SPACING.sm },
   identityText: { flex: 1 },
+  // Covers the lower right of the avatar.
+  editButton: {
+    position: 'absolute',
+    top: SPACING.xxl,
+    left: SPACING.xxl,
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+  },
+  editBadge: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.card,
+  },
   addButton: { position: 'absolute', top: SPACING.xl, right: SPACING.lg },
   values: {
     flexDirection: 'row',

@@ -88,7 +88,7 @@ export const ChartScreen = memo(function ChartScreen() {
             style={styles.standards}
           />
         </View>
-        <View {...chartAreaProps} testID="chart-area" style={styles.chartArea}>
+        <View {...chartAreaProps} style={styles.chartArea}>
           {chartSize && (
             <InteractiveChart model={model} size={chartSize} currentAgeDays={currentAgeDays} />
           )}

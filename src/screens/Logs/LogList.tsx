@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/Section';
 import { useControllers } from '../../contexts/ControllersContext';
@@ -66,15 +66,15 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
   // Another baby's log reuses the mounted rows, and starts from its newest entry.
   useEffect(() => listRef.current?.scrollToTop(), [babyId]);
 
-  const scrollToEntry = useEffectEvent((entryId: string) => {
-    const index = items.findIndex((item) => getItemEntryId(item) === entryId);
-    // Index 0 is the heading above the newest row.
-    if (index === 1) listRef.current?.scrollToTop();
-    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  });
+  const highlightedIndex = highlightedEntryId
+    ? items.findIndex((item) => getItemEntryId(item) === highlightedEntryId)
+    : -1;
   useEffect(() => {
-    if (isLoaded && highlightedEntryId) scrollToEntry(highlightedEntryId);
-  }, [isLoaded, highlightedEntryId]);
+    if (!isLoaded || highlightedIndex < 0) return;
+    // Index 0 is the heading above the newest row.
+    if (highlightedIndex === 1) listRef.current?.scrollToTop();
+    else void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
+  }, [isLoaded, highlightedEntryId, highlightedIndex]);
 
   const renderItem = useCallback(({ item }: { item: LogItem }) => {
     const changeExtent = (indicator: Indicator, extent: SectionExtent) =>

@@ -93,6 +93,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   }
 
   async function requestClose() {
+    if (isClosingRef.current) return;
     if (!form.isDirty || (await confirm(DISCARD_CONFIRMATION))) closeEditor();
   }
 

@@ -10,7 +10,6 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useNow, useToday } from '../../contexts/TodayContext';
-import { addDays } from '../../growth/calendarDate';
 import { getRelativeDayName } from '../../growth/formatter';
 import { useRecords } from '../../hooks/useRecords';
 import { useTryCommit } from '../../hooks/useTryCommit';
@@ -63,7 +62,7 @@ export function RemindersScreen() {
       babyId: baby.id,
       intervalDays: 7,
       time: '09:00',
-      startDate: addDays(today, 1),
+      startDate: today,
       enabled: true,
     };
     openOverlay(<ReminderSheet reminder={reminder} isNew />);

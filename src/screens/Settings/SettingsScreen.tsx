@@ -85,7 +85,7 @@ export function SettingsScreen() {
           title="About"
           onPress={() => navigation.navigate('About')}
         />
-      </ListCard>{' '}
+      </ListCard>
     </Screen>
   );
 }
