@@ -31,7 +31,7 @@ export const PRETERM_GIRL: ChildProfile = {
   visits: TWIN_VISITS,
 };
 
-export const PRETERM_BOY: ChildProfile = { ...PRETERM_GIRL, name: 'Leo', sex: 'male', z: 0.1 };
+const PRETERM_BOY: ChildProfile = { ...PRETERM_GIRL, name: 'Leo', sex: 'male', z: 0.1 };
 
 export const FIVE_YEAR_OLD: ChildProfile = {
   name: 'Theo',

@@ -64,7 +64,7 @@ export async function submitDate(page: Page, date: string) {
   await getButton(page, 'Done').click();
 }
 
-export async function chooseEarlierDate(page: Page, date: string) {
+async function chooseEarlierDate(page: Page, date: string) {
   await getRadio(page, /^Earlier/).click();
   await submitDate(page, date);
 }

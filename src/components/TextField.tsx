@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import { FONT_FAMILIES, RADII, SPACING, TEXT_SIZES } from '../styles/tokens';
@@ -9,7 +9,7 @@ export function TextField({
   style,
   onFocus,
   ...inputProps
-}: TextInputProps & { label: string }) {
+}: TextInputProps & { label: string; ref?: Ref<TextInput> }) {
   const styles = useFieldStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 import { useDisplay } from '../contexts/DisplayContext';
 
-export const TRANSITION_DURATION_MS = 220;
+const TRANSITION_DURATION_MS = 220;
 
 /** Returns an animated value and a function that eases it, or sets it under reduced motion. */
 export function useAnimation(initialValue: number) {

@@ -28,5 +28,3 @@ export function useAsyncTask(getErrorMessage: (error: unknown) => string = getSa
 
   return { runTask, runningTaskName, errorMessage };
 }
-
-export type AsyncTask = ReturnType<typeof useAsyncTask>;

@@ -24,7 +24,8 @@ const NAVIGATION_THEME = {
 /** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
 export function RootNavigator() {
   const { prefersReducedMotion } = useDisplay();
-  // With transitions, `freezeOnBlur` waits until a screen is out of sight.
+  // Without transitions the stack hides a covered screen at once. With them, that screen must keep
+  // rendering, because a back swipe reveals it.
   const hasTransitions = !prefersReducedMotion && Platform.OS !== 'web';
   const animation = hasTransitions ? 'default' : 'none';
   return (
@@ -34,7 +35,7 @@ export function RootNavigator() {
           screenLayout={(props) => <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />}
           screenOptions={{
             headerShown: false,
-            freezeOnBlur: true,
+
             cardStyle: styles.card,
             animation,
           }}

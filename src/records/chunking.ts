@@ -1,7 +1,7 @@
 import type { Measurement } from './schemas';
 
 /** 250 measurements with full notes stay far below Android's 2 MB limit for reading one value. */
-export const MAX_CHUNK_LENGTH = 250;
+const MAX_CHUNK_LENGTH = 250;
 
 export interface Chunk {
   key: string;

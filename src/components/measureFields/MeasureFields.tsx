@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { INDICATOR_LABELS } from '../../growth/labels';
+import type { PointsByIndicator } from '../../growth/series';
 import { MEASURE_KEYS, MEASURES, type Measure } from '../../growth/types';
 import { hasOuncesInput, toggleFraction } from '../../records/fieldDraft';
 import { describeEquivalent } from '../../records/fieldParsing';
@@ -13,6 +14,7 @@ import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
 import { INDICATOR_ICONS } from '../Icon';
 import { IconTile } from '../IconTile';
+import { PercentileBadge } from '../PercentileBadge';
 import { ResponsiveRow } from '../ResponsiveRow';
 import { FractionKeys } from './FractionKeys';
 import { MeasureInput } from './MeasureInput';
@@ -50,6 +52,8 @@ interface MeasureFieldsProps {
   /** Focuses the weight input on mount. */
   autoFocus?: boolean;
   weightInputRef?: Ref<TextInput>;
+  /** The typed values as scored points; each shows its percentile. */
+  points?: PointsByIndicator;
   renderHint?(measure: Measure): ReactNode;
 }
 
@@ -58,6 +62,7 @@ export function MeasureFields({
   fields,
   autoFocus,
   weightInputRef,
+  points,
   renderHint,
 }: MeasureFieldsProps) {
   const { isNarrow, hasLargeText } = useDisplay();
@@ -72,6 +77,7 @@ export function MeasureFields({
 
   return MEASURES.map((measure) => {
     const draft = fields.drafts[measure];
+    const point = points?.[measure];
     const isWeight = measure === 'weight';
     const hint = renderHint?.(measure);
     const isHintBelow = hasLargeText || (isNarrow && hasOuncesInput(draft));
@@ -80,7 +86,10 @@ export function MeasureFields({
         <ResponsiveRow>
           {hasRoomForIcons && <IconTile name={INDICATOR_ICONS[measure]} />}
           <View style={styles.label}>
-            <AppText weight="semibold">{INDICATOR_LABELS[measure]}</AppText>
+            <View style={styles.title}>
+              <AppText weight="semibold">{INDICATOR_LABELS[measure]}</AppText>
+              {point && <PercentileBadge point={point} variant="plain" />}
+            </View>
             {!isHintBelow && hint}
           </View>
           <MeasureInput
@@ -114,5 +123,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dividedField: { borderTopWidth: 1, borderTopColor: COLORS.border },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   label: { flexGrow: 1, flexShrink: 1 },
 });

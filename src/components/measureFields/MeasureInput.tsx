@@ -37,12 +37,15 @@ export function MeasureInput({
   const formatter = useFormatter();
   const { hasLargeText, fontScale } = useDisplay();
   const [isFocused, setIsFocused] = useState(autoFocus);
+  // iOS recreates the input after the lock has hidden it, and would apply `autoFocus` again.
+  const [wasFocused, setWasFocused] = useState(false);
   const { measure, units } = draft;
   const hasOunces = hasOuncesInput(draft);
 
   const focusHandlers = {
     onFocus() {
       setIsFocused(true);
+      setWasFocused(true);
       onFocus();
     },
     onBlur: () => setIsFocused(false),
@@ -67,7 +70,7 @@ export function MeasureInput({
       <NumberInput
         ref={inputRef}
         aria-label={hasOunces ? 'Pounds' : INDICATOR_LABELS[measure]}
-        autoFocus={autoFocus}
+        autoFocus={autoFocus && !wasFocused}
         value={draft.text}
         onChangeText={(text) => onChange(editFieldDraft(draft, { text }))}
         {...focusHandlers}

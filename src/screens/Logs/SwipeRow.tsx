@@ -71,7 +71,9 @@ export function SwipeRow({ entryId, children }: PropsWithChildren<{ entryId: str
     setIsOpen(false);
     setHasActions(false);
   }
-  useLayoutEffect(() => translateX.setValue(0), [translateX, entryId]);
+  useLayoutEffect(() => {
+    if (!hasActions) translateX.setValue(0);
+  }, [translateX, hasActions]);
 
   const panGesture = useMemo(() => {
     const startOffset = isOpen ? OPEN_OFFSET : 0;

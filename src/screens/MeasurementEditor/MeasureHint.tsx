@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { PercentileBadge } from '../../components/PercentileBadge';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
 import { describeBirthWeightChange, describeChangeWithInterval } from '../../growth/changeText';
@@ -11,11 +10,11 @@ interface MeasureHintProps {
   previous: SeriesPoint | undefined;
 }
 
-/** The typed value's percentile and change, and the previous value. */
+/** The typed value's change, and the previous value. */
 export function MeasureHint({ point, previous }: MeasureHintProps) {
   const formatter = useFormatter();
   const today = useToday();
-  if (!point && !previous) return null;
+  if (!previous) return null;
 
   const texts = [
     point && describeChangeWithInterval(point, formatter),
@@ -26,7 +25,6 @@ export function MeasureHint({ point, previous }: MeasureHintProps) {
 
   return (
     <View style={styles.hint}>
-      {point && <PercentileBadge point={point} variant="plain" />}
       {texts.map((text, index) => (
         <AppText key={index} size="caption" color="softInk" style={styles.text}>
           {text}

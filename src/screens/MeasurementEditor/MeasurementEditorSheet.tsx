@@ -1,20 +1,11 @@
 import { useRef, useState } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollView,
-  type TextInput,
-} from 'react-native';
+import { AccessibilityInfo, Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { MeasureFields } from '../../components/measureFields/MeasureFields';
 import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
@@ -22,19 +13,15 @@ import { formatCorrectedAge, formatEntryAge } from '../../growth/ageFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { MAX_NOTE_LENGTH } from '../../records/limits';
 import type { Baby, Measurement } from '../../records/schemas';
-import { SPACING } from '../../styles/tokens';
 import { BmiRow } from './BmiRow';
 import { DateChooser } from './DateChooser';
 import { MeasureHint } from './MeasureHint';
 import { MoveEntryButton } from './MoveEntryButton';
+import { NoteField } from './NoteField';
+import { SaveButtons } from './SaveButtons';
 import { useEntryForm } from './useEntryForm';
 import { useShowSavedEntry } from './useShowSavedEntry';
-
-/** Below this window height, or above a keyboard, the two save buttons share one row. */
-const STACKED_BUTTONS_MIN_HEIGHT = 700;
 
 interface MeasurementEditorSheetProps {
   initialBaby: Baby;
@@ -53,8 +40,6 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   const weightInputRef = useRef<TextInput>(null);
   const scrollRef = useRef<ScrollView>(null);
   const isClosingRef = useRef(false);
-  const { height: windowHeight } = useWindowDimensions();
-  const isShort = useIsKeyboardVisible() || windowHeight < STACKED_BUTTONS_MIN_HEIGHT;
 
   const { baby, date, preview } = form;
   const isBetweenEntries = lastAddedEntry !== undefined && !form.isDirty;
@@ -86,10 +71,16 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
     closeEditor(entry);
   }
 
+  function focusWeight() {
+    // Android's back button hides the keyboard but keeps the focus, and `focus` would do nothing.
+    if (!Keyboard.isVisible()) weightInputRef.current?.blur();
+    weightInputRef.current?.focus();
+  }
+
   function startNextEntry(entry: Measurement) {
     setLastAddedEntry(entry);
     form.clearInput();
-    weightInputRef.current?.focus();
+    focusWeight();
   }
 
   async function requestClose() {
@@ -103,29 +94,17 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   }
 
   function focusEmptyForm() {
-    if (!storedEntry && !form.isDirty) weightInputRef.current?.focus();
+    if (!storedEntry && !form.isDirty) focusWeight();
   }
 
   const footer = (
     <>
       <Banner tone="error" message={errorMessage ?? form.emptyError} />
-      <View style={isShort ? styles.buttonRow : styles.buttonColumn}>
-        <Button
-          label={isBetweenEntries ? 'Done' : 'Save'}
-          onPress={() => (isBetweenEntries ? closeEditor() : submitEntry(finishEditing))}
-          style={styles.saveButton}
-        />
-        {!storedEntry && (
-          <Button
-            label="Save and add another"
-            variant={isShort ? 'secondary' : 'plain'}
-            isCompact={isShort}
-            disabled={isBetweenEntries}
-            onPress={() => submitEntry(startNextEntry)}
-            style={styles.addAnotherButton}
-          />
-        )}
-      </View>
+      <SaveButtons
+        isBetweenEntries={isBetweenEntries}
+        onSave={() => (isBetweenEntries ? closeEditor() : submitEntry(finishEditing))}
+        onSaveAndAdd={storedEntry ? undefined : () => submitEntry(startNextEntry)}
+      />
     </>
   );
 
@@ -158,6 +137,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
             fields={form.fields}
             autoFocus={!storedEntry}
             weightInputRef={weightInputRef}
+            points={preview?.points}
             renderHint={(measure) => (
               <MeasureHint
                 point={preview?.points[measure]}
@@ -167,26 +147,9 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
           />
           <BmiRow point={preview?.points.bmi} />
         </Card>
-        <TextField
-          label="Note"
-          placeholder="Add a note"
-          multiline
-          maxLength={MAX_NOTE_LENGTH}
-          value={form.note}
-          onChangeText={form.setNote}
-          onFocus={() => scrollRef.current?.scrollToEnd()}
-          style={styles.note}
-        />
+        <NoteField form={form} scrollRef={scrollRef} />
         {storedEntry && <MoveEntryButton form={form} />}
       </Sheet>
     </ThemeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  buttonColumn: { gap: SPACING.xs },
-  buttonRow: { flexDirection: 'row-reverse', gap: SPACING.sm },
-  saveButton: { flexGrow: 1 },
-  addAnotherButton: { flexShrink: 1 },
-  note: { minHeight: 60, fontSize: 14, verticalAlign: 'top' },
-});

@@ -145,5 +145,6 @@ const useStyles = createThemedStyles((theme) => ({
   label: { width: '24%', paddingLeft: SPACING.sm },
   denseLabel: { width: '19%' },
   labelAbove: { width: '100%', paddingLeft: SPACING.xs },
-  cell: { flex: 1 },
+  // Yoga would keep cells with a zero basis on the line of a full-width label.
+  cell: { width: 1, flexGrow: 1 },
 }));
