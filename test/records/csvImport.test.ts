@@ -84,6 +84,12 @@ test.each([
   ['Weight (kg)', '3,450', ',3.4500,'],
   ['Weight (kg)', '7.5 lb', ',3.4019,'],
   ['Weight (lb/oz)', '7-8', ',3.4019,'],
+  ['Weight (lb/oz);', '7;8', ',3.4019,'],
+  ['Height (ft);Inches', '1;8', '50.800,,'],
+  ['Weight;Head (cm)', '7 lb 8 oz (3.4 kg);not measured', ',3.4019,'],
+  ['Length (in)', '~20-1/4', '51.435,,'],
+  ['Weight (kg);Weight-for-length;Target height;Length (min)', '3.4;45;170;55', ',3.4000,'],
+  ['Type;Value', 'Birth weight;3.4 kg', ',3.4000,'],
   ['lbs;oz', '7;8', ',3.4019,'],
   ['Weight (lb);Weight (oz)', '7.5;120', ',3.4019,'],
   ['weightKg;heightCm;headCm', '3.4;51;35', '51.000,3.4000,35.000'],
@@ -139,7 +145,9 @@ describe('skipped rows', () => {
     ['Weight (kg)', '2026-01-14,5', 'before Maya was born'],
     ['Weight (kg)', '2026-03-04,3450', 'between 0.3 kg and 150 kg'],
     ['Weight (kg)', '2026-03-04,about 5', 'isn’t a clear weight'],
-    ['Weight (kg)', '2026-03-04,5,4', 'More cells than the header'],
+    ['Weight (kg)', '2026-03-04,5,4', 'A comma seems to have split'],
+    ['Weight (kg),Note', '2026-03-04,5,4', 'A comma seems to have split'],
+    ['Weight (lb)', '2026-03-04,7/8', 'isn’t a clear weight'],
     ['Weight (lb/oz)', '2026-03-04,7.8', 'isn’t a clear weight'],
     ['Weight (kg),Weight (lb)', '2026-03-04,5,14', 'disagree'],
   ])('under %s, "%s" is skipped with its line: %s', (header, row, expectedReason) => {
@@ -202,10 +210,18 @@ describe('preview warnings', () => {
 describe('refused files', () => {
   test.each([
     ['{"babies": []}', 'doesn’t look like a CSV'],
+    ['Date,Height\n2026-03-04,55\nDate,Head\n2026-03-04,38', 'Line 3 starts a second table'],
     ['', 'doesn’t look like a CSV'],
     ['Date,Weight,Note\n2026-03-04,5,"open\n2026-03-05,6,', 'Line 2 has a quotation mark'],
   ])('%j names its cause', (text, expectedMessage) => {
     expect(() => parseTable(text)).toThrow(expectedMessage);
+  });
+
+  test.each([
+    ['Date,Weight (kg),Date,Height (cm)\n2026-03-04,5,2026-04-04,58', 'side by side'],
+    ['Date,Ava weight,Mia weight\n2026-03-04,,5', 'Two columns hold a weight'],
+  ])('%j needs its columns chosen', (text, expectedProblem) => {
+    expect(planCsv(text).problem).toContain(expectedProblem);
   });
 
   test('more entries than the app can hold are refused whole', () => {

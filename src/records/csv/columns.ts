@@ -1,3 +1,4 @@
+import { MEASURES, type Measure } from '../../growth/types';
 import { isDateCell } from './dateCell';
 import type { Table } from './table';
 import {
@@ -45,23 +46,43 @@ function findDateColumnIndex({ rows }: Table, labels: string[]): number | undefi
   return column?.index;
 }
 
+function holdsNumbers({ rows }: Table, columnIndex: number): boolean {
+  return /^\d/.test(
+    rows.find(({ cells }) => cells[columnIndex] && cells.some(isDateCell))?.cells[columnIndex] ??
+      '',
+  );
+}
+
+export function isMeasureRole(role: ColumnRole | undefined): role is Measure {
+  return MEASURES.some((measure) => measure === role);
+}
+
+function inferRole(
+  label: string,
+  isNumeric: boolean,
+  previousRole: ColumnRole | undefined,
+): ColumnRole {
+  // Ounces or inches continue the column to their left, under a merged header or a bare unit.
+  if (isNumeric && isMeasureRole(previousRole) && /^(in|inches|cm)?$/.test(label))
+    return label === '' || previousRole !== 'weight' ? previousRole : 'ignore';
+  // A column headed "Measurement" holds either the names of measures or their values.
+  if (isNumeric && /^measure\w*$/.test(label)) return 'value';
+  return matchRole(label) ?? 'ignore';
+}
+
 /** Assigns each column a role from the meaning of its header. */
 export function detectColumnRoles(table: Table): ColumnRole[] {
   const labels = table.headers.map(normalizeWords);
   const layoutRoles = new Map(Object.entries(findKnownLayout(table)?.roles ?? {}));
   const dateIndex = findDateColumnIndex(table, labels);
-  return labels.map((label, index) => {
-    if (index === dateIndex) return 'date';
-    const role = layoutRoles.get(label) ?? matchRole(label) ?? 'ignore';
-    // A column headed "Measurement" holds either the names of measures or their values.
-    if (
-      role === 'type' &&
-      /^\d/.test(table.rows[0]?.cells[index] ?? '') &&
-      /^measure\w*$/.test(label)
-    )
-      return 'value';
-    return role === 'date' ? 'ignore' : role;
+  const roles: ColumnRole[] = [];
+  labels.forEach((label, index) => {
+    const role =
+      layoutRoles.get(label) ?? inferRole(label, holdsNumbers(table, index), roles.at(-1));
+    if (index === dateIndex) roles.push('date');
+    else roles.push(role === 'date' ? 'ignore' : role);
   });
+  return roles;
 }
 
 /** Gives the column at `columnIndex` its new `role`. Only one column can be the date. */

@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { isCalendarDate, toCalendarDate, type CalendarDate } from '../../growth/calendarDate';
+import { memoizeByText } from './memoize';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -35,11 +36,12 @@ function parseMonthNameDate(text: string): CalendarDate | undefined {
   return date && toCalendarDate(date);
 }
 
-/** Reads the calendar day as it is written; a time and a time zone are ignored. */
-export function parseDateCell(cell: string): DateReadings {
-  if (cell.length > MAX_DATE_LENGTH || !/\d/.test(cell)) return {};
-  const text = cell.replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
+function extractDayText(cell: string): string {
+  if (cell.length > MAX_DATE_LENGTH || !/\d/.test(cell)) return '';
+  return cell.replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
+}
 
+function parseDayText(text: string): DateReadings {
   const yearLastMatch = YEAR_LAST.exec(text);
   if (yearLastMatch) {
     const [, first, second, year] = yearLastMatch;
@@ -53,8 +55,14 @@ export function parseDateCell(cell: string): DateReadings {
   return { dayFirst: date, monthFirst: date };
 }
 
+/** The returned function reads the calendar day as written; a time and a time zone are ignored. */
+export function createDateCellParser(): (cell: string) => DateReadings {
+  const parseCachedDayText = memoizeByText(parseDayText);
+  return (cell) => parseCachedDayText(extractDayText(cell));
+}
+
 export function isDateCell(cell: string): boolean {
-  const { dayFirst, monthFirst } = parseDateCell(cell);
+  const { dayFirst, monthFirst } = parseDayText(extractDayText(cell));
   return (dayFirst ?? monthFirst) !== undefined;
 }
 

@@ -5,6 +5,7 @@ import { getEntryDateError, getRangeError } from '../entryValidation';
 import { MAX_MEASUREMENTS, MAX_NOTE_LENGTH } from '../limits';
 import type { Baby, Measurement } from '../schemas';
 import { arrangeRows } from './arrangeRows';
+import { getLayoutProblem } from './layoutProblem';
 import {
   readRows,
   type ImportAnswers,
@@ -51,14 +52,6 @@ export function describeQuestion(topic: keyof ImportAnswers, [example]: string[]
 
 export function hasOpenQuestion(questions: ImportQuestions, answers: ImportAnswers): boolean {
   return QUESTION_TOPICS.some((topic) => questions[topic] && !answers[topic]);
-}
-
-function getRolesProblem(roles: readonly ColumnRole[]): string | undefined {
-  if (!roles.includes('date')) return 'Choose the column that holds the date.';
-  const hasMeasures =
-    MEASURES.some((measure) => roles.includes(measure)) ||
-    (roles.includes('type') && roles.includes('value'));
-  return hasMeasures ? undefined : 'Choose the columns that hold weight, height or head size.';
 }
 
 function getRowError(
@@ -116,7 +109,7 @@ export function planImport(
   target: ImportTarget,
 ): ImportPlan {
   const emptyPlan: ImportPlan = { questions: {}, entries: [], skippedRows: [] };
-  const problem = getRolesProblem(roles);
+  const problem = getLayoutProblem(table.headers, roles);
   if (problem) return { ...emptyPlan, problem };
 
   const { questions, rows, skippedRows, unrelatedRows, isOverLimit } = readRows(

@@ -40,9 +40,11 @@ export const UNITS: Record<Unit, UnitDefinition> = {
 };
 
 const MAX_CELL_LENGTH = 40;
-const NUMBER = String.raw`[\d.,¼½¾][\d.,\s/¼½¾⅛⅜⅝⅞]*`;
+const NUMBER = String.raw`[\d.,¼½¾][\d.,\s/¼½¾⅛⅜⅝⅞-]*`;
 const QUANTITY_PATTERN = new RegExp(String.raw`^(${NUMBER})(\D*)(?:(${NUMBER})(\D*))?$`);
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}[.,\s]\d{3}([.,]\d\d?)?$/;
+/** A leading "~", or a trailing equivalent or percentile such as "(45%)". */
+const ANNOTATION_PATTERN = /^~\s*|\s*\(\d[^)]*\)$/g;
 const BARE_PAIR_PATTERN = /^(\d+)[\s:/-]+(\d+(?:[.,]\d+)?)$/;
 
 export interface Quantity {
@@ -91,6 +93,8 @@ function parsePart(
 ): Quantity | undefined {
   const unit = unitText === '' ? defaultUnit : findUnit(unitText, measure);
   const digits = numberText.trim();
+  // "7/8" pounds is far more likely 7 lb 8 oz than 14 oz.
+  if (unit === 'lb' && /^\d+\/\d+$/.test(digits)) return undefined;
   // No child weighs 3.45 g, so in "3,450 g" and "3.450 g" the mark groups thousands.
   const isGrouped = unit === 'g' && GROUPED_DIGITS_PATTERN.test(digits) && !/^\d{3}/.test(digits);
   const amount = parseNumber(isGrouped ? digits.replace(/\D/, '') : digits);
@@ -102,11 +106,12 @@ function parsePart(
  * in the cell takes precedence. Returns undefined if `cell` is unreadable or ambiguous.
  */
 export function parseQuantity(
-  cell: string,
+  rawCell: string,
   measure: Measure,
   columnUnits: readonly Unit[],
 ): Quantity | undefined {
-  if (cell.length > MAX_CELL_LENGTH) return undefined;
+  if (rawCell.length > MAX_CELL_LENGTH) return undefined;
+  const cell = rawCell.replace(ANNOTATION_PATTERN, '');
   const [columnUnit, secondUnit] = columnUnits;
   const isPairColumn =
     columnUnit !== undefined &&

@@ -2,8 +2,8 @@ import type { CalendarDate } from '../../growth/calendarDate';
 import { MEASURE_KEYS, MEASURES, type Measure, type MeasureValues } from '../../growth/types';
 import { MAX_MEASUREMENTS } from '../limits';
 import { normalizeNote } from '../note';
-import { findColumnIndexes } from './columns';
-import { inferDateOrder, isAmbiguous, parseDateCell, type DateOrder } from './dateCell';
+import { findColumnIndexes, isMeasureRole } from './columns';
+import { createDateCellParser, inferDateOrder, isAmbiguous, type DateOrder } from './dateCell';
 import { unescapeFormula } from './formulaEscape';
 import type { Unit } from './quantity';
 import { createCellExtractor, readMeasure, type MeasureCell } from './rowValues';
@@ -66,6 +66,15 @@ function readValues(cells: MeasureCell[], answers: ImportAnswers, questions: Imp
   return { values };
 }
 
+/** An unquoted "3,45" overflows the header, or leaves its decimals in the note column. */
+function hasSplitCell({ cells }: TableRow, roles: readonly ColumnRole[]): boolean {
+  const noteIndex = roles.indexOf('note');
+  const hasDecimalsAsNote =
+    isMeasureRole(roles[noteIndex - 1]) &&
+    /^\d+,\d+$/.test(`${cells[noteIndex - 1]},${cells[noteIndex]}`);
+  return hasDecimalsAsNote || cells.slice(roles.length).some(Boolean);
+}
+
 function createTextReader(roles: readonly ColumnRole[], role: ColumnRole) {
   const indexes = findColumnIndexes(roles, role);
   return ({ cells }: TableRow) =>
@@ -85,6 +94,7 @@ export function readRows(
   const readDateText = createTextReader(roles, 'date');
   const readChild = createTextReader(roles, 'child');
   const readNote = createTextReader(roles, 'note');
+  const parseDateCell = createDateCellParser();
   const datedRows = table.rows.map((row) => ({ row, dates: parseDateCell(readDateText(row)) }));
   const inferredOrder = inferDateOrder(datedRows.map(({ dates }) => dates));
   const dateOrder = inferredOrder ?? answers.dateOrder ?? 'dayFirst';
@@ -117,10 +127,10 @@ export function readRows(
       continue;
     }
 
-    if (row.cells.slice(table.headers.length).some(Boolean)) {
+    if (hasSplitCell(row, roles)) {
       result.skippedRows.push({
         line,
-        reason: 'More cells than the header has. A comma may have split a number or a note.',
+        reason: 'A comma seems to have split a number or a note across two cells.',
       });
       continue;
     }

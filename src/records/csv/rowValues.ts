@@ -1,6 +1,7 @@
 import { INDICATOR_NOUNS } from '../../growth/labels';
 import { MEASURES, type Measure } from '../../growth/types';
 import { findColumnIndexes, findKnownLayout } from './columns';
+import { memoizeByText } from './memoize';
 import {
   combineQuantities,
   convertToSiValue,
@@ -12,7 +13,7 @@ import {
 } from './quantity';
 import type { Table, TableRow } from './table';
 import {
-  DERIVED_PATTERN,
+  NON_MEASUREMENT_PATTERN,
   GROWTH_ROW_PATTERN,
   MEASURE_PATTERNS,
   normalizeWords,
@@ -20,7 +21,7 @@ import {
 } from './vocabulary';
 
 /** Dashes, "n/a" and zero stand for a value that was not measured. */
-const EMPTY_CELL_PATTERN = /^([-–—?]*|n\/?a|null|nan|none|0+([.,]0*)?\s*[a-z]*)$/i;
+const EMPTY_CELL_PATTERN = /^([-–—?]*|n\/?a|null|nan|none|x|not \w+|0+([.,]0*)?\s*[a-z]*)$/i;
 /** Columns in two units may differ by this ratio through rounding. */
 const ROUNDING_TOLERANCE = 0.03;
 
@@ -29,6 +30,8 @@ export interface MeasureCell {
   measure: Measure;
   text: string;
   units: readonly Unit[];
+  /** True if the column has no header of its own, and holds the ounces or inches of the one before. */
+  isContinuation: boolean;
 }
 
 export type MeasureReading =
@@ -37,8 +40,9 @@ export type MeasureReading =
   | { status: 'invalid'; reason: string };
 
 function matchMeasure(text: string): Measure | undefined {
-  const words = normalizeWords(text);
-  return DERIVED_PATTERN.test(words)
+  // Unlike a "Birth weight" column, a "Birth weight" row has a date of its own.
+  const words = normalizeWords(text).replace(/^birth /, '');
+  return NON_MEASUREMENT_PATTERN.test(words)
     ? undefined
     : MEASURE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
 }
@@ -51,11 +55,13 @@ export function createCellExtractor(table: Table, roles: readonly ColumnRole[]) 
   const sharedUnitIndexes = unitIndexes.filter((index) => !matchMeasure(getHeader(index)));
   const hasSharedColumns = findKnownLayout(table) !== undefined && typeIndexes.length > 0;
 
+  const findTypeMeasure = memoizeByText(matchMeasure);
   const sources = MEASURES.flatMap((measure) =>
     [...findColumnIndexes(roles, measure), ...findColumnIndexes(roles, 'value')].map((index) => ({
       measure,
       index,
-      headerUnits: findNamedUnits(getHeader(index), measure),
+      isContinuation: getHeader(index) === '' && roles[index - 1] === measure,
+      findUnits: memoizeByText((label) => findNamedUnits(label, measure)),
       unitIndex:
         unitIndexes.find((unitIndex) => matchMeasure(getHeader(unitIndex)) === measure) ??
         sharedUnitIndexes.find((unitIndex) => unitIndex > index) ??
@@ -67,23 +73,22 @@ export function createCellExtractor(table: Table, roles: readonly ColumnRole[]) 
     const typeTexts = typeIndexes.map((index) => cells[index] ?? '');
     if (hasSharedColumns && !typeTexts.some((text) => GROWTH_ROW_PATTERN.test(text))) return [];
 
-    return sources.flatMap(({ measure, index, headerUnits, unitIndex }) => {
+    return sources.flatMap(({ measure, index, isContinuation, findUnits, unitIndex }) => {
       const text = cells[index] ?? '';
       if (EMPTY_CELL_PATTERN.test(text)) return [];
       const typeText =
         roles[index] === 'value'
-          ? typeTexts.find((candidate) => matchMeasure(candidate) === measure)
+          ? typeTexts.find((candidate) => findTypeMeasure(candidate) === measure)
           : '';
       if (typeText === undefined) return [];
 
+      const headerUnits = findUnits(getHeader(index));
       const unitText = cells[unitIndex ?? -1] ?? '';
       const units =
         headerUnits.length === 1
           ? headerUnits
-          : [unitText, typeText, getHeader(index)]
-              .map((label) => findNamedUnits(label, measure))
-              .find((named) => named.length > 0);
-      return { measure, text, units: units ?? [] };
+          : [unitText, typeText, getHeader(index)].map(findUnits).find((named) => named.length > 0);
+      return { measure, text, units: units ?? [], isContinuation };
     });
   };
 }
@@ -120,8 +125,13 @@ export function readMeasure(
 ): MeasureReading {
   const noun = INDICATOR_NOUNS[measure];
   const quantities: Quantity[] = [];
-  for (const { text, units } of cells) {
-    let quantity = parseQuantity(text, measure, units);
+  for (const { text, units, isContinuation } of cells) {
+    const majorUnit = isContinuation ? quantities.at(-1)?.unit : undefined;
+    let quantity = parseQuantity(
+      text,
+      measure,
+      majorUnit ? [UNITS[majorUnit].minorUnit ?? majorUnit] : units,
+    );
     if (quantity && !quantity.unit) {
       if (!chosenUnit) return { status: 'needsUnit' };
       quantity = parseQuantity(text, measure, [chosenUnit]);

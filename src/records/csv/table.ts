@@ -34,7 +34,8 @@ function parseRows(text: string, delimiter: string) {
     if (rowIndex === errors[0]?.row) errorLine = line;
     const cells = rawCells.map((cell) => cell.trim());
     if (cells.some(Boolean)) rows.push({ line, cells });
-    line += rawCells.join('').split('\n').length;
+    line += 1;
+    for (const cell of rawCells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
   });
   return { rows, errorLine };
 }
@@ -60,6 +61,19 @@ function scoreHeaderRow(row: TableRow): number {
     ROLE_PATTERNS.some(([role, pattern]) => role !== 'ignore' && pattern.test(label)),
   );
   return labels.length < 2 || isDataRow(row) ? 0 : labels.length + knownLabels.length;
+}
+
+/** A table below the first one can have other columns, units or another child. */
+function assertSingleTable(headers: string[], bodyRows: TableRow[]): void {
+  const columnIndex = headers.findIndex(Boolean);
+  const label = headers[columnIndex]?.toLowerCase();
+  const headerRow =
+    label &&
+    bodyRows.find((row) => row.cells[columnIndex]?.toLowerCase() === label && !isDataRow(row));
+  if (headerRow)
+    throw new UserFacingError(
+      `Line ${headerRow.line} starts a second table. Save each table as its own file.`,
+    );
 }
 
 /** Splits CSV `text` into its header and data rows. Title rows and empty rows are dropped. */
@@ -91,5 +105,7 @@ export function parseTable(text: string): Table {
     Array<string>(Math.max(...headRows.map(({ cells }) => cells.length))).fill('');
   if (headers.length > MAX_COLUMN_COUNT)
     throw new UserFacingError(`This file has more than ${MAX_COLUMN_COUNT} columns.`);
-  return { headers, rows: rows.filter(({ line }) => line > (headerRow?.line ?? 0)) };
+  const bodyRows = rows.filter(({ line }) => line > (headerRow?.line ?? 0));
+  assertSingleTable(headers, bodyRows);
+  return { headers, rows: bodyRows };
 }

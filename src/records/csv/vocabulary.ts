@@ -19,9 +19,9 @@ export function normalizeWords(text: string): string {
     .trim();
 }
 
-/** Matches figures that are derived from a measurement, and details of a child's profile. */
-export const DERIVED_PATTERN =
-  /\b(percent\w*|centile|pctl?|ile|z|zscore|sds?|standard|bmi|age|gain\w*|change|diff\w*|delta|median|average|p\d\d?|birth\w*|dob|born|due|epoch|zone|caregiver)\b/;
+/** Matches what is not a measurement: derived figures, targets, durations and profile details. */
+export const NON_MEASUREMENT_PATTERN =
+  /\b(percent\w*|centile|pctl?|ile|z|zscore|sds?|standard|bmi|age|gain\w*|change|diff\w*|delta|median|average|p\d\d?|birth\w*|dob|born|due|epoch|zone|caregiver|for (length|height)|target|goal|ideal|expected|diaper|sleep|nap|min|mins|minutes|hours)\b/;
 
 /** The first match wins. */
 export const MEASURE_PATTERNS: [Measure, RegExp][] = [
@@ -33,7 +33,7 @@ export const MEASURE_PATTERNS: [Measure, RegExp][] = [
 /** The first match wins. */
 export const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['entryNumber', /^inchling entry$/],
-  ['ignore', DERIVED_PATTERN],
+  ['ignore', NON_MEASUREMENT_PATTERN],
   ['note', /\b(notes?|comments?|remarks?|memo)\b/],
   ['unit', /\b(units?|uom)\b/],
   ...MEASURE_PATTERNS,
@@ -41,7 +41,7 @@ export const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ['date', /\b(date|datetime|timestamp|time|day|when|start|measured)\b/],
   ['value', /\b(value|amount|reading|result|quantity)\b/],
   ['type', /\b(type|kind|category|measure|measurement|metric|indicator|activity|event)\b/],
-  ['child', /\b(child|baby|kid|patient)\b|^((first|profile) )?name$/],
+  ['child', /\b(child|baby|kid|twin|patient|person)\b|^((first|profile) )?name$|^who$/],
 ];
 
 /** Matches a `type` cell whose row holds measurements. */

@@ -49,9 +49,15 @@ export function ColumnList({ table, roles, isInitiallyExpanded, onAssign }: Colu
   const [shownColumns, setShownColumns] = useState(() =>
     columns.filter(({ index }) => isInitiallyExpanded || roles[index] !== 'ignore'),
   );
-  const hiddenCount = columns.length - shownColumns.length;
+  const hiddenHeaders = columns
+    .filter((column) => !shownColumns.includes(column))
+    .map(({ index }) => table.headers[index]);
+  const hiddenCount = hiddenHeaders.length;
   return (
-    <Section label="Columns">
+    <Section
+      label="Columns"
+      hint={hiddenCount > 0 ? `Ignored: ${hiddenHeaders.filter(Boolean).join(', ')}` : undefined}
+    >
       {shownColumns.map(({ index, label }) => (
         <Select
           key={index}
