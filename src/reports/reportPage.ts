@@ -6,7 +6,7 @@ import { UNIT_SYMBOLS } from '../growth/units';
 import { THEMES, type Theme } from '../styles/themes';
 import { getInitialWindow } from './chart/ageWindow';
 import { computeChartGeometry, type ChartGeometry, type Size } from './chart/geometry';
-import { buildChartModel, getDefaultStandard } from './chart/model';
+import { buildChartModel, buildComplementModel, getDefaultStandard } from './chart/model';
 import { renderChartSvg } from './chart/svg';
 import { listPointLines, renderEntryTable } from './entryTable';
 import { Html, html } from './html';
@@ -66,9 +66,8 @@ function renderLatestValue({ series, formatter }: ReportInput, indicator: Indica
   </div>`;
 }
 
-function renderChart(input: ReportInput, indicator: Indicator): Html {
-  const geometry = computeExportGeometry(input, indicator, CHART_SIZE);
-  const { standard } = geometry.model.tableKey;
+function renderChart(input: ReportInput, geometry: ChartGeometry): Html {
+  const { standard, indicator } = geometry.model.tableKey;
   const unit = UNIT_SYMBOLS[input.formatter.options.units][indicator];
   return html`<div class="card">
     <b>${INDICATOR_LABELS[indicator]}</b>
@@ -77,9 +76,30 @@ function renderChart(input: ReportInput, indicator: Indicator): Html {
   </div>`;
 }
 
+/** Paper has no switch between standards, so points without curves get a chart of their own. */
+function renderComplementCharts(input: ReportInput, geometries: ChartGeometry[]): Html | undefined {
+  const charts = geometries
+    .flatMap(({ model }) => buildComplementModel(model) ?? [])
+    .map((model) =>
+      computeChartGeometry(
+        model,
+        getInitialWindow(model, 0),
+        CHART_SIZE,
+        input.formatter.options.units,
+      ),
+    )
+    .map((geometry) => renderChart(input, geometry));
+  if (charts.length === 0) return undefined;
+  return html`<h2 class="new-page">Ages that the other standard covers</h2>
+    <div class="grid charts">${charts}</div>`;
+}
+
 /** Returns the self-contained HTML document that is printed as the doctor's report. */
 export function createReportPage(input: ReportInput): string {
   const { baby, series, formatter, today } = input;
+  const geometries = INDICATORS.map((indicator) =>
+    computeExportGeometry(input, indicator, CHART_SIZE),
+  );
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -103,10 +123,9 @@ export function createReportPage(input: ReportInput): string {
           ${INDICATORS.map((indicator) => renderLatestValue(input, indicator))}
         </div>
         <h2>Charts</h2>
-        <div class="grid charts">
-          ${INDICATORS.map((indicator) => renderChart(input, indicator))}
-        </div>
+        <div class="grid charts">${geometries.map((geometry) => renderChart(input, geometry))}</div>
         <p class="detail">${REPORT_FOOTNOTE}</p>
+        ${renderComplementCharts(input, geometries)}
         <h2 class="new-page">All measurements</h2>
         ${renderEntryTable(series.rows, input)}
       </body>

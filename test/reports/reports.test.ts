@@ -35,6 +35,13 @@ test('the report has four charts even with one measure', () => {
   expect(createReportPage(PRETERM_INPUT).match(/<svg/g)).toHaveLength(4);
 });
 
+test('the report charts a toddler’s first two years on WHO as well', () => {
+  const page = createReportPage(
+    createInput([{ weightKg: 3.3 }, { day: 1000, weightKg: 13 }], { birthDate: '2024-01-01' }),
+  );
+  expect(page.match(/kg · (WHO|CDC)/g)).toEqual(['kg · CDC', 'kg · WHO']);
+});
+
 test('a long mail lists only the latest 100 entries', () => {
   expect(createPlainBody(createInput(createWeighings(150))).match(/Weight:/g)).toHaveLength(100);
 });

@@ -2,7 +2,7 @@ import { getCorrectionDays } from '../../growth/age';
 import { getCoverage, isAgeCovered, type TableKey } from '../../growth/reference';
 import { resolveStandard } from '../../growth/score';
 import { selectDailyPoints, type GrowthSeries, type SeriesPoint } from '../../growth/series';
-import type { Indicator, Standard } from '../../growth/types';
+import { getOtherStandard, type Indicator, type Standard } from '../../growth/types';
 
 export interface ChartPoint {
   /** The scoring age, so that a point lies on the curve of its percentile. */
@@ -75,4 +75,18 @@ export function hasUncoveredPoints({ points, tableKey }: ChartModel): boolean {
   return points.some(
     ({ ageDays }) => ageDays >= 0 && !isAgeCovered(tableKey.standard, tableKey.indicator, ageDays),
   );
+}
+
+/** Returns a chart, on the other standard, of the points of `model` that only that standard covers. */
+export function buildComplementModel(model: ChartModel): ChartModel | undefined {
+  const { standard, indicator } = model.tableKey;
+  const otherStandard = getOtherStandard(standard);
+  const points = model.points.filter(
+    ({ ageDays }) =>
+      !isAgeCovered(standard, indicator, ageDays) &&
+      isAgeCovered(otherStandard, indicator, ageDays),
+  );
+  return points.length > 0
+    ? { ...model, points, tableKey: { ...model.tableKey, standard: otherStandard } }
+    : undefined;
 }
