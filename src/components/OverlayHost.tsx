@@ -14,8 +14,8 @@ import { useAnimation } from '../hooks/useAnimation';
 import type { ThemeName } from '../styles/themes';
 import { Layer } from './Layer';
 
-/** A closing overlay absorbs touches this long, so a double tap does not reach the screen below. */
-const REMOVAL_DELAY_MS = 300;
+/** An overlay absorbs touches this long after it opens or closes, so a double tap acts once. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface OverlayEntry {
   id: number;
@@ -38,12 +38,19 @@ function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
     [progress, onClose, id],
   );
   useEffect(() => animateTo(isClosing ? 0 : 1), [animateTo, isClosing]);
+
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Layer isCovered={!isTopmost}>
       <ThemeContext value={themeName}>
         <OverlayContext value={overlay}>{content}</OverlayContext>
       </ThemeContext>
-      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {(isOpening || isClosing) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Layer>
   );
 }
@@ -74,7 +81,7 @@ export function OverlayHost({ children }: PropsWithChildren) {
     if (!entries.some((entry) => entry.isClosing)) return undefined;
     const removeClosedEntries = () =>
       setEntries((current) => current.filter((entry) => !entry.isClosing));
-    const timer = setTimeout(removeClosedEntries, REMOVAL_DELAY_MS);
+    const timer = setTimeout(removeClosedEntries, DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [entries]);
 

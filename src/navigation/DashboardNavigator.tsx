@@ -11,7 +11,11 @@ import { DashboardHeader } from '../screens/Dashboard/DashboardHeader';
 import { LogsScreen } from '../screens/Logs/LogsScreen';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
 import { StandardsScreen } from '../screens/Standards/StandardsScreen';
-import { FreezeWhenHidden, type FreezeWhenHiddenProps } from './FreezeWhenHidden';
+import {
+  FreezeWhenHidden,
+  provideCurrentRoute,
+  type FreezeWhenHiddenProps,
+} from './FreezeWhenHidden';
 import type { DashboardTabParams, RootStackParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -41,6 +45,7 @@ export function DashboardNavigator({
         <DashboardHeader />
         <Tabs.Navigator
           screenOptions={SCREEN_OPTIONS}
+          layout={provideCurrentRoute}
           screenLayout={renderTabLayout}
           tabBar={renderTabBar}
         >

@@ -1,6 +1,23 @@
-import { useNavigationState } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { NavigationState } from '@react-navigation/native';
+import { createContext, useContext, type PropsWithChildren } from 'react';
 import { Freeze } from 'react-freeze';
+
+const CurrentRouteKeyContext = createContext<string | undefined>(undefined);
+
+/**
+ * The navigator `layout` that `FreezeWhenHidden` needs. It provides the state being rendered,
+ * whereas `useNavigationState` lags when a screen is selected through the parent's params.
+ */
+export function provideCurrentRoute({
+  state,
+  children,
+}: PropsWithChildren<{ state: NavigationState }>) {
+  return (
+    <CurrentRouteKeyContext value={state.routes[state.index]?.key}>
+      {children}
+    </CurrentRouteKeyContext>
+  );
+}
 
 export interface FreezeWhenHiddenProps extends PropsWithChildren {
   route: { key: string };
@@ -13,6 +30,6 @@ export interface FreezeWhenHiddenProps extends PropsWithChildren {
  * it would find them empty and render all of them.
  */
 export function FreezeWhenHidden({ route, isEnabled = true, children }: FreezeWhenHiddenProps) {
-  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
+  const isCurrent = useContext(CurrentRouteKeyContext) === route.key;
   return <Freeze freeze={isEnabled && !isCurrent}>{children}</Freeze>;
 }

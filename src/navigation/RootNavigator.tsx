@@ -12,7 +12,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { COLORS } from '../styles/themes';
 import { BackgroundTasks } from './BackgroundTasks';
 import { DashboardNavigator } from './DashboardNavigator';
-import { FreezeWhenHidden } from './FreezeWhenHidden';
+import { FreezeWhenHidden, provideCurrentRoute } from './FreezeWhenHidden';
 import type { RootStackParams } from './routes';
 
 const Stack = createStackNavigator<RootStackParams>();
@@ -32,6 +32,7 @@ export function RootNavigator() {
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <Stack.Navigator
+          layout={provideCurrentRoute}
           screenLayout={(props) => <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />}
           screenOptions={{
             headerShown: false,

@@ -4,15 +4,24 @@ import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useFormatter } from '../../contexts/FormatterContext';
 import { formatCorrectedAge } from '../../growth/ageFormat';
+import { countDaysBetween } from '../../growth/calendarDate';
 import { INDICATOR_LABELS } from '../../growth/labels';
-import type { GrowthSeries } from '../../growth/series';
+import type { GrowthSeries, SeriesPoint } from '../../growth/series';
 import { INDICATORS } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+
+/** A value that is this much older than the latest entry is shown with its date. */
+const OUTDATED_DAYS = 183;
+
+function isOutdated({ date }: SeriesPoint, { rows }: GrowthSeries): boolean {
+  return countDaysBetween(date, rows.at(-1)?.entry.date ?? date) > OUTDATED_DAYS;
+}
 
 function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
   const latestDate = rows.at(-1)?.entry.date;
@@ -27,6 +36,7 @@ function describeCorrection({ points, rows, context }: GrowthSeries): string | u
 export function LatestValues() {
   const series = useSeries(useCurrentBaby());
   const { hasLargeText } = useDisplay();
+  const formatter = useFormatter();
   const correctionText = describeCorrection(series);
   return (
     <View role="group" aria-label="Latest values" style={styles.card}>
@@ -49,6 +59,11 @@ export function LatestValues() {
               </AppText>
               <ValueText indicator={indicator} value={point?.value} {...TEXT_PROPS} />
               {point && <PercentileBadge point={point} isStacked {...TEXT_PROPS} />}
+              {point && isOutdated(point, series) && (
+                <AppText size="caption" color="softInk" {...TEXT_PROPS}>
+                  {formatter.formatDate(point.date, 'shortMonthYear')}
+                </AppText>
+              )}
             </View>
           );
         })}

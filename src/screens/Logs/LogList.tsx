@@ -64,7 +64,7 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
   );
 
   // Another baby's log reuses the mounted rows, and starts from its newest entry.
-  useEffect(() => listRef.current?.scrollToTop(), [babyId]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [babyId]);
 
   const highlightedIndex = highlightedEntryId
     ? items.findIndex((item) => getItemEntryId(item) === highlightedEntryId)
@@ -72,8 +72,13 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
   useEffect(() => {
     if (!isLoaded || highlightedIndex < 0) return;
     // Index 0 is the heading above the newest row.
-    if (highlightedIndex === 1) listRef.current?.scrollToTop();
-    else void listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5 });
+    if (highlightedIndex === 1) listRef.current?.scrollToTop({ animated: false });
+    else
+      void listRef.current?.scrollToIndex({
+        index: highlightedIndex,
+        viewPosition: 0.5,
+        animated: false,
+      });
   }, [isLoaded, highlightedEntryId, highlightedIndex]);
 
   const renderItem = useCallback(({ item }: { item: LogItem }) => {

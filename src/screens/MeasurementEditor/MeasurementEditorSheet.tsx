@@ -21,6 +21,7 @@ import { MoveEntryButton } from './MoveEntryButton';
 import { NoteField } from './NoteField';
 import { SaveButtons } from './SaveButtons';
 import { useEntryForm } from './useEntryForm';
+import { usePrecisionOffer } from './usePrecisionOffer';
 import { useShowSavedEntry } from './useShowSavedEntry';
 
 interface MeasurementEditorSheetProps {
@@ -33,6 +34,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
   const confirm = useConfirm();
+  const offerPrecision = usePrecisionOffer();
   const deleteEntry = useDeleteEntry();
   const { runTask, errorMessage } = useAsyncTask();
   const form = useEntryForm(initialBaby, storedEntry);
@@ -69,6 +71,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   function finishEditing(entry: Measurement) {
     AccessibilityInfo.announceForAccessibility('Saved');
     closeEditor(entry);
+    offerPrecision(entry);
   }
 
   function focusWeight() {
@@ -100,6 +103,9 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   const footer = (
     <>
       <Banner tone="error" message={errorMessage ?? form.emptyError} />
+      {baby.id !== initialBaby.id && (
+        <Banner tone="notice" message={`Save to move this entry to ${baby.name}.`} />
+      )}
       <SaveButtons
         isBetweenEntries={isBetweenEntries}
         onSave={() => (isBetweenEntries ? closeEditor() : submitEntry(finishEditing))}

@@ -1,0 +1,32 @@
+import { useFormatter } from '../../contexts/FormatterContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { countDecimals } from '../../growth/units';
+import { useRecordStore } from '../../hooks/useRecords';
+import { useTryCommit } from '../../hooks/useTryCommit';
+import { countMeasurements, updateSettings } from '../../records/records';
+import type { Measurement } from '../../records/schemas';
+
+/** The offer is made only to a new user. */
+const MAX_ENTRY_COUNT = 3;
+
+/** Returns a function that offers "Precise weights" if the log will round the grams of `entry`. */
+export function usePrecisionOffer() {
+  const store = useRecordStore();
+  const formatter = useFormatter();
+  const showToast = useShowToast();
+  const tryCommit = useTryCommit();
+
+  return function offerPrecision({ weightKg }: Measurement) {
+    const { units, preciseWeights } = formatter.options;
+    if (units !== 'SI' || preciseWeights || weightKg === undefined) return;
+    if (countDecimals(weightKg) <= 1 || countMeasurements(store.getRecords()) > MAX_ENTRY_COUNT)
+      return;
+    showToast({
+      message: `Saved in full, shown as ${formatter.formatValue('weight', weightKg)}`,
+      action: {
+        label: 'Show grams',
+        onPress: () => tryCommit((records) => updateSettings(records, { preciseWeights: true })),
+      },
+    });
+  };
+}
