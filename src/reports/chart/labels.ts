@@ -7,6 +7,7 @@ import type { ChartGeometry, Position } from './geometry';
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 13;
 const LABEL_GAP = 7;
+const CURVE_LABEL_CLEARANCE = 50;
 
 /** `y` is the vertical center of the text, and `anchor` tells which part of it lies at `x`. */
 export interface ChartLabel extends Position {
@@ -33,7 +34,9 @@ function listCurveLabels({ curves, model, plot }: ChartGeometry): ChartLabel[] {
   const ys = spreadFromMedian(ends.map(({ y }) => y));
   const shift =
     Math.max(0, plot.top - Math.min(...ys)) + Math.min(0, plot.bottom - Math.max(...ys));
-  const x = (ends[0]?.x ?? 0) + LABEL_GAP;
+  // Curves that end just short of the edge are labelled in the margin, clear of later points.
+  const endX = ends[0]?.x ?? 0;
+  const x = (plot.right - endX < CURVE_LABEL_CLEARANCE ? plot.right : endX) + LABEL_GAP;
   const percentiles = REFERENCE_PERCENTILES[model.tableKey.standard];
   return ys.map((y, index) => ({
     kind: 'curve',

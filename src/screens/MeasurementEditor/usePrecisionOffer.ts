@@ -22,7 +22,7 @@ export function usePrecisionOffer() {
     if (countDecimals(weightKg) <= 1 || countMeasurements(store.getRecords()) > MAX_ENTRY_COUNT)
       return;
     showToast({
-      message: `Saved in full, shown as ${formatter.formatValue('weight', weightKg)}`,
+      message: `Saved. Shown as ${formatter.formatValue('weight', weightKg)}`,
       action: {
         label: 'Show grams',
         onPress: () => tryCommit((records) => updateSettings(records, { preciseWeights: true })),
