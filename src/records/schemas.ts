@@ -25,7 +25,8 @@ export function hasAnyValue({ weightKg, heightCm, headCm }: MeasureValues): bool
 }
 
 export const IdSchema = v.pipe(v.string(), v.uuid());
-export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp());
+/** Always in UTC, because timestamps are compared as strings. */
+export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.*Z$/));
 export const CalendarDateSchema = v.pipe(
   v.string(),
   v.check(isCalendarDate, 'Expected an existing date as YYYY-MM-DD'),

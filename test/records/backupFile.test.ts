@@ -77,6 +77,10 @@ test.each([
   ['two measurements have the same id', (file) => file.measurements.push(file.measurements[0])],
   ['a measurement belongs to no baby', (file) => (file.measurements[0].babyId = randomUUID())],
   ['a reminder belongs to no baby', (file) => (file.reminders[0].babyId = randomUUID())],
+  [
+    '“measurements.0.createdAt”',
+    (file) => (file.measurements[0].createdAt = '2026-01-01T05:30:00+05:30'),
+  ],
   ['dated before birth', (file) => (file.measurements[0].date = '2020-01-01')],
   ['more than 50 babies', (file) => (file.babies = Array(51).fill(baby))],
 ])('a bad file is refused with "%s"', (expectedMessage, editFile) => {

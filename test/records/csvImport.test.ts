@@ -90,6 +90,7 @@ test.each([
   ['Length (in)', '~20-1/4', '51.435,,'],
   ['Weight (kg);Weight-for-length;Target height;Length (min)', '3.4;45;170;55', ',3.4000,'],
   ['Type;Value', 'Birth weight;3.4 kg', ',3.4000,'],
+  ['Weight', '３．４ｋｇ', ',3.4000,'],
   ['lbs;oz', '7;8', ',3.4019,'],
   ['Weight (lb);Weight (oz)', '7.5;120', ',3.4019,'],
   ['weightKg;heightCm;headCm', '3.4;51;35', '51.000,3.4000,35.000'],

@@ -45,6 +45,7 @@ const QUANTITY_PATTERN = new RegExp(String.raw`^(${NUMBER})(\D*)(?:(${NUMBER})(\
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}[.,\s]\d{3}([.,]\d\d?)?$/;
 /** A leading "~", or a trailing equivalent or percentile such as "(45%)". */
 const ANNOTATION_PATTERN = /^~\s*|\s*\(\d[^)]*\)$/g;
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 const BARE_PAIR_PATTERN = /^(\d+)[\s:/-]+(\d+(?:[.,]\d+)?)$/;
 
 export interface Quantity {
@@ -111,7 +112,9 @@ export function parseQuantity(
   columnUnits: readonly Unit[],
 ): Quantity | undefined {
   if (rawCell.length > MAX_CELL_LENGTH) return undefined;
-  const cell = rawCell.replace(ANNOTATION_PATTERN, '');
+  const cell = rawCell
+    .replace(FULL_WIDTH_PATTERN, (text) => text.normalize('NFKC'))
+    .replace(ANNOTATION_PATTERN, '');
   const [columnUnit, secondUnit] = columnUnits;
   const isPairColumn =
     columnUnit !== undefined &&
