@@ -5,15 +5,15 @@ import { serveDirectory } from './staticServer';
 export const test = baseTest.extend<object, { serverUrl: string }>({
   serverUrl: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, provide) => {
+    async ({}, provideFixture) => {
       const { url, closeServer } = await serveDirectory('dev/dist');
-      await provide(url);
+      await provideFixture(url);
       closeServer();
     },
     { scope: 'worker' },
   ],
-  baseURL: ({ serverUrl }, provide) => provide(serverUrl),
-  page: async ({ page, serverUrl }, provide) => {
+  baseURL: ({ serverUrl }, provideFixture) => provideFixture(serverUrl),
+  page: async ({ page, serverUrl }, provideFixture) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(`Uncaught: ${error.stack}`));
     page.on('console', (message) => {
@@ -24,7 +24,7 @@ export const test = baseTest.extend<object, { serverUrl: string }>({
       const { protocol, origin } = new URL(request.url());
       if (protocol !== 'data:' && origin !== serverUrl) problems.push(`Request: ${request.url()}`);
     });
-    await provide(page);
+    await provideFixture(page);
     expect(problems).toEqual([]);
   },
 });

@@ -51,8 +51,8 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   const { label, options, value, onSelect, style } = props;
   const openOverlay = useOpenOverlay();
   const valueLabel = options.find((option) => option.value === value)?.label;
-  const face = (
-    <View aria-hidden style={styles.face}>
+  const field = (
+    <View aria-hidden style={styles.field}>
       <View style={styles.text}>
         <AppText size="caption" color="softInk">
           {label}
@@ -70,7 +70,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         onPress={() => openOverlay(<WheelSheet {...props} />)}
         style={style}
       >
-        {face}
+        {field}
       </Touchable>
     );
   }
@@ -85,14 +85,14 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
       >
         {options.map(renderPickerItem)}
       </Picker>
-      {face}
+      {field}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The opaque face covers the native control and lets touches through to it.
-  face: {
+  // The opaque field covers the native control and lets touches through to it.
+  field: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -34,7 +34,7 @@ function WarningDetails({ point, warning, formatter }: WarningDetailsProps) {
  * resolves to whether saving may proceed.
  */
 export function usePlausibilityCheck() {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const formatter = useFormatter();
 
   return async function confirmValues(
@@ -57,7 +57,7 @@ export function usePlausibilityCheck() {
       );
     });
     if (details.length === 0) return true;
-    return confirm({
+    return requestConfirmation({
       title: 'Are you sure?',
       details,
       confirmLabel: 'Yes, save it',

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../growth/calendarDate';
 import { MEASURES } from '../../growth/types';
 import type { ImportedRow } from './readRows';
 
-function shareMeasure(first: ImportedRow, second: ImportedRow): boolean {
+function haveCommonMeasure(first: ImportedRow, second: ImportedRow): boolean {
   return MEASURES.some((measure) => first.sourceTexts[measure] && second.sourceTexts[measure]);
 }
 
@@ -28,7 +28,7 @@ export function arrangeRows(rows: readonly ImportedRow[], shouldMerge: boolean):
     const dateRows = rowsByDate.get(row.date) ?? [];
     rowsByDate.set(row.date, dateRows);
     const lastRow = dateRows.at(-1);
-    if (shouldMerge && lastRow && !shareMeasure(lastRow, row))
+    if (shouldMerge && lastRow && !haveCommonMeasure(lastRow, row))
       dateRows.splice(-1, 1, joinRows(lastRow, row));
     else dateRows.push(row);
   }

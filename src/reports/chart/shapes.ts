@@ -33,7 +33,7 @@ function createPolylinePath(positions: Position[]): string {
 }
 
 /** Drops positions closer than `minDistance` to the last one kept; always keeps both ends. */
-function dropCrowdedPositions(positions: Position[], minDistance: number): Position[] {
+function downsamplePositions(positions: Position[], minDistance: number): Position[] {
   let lastKept: Position | undefined;
   return positions.filter((position, index) => {
     if (lastKept && index < positions.length - 1 && getDistance(lastKept, position) < minDistance)
@@ -45,7 +45,7 @@ function dropCrowdedPositions(positions: Position[], minDistance: number): Posit
 
 /** A monotone curve passes through its points and never overshoots them. */
 function createSmoothPath(positions: Position[]): string {
-  return generateMonotoneLine(dropCrowdedPositions(positions, MIN_LINE_POINT_DISTANCE)) ?? '';
+  return generateMonotoneLine(downsamplePositions(positions, MIN_LINE_POINT_DISTANCE)) ?? '';
 }
 
 function createCirclesPath(centers: Position[], radius: number): string {
@@ -80,7 +80,7 @@ function listReferenceShapes({ curves }: ChartGeometry, theme: Theme): ChartShap
 }
 
 function selectMarkers(plottedLine: PlottedPoint[]): Position[] {
-  return dropCrowdedPositions(
+  return downsamplePositions(
     plottedLine.filter(({ isVisible }) => isVisible),
     MIN_MARKER_DISTANCE,
   );

@@ -30,7 +30,7 @@ import { useBabyForm } from './useBabyForm';
 export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string }>) {
   const navigation = useNavigation();
   const store = useRecordStore();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const appTheme = useSetting('theme');
   const { runTask, errorMessage } = useAsyncTask();
   const form = useBabyForm(route.params.babyId);
@@ -39,7 +39,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   const { draft, updateDraft, errors, storedBaby } = form;
 
   usePreventRemove(form.isDirty, async ({ data }) => {
-    if (isFinishedRef.current || (await confirm(DISCARD_CONFIRMATION)))
+    if (isFinishedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION)))
       navigation.dispatch(data.action);
   });
 
@@ -59,7 +59,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   }
 
   async function deleteAndLeave({ id, name }: Baby) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
       message: `This also deletes ${formatEntryCount(form.measurements.length)} and any reminders. It can’t be undone.`,
       confirmLabel: 'Delete',

@@ -18,7 +18,7 @@ export function UndoRestoreSection({
   const { localCopies } = useControllers();
   const records = useRecords((current) => current);
   const formatter = useFormatter();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const { runTask, errorMessage } = useAsyncTask();
   const [undoCopy, setUndoCopy] = useState<Backup>();
 
@@ -27,7 +27,7 @@ export function UndoRestoreSection({
   }, [localCopies, records]);
 
   async function discardCopy() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: 'Delete the earlier records?',
       message: 'The last restore can then no longer be undone.',
       confirmLabel: 'Delete',

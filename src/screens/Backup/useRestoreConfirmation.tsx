@@ -21,10 +21,10 @@ function RecordsSummary({ title, records }: { title: string; records: Records })
 
 /** Returns a function that shows `backup` against `currentRecords` and asks whether to restore. */
 export function useRestoreConfirmation() {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const formatter = useFormatter();
   return (backup: Backup, currentRecords: Records | undefined) =>
-    confirm({
+    requestConfirmation({
       title: 'Replace everything?',
       message: `All babies, entries, reminders and settings on this phone are replaced by the copy of ${formatter.formatInstant(backup.exportedAt)}.`,
       details: (

@@ -30,7 +30,7 @@ export function PointTooltip({
     <>
       <View style={[styles.ring, { left: x - RING_SIZE / 2, top: y - RING_SIZE / 2 }]} />
       {/* Spacers in proportion to x keep the tooltip over its point and inside the chart. */}
-      <View style={[styles.lane, verticalStyle]}>
+      <View style={[styles.container, verticalStyle]}>
         <View style={{ flexGrow: x }} />
         <Touchable
           aria-label={`Edit entry: ${description.headline}, ${description.detail}`}
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.ink,
     pointerEvents: 'none',
   },
-  lane: {
+  container: {
     position: 'absolute',
     left: SPACING.sm,
     right: SPACING.sm,

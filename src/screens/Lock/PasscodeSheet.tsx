@@ -26,7 +26,7 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
   const showToast = useShowToast();
   const [step, setStep] = useState<Step>({ name: action === 'set' ? 'choose' : 'verify' });
 
-  async function finishWith(change: Promise<void>) {
+  async function completeChange(change: Promise<void>) {
     await change;
     closeOverlay();
     showToast({ message: TEXTS[action].result });
@@ -36,7 +36,7 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
     switch (step.name) {
       case 'verify':
         if (!(await lock.verifyPasscode(passcode))) return WRONG_PASSCODE_MESSAGE;
-        if (action === 'remove') await finishWith(lock.removePasscode());
+        if (action === 'remove') await completeChange(lock.removePasscode());
         else setStep({ name: 'choose' });
         return undefined;
       case 'choose':
@@ -47,7 +47,7 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
           setStep({ name: 'choose' });
           return 'The two didn’t match. Start again.';
         }
-        await finishWith(lock.setPasscode(passcode));
+        await completeChange(lock.setPasscode(passcode));
         return undefined;
     }
   }

@@ -33,7 +33,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   const showSavedEntry = useShowSavedEntry();
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const offerPrecision = usePrecisionOffer();
   const deleteEntry = useDeleteEntry();
   const { runTask, errorMessage } = useAsyncTask();
@@ -88,7 +88,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
 
   async function requestClose() {
     if (isClosingRef.current) return;
-    if (!form.isDirty || (await confirm(DISCARD_CONFIRMATION))) closeEditor();
+    if (!form.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeEditor();
   }
 
   function deleteAndClose({ id, babyId }: Measurement) {

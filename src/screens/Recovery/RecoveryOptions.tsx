@@ -25,7 +25,7 @@ export function RecoveryOptions({ partial, onRecovered }: RecoveryOptionsProps) 
   const store = useRecordStore();
   const { documents, files } = useServices();
   const formatter = useFormatter();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const confirmRestore = useRestoreConfirmation();
   const { runTask, errorMessage } = useAsyncTask();
   const [safetyCopy, setSafetyCopy] = useState<Backup>();
@@ -47,7 +47,7 @@ export function RecoveryOptions({ partial, onRecovered }: RecoveryOptionsProps) 
   async function acceptLoss(remainingRecords: Records, lostDataText: string) {
     const message = `This erases ${lostDataText} from this phone for good.`;
     if (
-      await confirm({
+      await requestConfirmation({
         title: 'Erase and go on?',
         message,
         confirmLabel: 'Erase',

@@ -41,7 +41,7 @@ export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?:
   const { haptics } = useServices();
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const tryCommit = useTryCommit();
   const { pickDate, pickTime } = useDateTimePicker();
@@ -74,7 +74,7 @@ export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?:
 
   async function requestClose() {
     const isDirty = JSON.stringify(draft) !== JSON.stringify(createDraft(reminder));
-    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) closeOverlay();
+    if (!isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeOverlay();
   }
 
   return (
