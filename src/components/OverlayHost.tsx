@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext, OverlayHostContext } from '../contexts/OverlayContext';
 import { ThemeContext } from '../contexts/ThemeContext';
 import { useAnimation } from '../hooks/useAnimation';
+import { useBackButton } from '../hooks/useBackButton';
 import type { ThemeName } from '../styles/themes';
 import { Layer } from './Layer';
 
@@ -28,6 +29,12 @@ interface OverlayLayerProps {
   entry: OverlayEntry;
   isTopmost: boolean;
   onClose(id: number): void;
+}
+
+/** Keeps Android's back button from dismissing an overlay that is already closing. */
+function BackButtonBlocker() {
+  useBackButton(() => undefined);
+  return null;
 }
 
 function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
@@ -50,6 +57,7 @@ function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
       <ThemeContext value={themeName}>
         <OverlayContext value={overlay}>{content}</OverlayContext>
       </ThemeContext>
+      {isClosing && <BackButtonBlocker />}
       {(isOpening || isClosing) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Layer>
   );

@@ -44,6 +44,15 @@ describe('a new measurement', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved');
   });
 
+  test('is not offered for discarding by a back press just after its save', async () => {
+    typeText('Weight', '8.6');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await advanceTime(50);
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(await readStoredEntries(services)).toHaveLength(2);
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+  });
+
   test('announces a field’s error', () => {
     typeText('Height', '250');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(

@@ -87,7 +87,6 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   }
 
   async function requestClose() {
-    if (isClosingRef.current) return;
     if (!form.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeEditor();
   }
 
