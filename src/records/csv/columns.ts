@@ -57,16 +57,18 @@ export function isMeasureRole(role: ColumnRole | undefined): role is Measure {
   return MEASURES.some((measure) => measure === role);
 }
 
+/** `isNumeric` may scan the whole table, so it is called only for the labels that need it. */
 function inferRole(
   label: string,
-  isNumeric: boolean,
+  isNumeric: () => boolean,
   previousRole: ColumnRole | undefined,
 ): ColumnRole {
   // Ounces or inches continue the column to their left, under a merged header or a bare unit.
-  if (isNumeric && isMeasureRole(previousRole) && /^(in|inches|cm)?$/.test(label))
-    return label === '' || previousRole !== 'weight' ? previousRole : 'ignore';
+  const isContinuation =
+    label === '' || (previousRole !== 'weight' && /^(in|inches|cm)$/.test(label));
+  if (isContinuation && isMeasureRole(previousRole) && isNumeric()) return previousRole;
   // A column headed "Measurement" holds either the names of measures or their values.
-  if (isNumeric && /^measure\w*$/.test(label)) return 'value';
+  if (/^measure\w*$/.test(label) && isNumeric()) return 'value';
   return matchRole(label) ?? 'ignore';
 }
 
@@ -78,7 +80,7 @@ export function detectColumnRoles(table: Table): ColumnRole[] {
   const roles: ColumnRole[] = [];
   labels.forEach((label, index) => {
     const role =
-      layoutRoles.get(label) ?? inferRole(label, holdsNumbers(table, index), roles.at(-1));
+      layoutRoles.get(label) ?? inferRole(label, () => holdsNumbers(table, index), roles.at(-1));
     if (index === dateIndex) roles.push('date');
     else roles.push(role === 'date' ? 'ignore' : role);
   });

@@ -29,8 +29,7 @@ interface Connection {
 /** An unreadable token counts as no connection; connecting again overwrites it. */
 const checkConnection = (backupStore: BackupStore) => backupStore.isConnected().catch(() => false);
 
-async function loadConnection(backupStore: BackupStore): Promise<Connection> {
-  if (!(await checkConnection(backupStore))) return { isConnected: false };
+async function listBackups(backupStore: BackupStore): Promise<Connection> {
   try {
     const backups = await backupStore.list();
     return {
@@ -64,13 +63,18 @@ export function useDropbox(
 
   useEffect(() => {
     let isCurrent = true;
-    void checkConnection(backupStore)
-      .then(
-        (isConnected) =>
-          isCurrent && setConnection((previous) => ({ isConnected, backups: previous?.backups })),
-      )
-      .then(() => loadConnection(backupStore))
-      .then((loaded) => isCurrent && setConnection(loaded));
+    async function loadConnection() {
+      const isConnected = await checkConnection(backupStore);
+      if (isCurrent)
+        setConnection((previous) => ({
+          isConnected,
+          backups: isConnected ? previous?.backups : undefined,
+        }));
+      if (!isConnected) return;
+      const listedConnection = await listBackups(backupStore);
+      if (isCurrent) setConnection(listedConnection);
+    }
+    void loadConnection();
     return () => {
       isCurrent = false;
     };
@@ -78,6 +82,9 @@ export function useDropbox(
 
   useEffect(() => {
     readBackupMeta(services).then(setMeta, () => setMeta(undefined));
+  }, [services]);
+
+  useEffect(() => {
     void computeContentHash(services, records).then(setContentHash);
   }, [services, records]);
 

@@ -54,7 +54,7 @@ export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
   const { runTask, runningTaskName, errorMessage } = useAsyncTask();
   const [roles, setRoles] = useState(() => detectColumnRoles(table));
   const [answers, setAnswers] = useState<ImportAnswers>({});
-  // Only this sheet can change the records while it is open, and it closes when it has.
+  // A snapshot, so that the import's own commit does not plan the whole file again.
   const [records] = useState(store.getRecords);
   const [series] = useState(() => selectSeries(records, baby));
 

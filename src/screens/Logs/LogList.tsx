@@ -101,7 +101,7 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
   return (
     <FlashList
       ref={listRef}
-      testID="log-list"
+
       data={items}
       keyExtractor={getItemKey}
       getItemType={getItemType}

@@ -9,11 +9,10 @@ import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useSetting } from '../../hooks/useRecords';
 import { useSeries } from '../../hooks/useSeries';
-import { useTryCommit } from '../../hooks/useTryCommit';
-import { updateSettings } from '../../records/records';
 import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
 import { ExportSheet } from '../Export/ExportSheet';
 import { useCsvImport } from '../Import/useCsvImport';
@@ -27,7 +26,7 @@ export function LogsScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const grouping = useSetting('logGrouping');
-  const tryCommit = useTryCommit();
+  const changeSettings = useChangeSettings();
   const openEditor = useMeasurementEditor();
   const openOverlay = useOpenOverlay();
   const importCsv = useCsvImport(baby);
@@ -61,9 +60,7 @@ export function LogsScreen() {
           label="Grouping"
           options={GROUPING_OPTIONS}
           value={grouping}
-          onSelect={(logGrouping) =>
-            tryCommit((records) => updateSettings(records, { logGrouping }))
-          }
+          onSelect={(logGrouping) => changeSettings({ logGrouping })}
           style={styles.segments}
         />
         <IconButton icon="download-outline" label="Import" onPress={importCsv} />

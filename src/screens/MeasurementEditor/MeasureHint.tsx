@@ -18,8 +18,7 @@ export function MeasureHint({ point, previous }: MeasureHintProps) {
 
   const texts = [
     point && describeChangeWithInterval(point, formatter),
-    previous &&
-      `Last ${formatter.formatValue(previous.indicator, previous.value)}, ${formatter.formatShortDate(previous.date, today)}`,
+    `Last ${formatter.formatValue(previous.indicator, previous.value)}, ${formatter.formatShortDate(previous.date, today)}`,
     point && describeBirthWeightChange(point, formatter),
   ].filter((text) => text !== undefined);
 

@@ -35,7 +35,7 @@ export function useEntryForm(initialBaby: Baby, storedEntry: Measurement | undef
   const dateError =
     storedEntry && !isMoved ? undefined : getEntryDateError(date, baby, today, formatter);
   const isEmpty = !fields.hasErrors && !hasAnyValue(fields.values);
-  // Not subscribed: the form's own save is the only change, and must not render a closing sheet.
+  // Read on each render but not subscribed, so that a save does not render the closing sheet.
   const series = selectSeries(store.getRecords(), baby);
   const preview = previewEntry(series, {
     ...UNSAVED_ENTRY,

@@ -1,9 +1,9 @@
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { countDecimals } from '../../growth/units';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useRecordStore } from '../../hooks/useRecords';
-import { useTryCommit } from '../../hooks/useTryCommit';
-import { countMeasurements, updateSettings } from '../../records/records';
+import { countMeasurements } from '../../records/records';
 import type { Measurement } from '../../records/schemas';
 
 /** The offer is made only to a new user. */
@@ -14,7 +14,7 @@ export function usePrecisionOffer() {
   const store = useRecordStore();
   const formatter = useFormatter();
   const showToast = useShowToast();
-  const tryCommit = useTryCommit();
+  const changeSettings = useChangeSettings();
 
   return function offerPrecision({ weightKg }: Measurement) {
     const { units, preciseWeights } = formatter.options;
@@ -25,7 +25,7 @@ export function usePrecisionOffer() {
       message: `Saved. Shown as ${formatter.formatValue('weight', weightKg)}`,
       action: {
         label: 'Show grams',
-        onPress: () => tryCommit((records) => updateSettings(records, { preciseWeights: true })),
+        onPress: () => changeSettings({ preciseWeights: true }),
       },
     });
   };

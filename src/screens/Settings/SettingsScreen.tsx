@@ -8,10 +8,8 @@ import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { STANDARD_CHOICES, UNIT_SYSTEMS, type StandardChoice } from '../../growth/types';
+import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useRecords } from '../../hooks/useRecords';
-import { useTryCommit } from '../../hooks/useTryCommit';
-import { updateSettings } from '../../records/records';
-import type { Settings } from '../../records/schemas';
 import { PasscodeSection } from './PasscodeSection';
 
 const EXAMPLE_WEIGHT_KG = 3.456;
@@ -28,9 +26,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const settings = useRecords((records) => records.settings);
   const preciseFormatter = useFormatter().withOptions({ preciseWeights: true });
-  const tryCommit = useTryCommit();
-  const changeSettings = (changes: Partial<Settings>) =>
-    tryCommit((records) => updateSettings(records, changes));
+  const changeSettings = useChangeSettings();
 
   return (
     <Screen title="Settings" onBack={navigation.goBack}>
