@@ -59,15 +59,12 @@ export class PasscodeLock {
       if (!record || this.isLockoutRunning()) return false;
 
       // The attempt is stored before it is answered, so killing the app cannot undo it.
-      await this.writeRecord({
-        ...record,
-        failedAttempts: isLockedOut(record) ? 1 : record.failedAttempts + 1,
-      });
+      await this.setFailedAttempts(record, isLockedOut(record) ? 1 : record.failedAttempts + 1);
       if ((await this.services.computeSha256(record.salt + passcode)) !== record.hash) {
         this.updateState({ lockoutEndsAt: this.getLockoutEnd() });
         return false;
       }
-      await this.writeRecord({ ...record, failedAttempts: 0 });
+      await this.setFailedAttempts(record, 0);
       this.updateState({ status: this.leftForegroundAt ? 'covered' : 'unlocked' });
       return true;
     });
@@ -78,7 +75,7 @@ export class PasscodeLock {
     return this.queue.enqueue(async () => {
       const { record } = this;
       if (record && isLockedOut(record) && !this.isLockoutRunning())
-        await this.writeRecord({ ...record, failedAttempts: 0 });
+        await this.setFailedAttempts(record, 0);
     });
   }
 
@@ -116,6 +113,12 @@ export class PasscodeLock {
 
   private isLockoutRunning(): boolean {
     return performance.now() < this.state.getValue().lockoutEndsAt;
+  }
+
+  /** If secure storage cannot be written, the count holds in memory until the app is closed. */
+  private async setFailedAttempts(record: PasscodeRecord, failedAttempts: number): Promise<void> {
+    this.record = { ...record, failedAttempts };
+    await this.writeRecord(this.record).catch(() => undefined);
   }
 
   private async writeRecord(record: PasscodeRecord): Promise<void> {

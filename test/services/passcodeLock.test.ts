@@ -60,11 +60,27 @@ describe('lockout', () => {
     expect(await (await launchLock()).verifyPasscode('1234')).toBe(false);
   });
 
-  test('gives no answer to an attempt that cannot be stored', async () => {
-    const lock = await launchLock();
+  test('counts from zero again after the right code', async () => {
+    await (await failAttempts(await launchLock(), 3)).verifyPasscode('1234');
+    const lock = await failAttempts(await launchLock(), 4);
+    expect(await lock.verifyPasscode('1234')).toBe(true);
+  });
+});
+
+describe('with unwritable secure storage', () => {
+  beforeEach(() => {
     jest.spyOn(services.secureStorage, 'writeSecret').mockRejectedValue(new Error('Keystore'));
-    await expect(lock.verifyPasscode('1234')).rejects.toThrow();
-    expect(getStatus(lock)).toBe('locked');
+  });
+
+  test('the right code unlocks', async () => {
+    const lock = await launchLock();
+    await lock.verifyPasscode('1234');
+    expect(getStatus(lock)).toBe('unlocked');
+  });
+
+  test('five wrong tries start the lockout', async () => {
+    const lock = await failAttempts(await launchLock(), 5);
+    expect(await lock.verifyPasscode('1234')).toBe(false);
   });
 });
 

@@ -18,8 +18,7 @@ export function useLockoutSeconds(): number {
   );
 
   useEffect(() => {
-    // If this write fails, the only effect is that a relaunch repeats the lockout.
-    if (seconds === 0) lock.clearExpiredLockout().catch(() => undefined);
+    if (seconds === 0) void lock.clearExpiredLockout();
   }, [lock, seconds]);
   return seconds;
 }
