@@ -21,6 +21,7 @@ export function CountField({ unit, ...fieldProps }: CountFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  input: { flexGrow: 1, width: 64 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  // On a phone, an input with `flexGrow` makes its row take the full width of the parent.
+  input: { width: 84 },
 });
