@@ -83,7 +83,7 @@ test('check 7: three weights over two months give a line, curves and a trend', a
   await expect(page.getByTestId('chart-child-line')).toHaveAttribute('d', /^M[^C]+C[^C]+C[^C]+$/);
   await expect(page.getByTestId('chart-median-curve')).toBeVisible();
   await expect(page.getByTestId('chart-curve')).toHaveText(['P3', 'P15', 'P50', 'P85', 'P97']);
-  await expect(page.getByTestId('trend')).toContainText(/Normal.*Not medical advice/);
+  await expect(page.getByTestId('trend')).toContainText(/Last 30 days: normal.*Not medical advice/);
 });
 
 test('check 8: deleting a baby deletes its entries and silences its reminder', async ({ page }) => {

@@ -49,7 +49,7 @@ async function visitLogging(page: Page, inspectScreen: InspectScreen) {
   await getField(page, 'Head').clear();
   await getButton(page, 'Save').click();
   await inspectScreen('question');
-  await getButton(page, 'Yes, save it').click();
+  await getButton(page, /^Save \d/).click();
   await openBabyEditor(page, LONGEST_NAME);
   await inspectScreen('baby editor');
   await getButton(page, 'Back').click();

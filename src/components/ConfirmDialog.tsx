@@ -1,19 +1,23 @@
-import { useCallback, type ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { useOpenOverlay, useOverlay } from '../contexts/OverlayContext';
-import { COLORS } from '../styles/themes';
-import { RADII, SPACING } from '../styles/tokens';
-import { AppText } from './AppText';
-import { Backdrop } from './Backdrop';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 
-interface Confirmation {
+interface Question {
   title: string;
   message?: string;
   details?: ReactNode;
-  confirmLabel: string;
   cancelLabel?: string;
+}
+
+export interface Choice<Value> {
+  label: string;
+  value: Value;
+  variant?: 'primary' | 'secondary' | 'destructive';
+}
+
+interface Confirmation extends Question {
+  confirmLabel: string;
   isDestructive?: boolean;
 }
 
@@ -25,86 +29,58 @@ export const DISCARD_CONFIRMATION: Confirmation = {
   isDestructive: true,
 };
 
-function ConfirmDialog({
-  onAnswer,
-  ...confirmation
-}: Confirmation & { onAnswer(isConfirmed: boolean): void }) {
-  const {
-    title,
-    message,
-    details,
-    confirmLabel,
-    cancelLabel = 'Cancel',
-    isDestructive,
-  } = confirmation;
-  const { progress, closeOverlay } = useOverlay();
-  const insets = useSafeAreaInsets();
+interface ChoiceDialogProps<Value> {
+  question: Question;
+  choices: readonly Choice<Value>[];
+  onAnswer(value: Value | undefined): void;
+}
 
-  function submitAnswer(isConfirmed: boolean) {
+function ChoiceDialog<Value>({ question, choices, onAnswer }: ChoiceDialogProps<Value>) {
+  const { title, message, details, cancelLabel } = question;
+  const { closeOverlay } = useOverlay();
+
+  function submitAnswer(value: Value | undefined) {
     closeOverlay();
-    onAnswer(isConfirmed);
+    onAnswer(value);
   }
-  const cancelDialog = () => submitAnswer(false);
+  const cancelDialog = () => submitAnswer(undefined);
 
-  return (
+  const buttons = (
     <>
-      <Backdrop onDismiss={cancelDialog} />
-      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <Animated.View
-          role="alertdialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={cancelDialog}
-          style={[styles.dialog, { opacity: progress }]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <AppText role="heading" size="title" weight="bold">
-              {title}
-            </AppText>
-            {message !== undefined && <AppText color="softInk">{message}</AppText>}
-            {details}
-            <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={() => submitAnswer(true)}
-              />
-              <Button label={cancelLabel} variant="plain" onPress={cancelDialog} />
-            </View>
-          </ScrollView>
-        </Animated.View>
-      </View>
+      {choices.map(({ label, value, variant }) => (
+        <Button key={label} label={label} variant={variant} onPress={() => submitAnswer(value)} />
+      ))}
+      <Button label={cancelLabel ?? 'Cancel'} variant="plain" onPress={cancelDialog} />
     </>
   );
+  return (
+    <Dialog title={title} message={message} buttons={buttons} onDismiss={cancelDialog}>
+      {details}
+    </Dialog>
+  );
+}
+
+/** Returns a function that shows a dialog and resolves to the chosen value, or undefined on cancel. */
+export function useChoice() {
+  const openOverlay = useOpenOverlay();
+  return function requestChoice<Value>(question: Question, choices: readonly Choice<Value>[]) {
+    return new Promise<Value | undefined>((resolve) =>
+      openOverlay(<ChoiceDialog question={question} choices={choices} onAnswer={resolve} />),
+    );
+  };
 }
 
 /** Returns a function that shows a dialog and resolves to whether the user confirmed. */
 export function useConfirm() {
-  const openOverlay = useOpenOverlay();
-  return useCallback(
-    (confirmation: Confirmation) =>
-      new Promise<boolean>((resolve) =>
-        openOverlay(<ConfirmDialog {...confirmation} onAnswer={resolve} />),
-      ),
-    [openOverlay],
-  );
+  const requestChoice = useChoice();
+  return async function requestConfirmation({
+    confirmLabel,
+    isDestructive,
+    ...question
+  }: Confirmation) {
+    const variant = isDestructive ? 'destructive' : 'primary';
+    return (
+      (await requestChoice(question, [{ label: confirmLabel, value: true, variant }])) ?? false
+    );
+  };
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.lg,
-    pointerEvents: 'box-none',
-  },
-  dialog: {
-    width: '100%',
-    maxWidth: 350,
-    flexShrink: 1,
-    borderRadius: RADII.sheet,
-    backgroundColor: COLORS.card,
-  },
-  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
-  buttons: { gap: SPACING.xs, marginTop: SPACING.sm },
-});

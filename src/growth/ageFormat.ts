@@ -60,6 +60,15 @@ export function formatAge(
     .join(' ');
 }
 
+/** Longer intervals are stated in months and years. */
+const MAX_INTERVAL_IN_DAYS = 91;
+
+/** The time from `start` to `end`: "30 days", "4 months", "5 mo 2 wk". */
+export function formatInterval(start: CalendarDate, end: CalendarDate): string {
+  const days = countDaysBetween(start, end);
+  return days <= MAX_INTERVAL_IN_DAYS ? formatCount(days, 'day') : formatAge(start, end, 'short');
+}
+
 /** Like `formatAge`, but day 0 reads "At birth". */
 export function formatEntryAge(
   birthDate: CalendarDate,

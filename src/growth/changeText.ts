@@ -1,14 +1,11 @@
 import { DAYS_PER_WEEK } from './age';
-import { formatAge } from './ageFormat';
+import { formatInterval } from './ageFormat';
 import { countDaysBetween } from './calendarDate';
 import type { Formatter } from './formatter';
-import { formatCount } from './labels';
 import type { SeriesPoint } from './series';
 import { roundToDecimals } from './units';
 
 const NEWBORN_PERIOD_DAYS = 28;
-/** Longer intervals are stated in months and years. */
-const MAX_INTERVAL_IN_DAYS = 91;
 
 /** The change from the previous value: "+190 g". */
 export function describeChange(point: SeriesPoint, formatter: Formatter): string | undefined {
@@ -22,10 +19,7 @@ export function describeChangeWithInterval(point: SeriesPoint, formatter: Format
   const change = describeChange(point, formatter);
   const days = countDaysBetween(point.previous.date, point.date);
   if (days === 0) return `${change} same day`;
-  const interval =
-    days <= MAX_INTERVAL_IN_DAYS
-      ? formatCount(days, 'day')
-      : formatAge(point.previous.date, point.date, 'short');
+  const interval = formatInterval(point.previous.date, point.date);
   const preposition = change?.endsWith(' in') ? 'over' : 'in';
   return `${change} ${preposition} ${interval}`;
 }
@@ -39,12 +33,13 @@ export function describeWeeklyGain(point: SeriesPoint, formatter: Formatter): st
   return `${formatter.formatChange(point.indicator, weeklyGain)} a week`;
 }
 
-/** For a weight on days 1 to 28 with a recorded birth weight: "7.4% below birth weight". */
+/** For a weight after the birth weight, up to day 28: "7.4% below birth weight". */
 export function describeBirthWeightChange(point: SeriesPoint, formatter: Formatter) {
-  const { child, birthWeightKg } = point.context;
+  const { child, birthWeightEntry } = point.context;
+  const birthWeightKg = birthWeightEntry?.weightKg;
   if (point.indicator !== 'weight' || birthWeightKg === undefined) return undefined;
   const ageDays = countDaysBetween(child.birthDate, point.date);
-  if (ageDays < 1 || ageDays > NEWBORN_PERIOD_DAYS) return undefined;
+  if (point.entry === birthWeightEntry || ageDays > NEWBORN_PERIOD_DAYS) return undefined;
 
   const percent = roundToDecimals((point.value / birthWeightKg - 1) * 100, 1);
   if (percent === 0) return 'At birth weight';

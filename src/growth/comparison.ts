@@ -7,9 +7,11 @@ import { getOtherStandard, type Standard } from './types';
 /** The largest change in z that counts as following the same curve. */
 export const SAME_CURVE_Z_LIMIT = 0.67;
 
-type CoveredScore = Extract<Score, { status: 'scored' }>;
+export type CoveredScore = Extract<Score, { status: 'scored' }>;
 
 export interface PointComparison {
+  earlier: SeriesPoint;
+  later: SeriesPoint;
   standard: Standard;
   isCorrected: boolean;
   earlierScore: CoveredScore;
@@ -40,7 +42,7 @@ export function comparePoints(
     const laterScore = scorePoint(later, standard);
     if (earlierScore.status === 'scored' && laterScore.status === 'scored') {
       const zChange = laterScore.z - earlierScore.z;
-      return { standard, isCorrected, earlierScore, laterScore, zChange };
+      return { earlier, later, standard, isCorrected, earlierScore, laterScore, zChange };
     }
   }
   return undefined;

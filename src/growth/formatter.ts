@@ -2,10 +2,17 @@ import { countDaysBetween, toCalendarDate, type CalendarDate } from './calendarD
 import { formatLocaleDate, formatLocaleNumber, type DateStyle } from './localeFormat';
 import type { Score } from './score';
 import { toTimeOfDay, type TimeOfDay } from './timeOfDay';
-import type { Indicator, UnitSystem } from './types';
+import {
+  MEASURE_KEYS,
+  MEASURES,
+  type Indicator,
+  type MeasureValues,
+  type UnitSystem,
+} from './types';
 import {
   convertFromSi,
   convertToOunces,
+  countDecimals,
   GRAMS_PER_KILOGRAM,
   roundToDecimals,
   splitPoundsAndOunces,
@@ -29,6 +36,18 @@ const UNSCORED_LABELS = {
   outsideRange: 'outside reference range',
   beforeDueDate: 'before due date',
 };
+
+const PERCENTILE_LIMITS = { min: 0.1, max: 99.9 };
+
+/** Whether `percentile` is shown as "<0.1" or ">99.9". */
+export function isPercentileClamped(percentile: number): boolean {
+  return percentile < PERCENTILE_LIMITS.min || percentile > PERCENTILE_LIMITS.max;
+}
+
+/** The decimals that show `kilograms` as finely as it was entered, down to the gram. */
+function countWeightDecimals(kilograms: number): number {
+  return Math.max(1, countDecimals(roundToDecimals(kilograms, 3)));
+}
 
 /** Formats dates, SI values and scores for one locale and unit system. */
 export class Formatter {
@@ -83,7 +102,7 @@ export class Formatter {
         { number: this.formatNumber(ounces, Number.isInteger(ounces) ? 0 : 1), unit: 'oz' },
       ];
     }
-    const decimals = indicator === 'weight' && preciseWeights ? 3 : 1;
+    const decimals = indicator === 'weight' && preciseWeights ? countWeightDecimals(siValue) : 1;
     const number = this.formatNumber(convertFromSi(indicator, siValue, units), decimals);
     return [{ number, unit: UNIT_SYMBOLS[units][indicator] }];
   }
@@ -93,6 +112,14 @@ export class Formatter {
     return this.formatValueParts(indicator, siValue)
       .map(({ number, unit }) => `${number} ${unit}`.trimEnd())
       .join(' ');
+  }
+
+  /** Every measure that `values` has: "3.4 kg · 50.0 cm". */
+  formatValues(values: MeasureValues): string {
+    return MEASURES.flatMap((measure) => {
+      const value = values[MEASURE_KEYS[measure]];
+      return value === undefined ? [] : this.formatValue(measure, value);
+    }).join(' · ');
   }
 
   /** Formats a signed difference; weight is in grams or ounces: "+190 g", "+1.7 oz", "+3.7 cm". */
@@ -109,8 +136,9 @@ export class Formatter {
 
   /** "63.1", "<0.1" or ">99.9". */
   formatPercentile(percentile: number): string {
-    if (percentile < 0.1) return `<${this.formatNumber(0.1, 1)}`;
-    if (percentile > 99.9) return `>${this.formatNumber(99.9, 1)}`;
+    const { min, max } = PERCENTILE_LIMITS;
+    if (percentile < min) return `<${this.formatNumber(min, 1)}`;
+    if (percentile > max) return `>${this.formatNumber(max, 1)}`;
     return this.formatNumber(percentile, 1);
   }
 

@@ -16,7 +16,7 @@ export function describeWarning(
       const change = `This ${noun} is ${formatter.formatNumber(Math.abs(percent))}% ${direction} than the one before.`;
       const pronoun = POSSESSIVE_PRONOUNS[point.context.child.sex];
       return warning.isOnSameCurve
-        ? `${change} That is still on the same curve for ${pronoun} age.`
+        ? `${change} That much growth is usual in this time: it is still on the same curve for ${pronoun} age.`
         : change;
     }
     case 'wrongUnit': {

@@ -14,7 +14,8 @@ import {
 interface SeriesContext {
   child: Child;
   standardChoice: StandardChoice;
-  birthWeightKg: number | undefined;
+  /** The first-created entry of the birth date that has a weight. */
+  birthWeightEntry: GrowthEntry | undefined;
 }
 
 /**
@@ -30,6 +31,8 @@ export class SeriesPoint {
     readonly value: number,
     /** The nearest earlier value of the same indicator, possibly of the same date. */
     readonly previous: SeriesPoint | undefined,
+    /** The weight and height that a BMI is computed from. */
+    readonly inputs?: { weight: SeriesPoint; height: SeriesPoint },
   ) {}
 
   get date(): CalendarDate {
@@ -69,7 +72,7 @@ export function computeBmi(weightKg: number, heightCm: number): number {
   return weightKg / (heightCm / 100) ** 2;
 }
 
-function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
+export function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return 0;
@@ -82,7 +85,7 @@ function appendBmi({ context, points }: GrowthSeries, dateRows: SeriesRow[]): vo
   const row = dateRows.findLast((dateRow) => dateRow.weight ?? dateRow.height);
   if (!row || !weight || !height || weight.date !== height.date) return;
   const bmi = computeBmi(weight.value, height.value);
-  row.bmi = new SeriesPoint(context, 'bmi', row.entry, bmi, points.bmi.at(-1));
+  row.bmi = new SeriesPoint(context, 'bmi', row.entry, bmi, points.bmi.at(-1), { weight, height });
   points.bmi.push(row.bmi);
 }
 
@@ -93,10 +96,10 @@ export function buildSeries(
   standardChoice: StandardChoice,
 ): GrowthSeries {
   const rows: SeriesRow[] = [...entries].sort(compareEntries).map((entry) => ({ entry }));
-  const birthRow = rows.findLast(
+  const birthRow = rows.find(
     ({ entry }) => entry.date === child.birthDate && entry.weightKg !== undefined,
   );
-  const context = { child, standardChoice, birthWeightKg: birthRow?.entry.weightKg };
+  const context = { child, standardChoice, birthWeightEntry: birthRow?.entry };
   const points: GrowthSeries['points'] = { weight: [], height: [], head: [], bmi: [] };
   const series = { context, rows, points };
 
@@ -137,6 +140,6 @@ export function arePointsEqual(
     first.previous?.value === second.previous?.value &&
     first.context.child === second.context.child &&
     first.context.standardChoice === second.context.standardChoice &&
-    first.context.birthWeightKg === second.context.birthWeightKg
+    first.context.birthWeightEntry === second.context.birthWeightEntry
   );
 }

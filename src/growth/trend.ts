@@ -1,14 +1,12 @@
 import { addDays, countDaysBetween, type CalendarDate } from './calendarDate';
 import { comparePoints, SAME_CURVE_Z_LIMIT, type PointComparison } from './comparison';
-import type { Formatter } from './formatter';
-import { POSSESSIVE_PRONOUNS } from './labels';
 import type { SeriesPoint } from './series';
 import type { Standard } from './types';
 
-const MIN_INTERVAL_DAYS = 28;
+export const MIN_INTERVAL_DAYS = 28;
 
 export type Trend =
-  | { kind: 'normal' | 'slow' | 'fast'; baseline: SeriesPoint; comparison: PointComparison }
+  | { kind: 'normal' | 'slow' | 'fast'; comparison: PointComparison }
   | { kind: 'unknown'; reason: 'noPoints' | 'notCovered' }
   | { kind: 'unknown'; reason: 'tooRecent' | 'beforeDueDate'; startDate: CalendarDate };
 
@@ -39,33 +37,6 @@ export function computeTrend(points: readonly SeriesPoint[], shownStandard: Stan
 
   const comparison = comparePoints(baseline, latest, shownStandard);
   if (!comparison) return { kind: 'unknown', reason: 'notCovered' };
-  if (Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT)
-    return { kind: 'normal', baseline, comparison };
-  return { kind: comparison.zChange < 0 ? 'slow' : 'fast', baseline, comparison };
-}
-
-/** One sentence on what was compared, or on what a trend still needs. */
-export function describeTrend(trend: Trend, formatter: Formatter, today: CalendarDate): string {
-  const formatDate = (date: CalendarDate) => formatter.formatShortDate(date, today);
-  if (trend.kind !== 'unknown') {
-    const { earlierScore, laterScore, standard, isCorrected } = trend.comparison;
-    const movement = {
-      normal: `following ${POSSESSIVE_PRONOUNS[trend.baseline.context.child.sex]} curve`,
-      slow: 'moving to a lower curve',
-      fast: 'moving to a higher curve',
-    }[trend.kind];
-    const scores = `${formatter.formatScore(earlierScore)} to ${formatter.formatScore(laterScore)}`;
-    const basis = isCorrected ? `${standard}, corrected age` : standard;
-    return `${scores} since ${formatDate(trend.baseline.date)} (${basis}): ${movement}.`;
-  }
-  switch (trend.reason) {
-    case 'noPoints':
-      return `A trend needs two measurements at least ${MIN_INTERVAL_DAYS} days apart.`;
-    case 'tooRecent':
-      return `A trend needs ${MIN_INTERVAL_DAYS} days between measurements: add one from ${formatDate(trend.startDate)} on.`;
-    case 'beforeDueDate':
-      return `A trend needs two measurements ${MIN_INTERVAL_DAYS} days apart, from the due date (${formatDate(trend.startDate)}) on.`;
-    case 'notCovered':
-      return 'A trend needs two measurements that one standard covers, and neither covers the latest two.';
-  }
+  if (Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT) return { kind: 'normal', comparison };
+  return { kind: comparison.zChange < 0 ? 'slow' : 'fast', comparison };
 }

@@ -1,41 +1,69 @@
-import type { CalendarDate } from '../growth/calendarDate';
+import { toCalendarDate, type CalendarDate } from '../growth/calendarDate';
+import { compareEntries } from '../growth/series';
 import { UserFacingError } from './errors';
 import { MAX_BABIES } from './limits';
 import { findBaby, getMeasurements, upsertById, type Records } from './records';
 import type { Baby, Measurement } from './schemas';
 
 /**
- * Returns the earliest entry date that would precede `newBirthDate`. Entries on `oldBirthDate`
- * never conflict, because they move with it.
+ * Splits the entries of the birth date. The first one is the birth entry if it was saved with the
+ * baby or backdated. One that was logged for "today" on that date may be a later visit.
  */
-export function findBirthDateConflict(
+export function splitBirthDateEntries(baby: Baby, measurements: readonly Measurement[]) {
+  const entries = measurements.filter(({ date }) => date === baby.birthDate).sort(compareEntries);
+  const [first] = entries;
+  const hasBirthEntry =
+    first !== undefined &&
+    (first.createdAt === baby.createdAt ||
+      toCalendarDate(new Date(first.createdAt)) !== first.date);
+  return hasBirthEntry
+    ? { birthEntry: first, otherEntries: entries.slice(1) }
+    : { birthEntry: undefined, otherEntries: entries };
+}
+
+/** Returns the ids of the birth entry and of the birth date's other entries in `chosenIds`. */
+function listMovedIds(
+  baby: Baby,
   measurements: readonly Measurement[],
-  oldBirthDate: CalendarDate,
+  chosenIds: readonly string[],
+) {
+  const { birthEntry } = splitBirthDateEntries(baby, measurements);
+  return new Set(birthEntry ? [birthEntry.id, ...chosenIds] : chosenIds);
+}
+
+/** Returns the earliest date of an entry that would stay behind, before `newBirthDate`. */
+export function findBirthDateConflict(
+  storedBaby: Baby,
+  measurements: readonly Measurement[],
   newBirthDate: CalendarDate,
+  chosenIds: readonly string[],
 ): CalendarDate | undefined {
+  const movedIds = listMovedIds(storedBaby, measurements, chosenIds);
   return measurements
+    .filter(({ id, date }) => !movedIds.has(id) && date < newBirthDate)
     .map(({ date }) => date)
-    .filter((date) => date !== oldBirthDate && date < newBirthDate)
     .sort()[0];
 }
 
 function moveBirthEntries(
+  storedBaby: Baby,
   measurements: readonly Measurement[],
-  oldBirthDate: CalendarDate,
   { birthDate, updatedAt }: Baby,
+  chosenIds: readonly string[],
 ): readonly Measurement[] {
-  if (birthDate === oldBirthDate) return measurements;
-  const conflictDate = findBirthDateConflict(measurements, oldBirthDate, birthDate);
+  if (birthDate === storedBaby.birthDate) return measurements;
+  const conflictDate = findBirthDateConflict(storedBaby, measurements, birthDate, chosenIds);
   if (conflictDate) {
     throw new RangeError(`birthDate ${birthDate} is after a measurement dated ${conflictDate}`);
   }
+  const movedIds = listMovedIds(storedBaby, measurements, chosenIds);
   return measurements.map((entry) =>
-    entry.date === oldBirthDate ? { ...entry, date: birthDate, updatedAt } : entry,
+    movedIds.has(entry.id) ? { ...entry, date: birthDate, updatedAt } : entry,
   );
 }
 
-/** Inserts or replaces `baby`. Entries on the previous birth date move to the new one. */
-export function saveBaby(records: Records, baby: Baby): Records {
+/** Inserts or replaces `baby`. A new birth date takes the birth entry and `chosenIds` along. */
+export function saveBaby(records: Records, baby: Baby, chosenIds: readonly string[] = []): Records {
   const storedBaby = findBaby(records, baby.id);
   if (!storedBaby && records.babies.length >= MAX_BABIES) {
     throw new UserFacingError(
@@ -43,7 +71,7 @@ export function saveBaby(records: Records, baby: Baby): Records {
     );
   }
   const measurements = storedBaby
-    ? moveBirthEntries(getMeasurements(records, baby.id), storedBaby.birthDate, baby)
+    ? moveBirthEntries(storedBaby, getMeasurements(records, baby.id), baby, chosenIds)
     : [];
   return {
     ...records,

@@ -19,6 +19,8 @@ export interface BabyDraft {
   usesCorrectedAge: boolean;
   /** Undefined until chosen; the theme then follows `sex`. */
   theme?: ThemeName;
+  /** The entries of the stored birth date that move with it, besides the birth entry. */
+  movedEntryIds: string[];
 }
 
 const BabyDetailsSchema = v.omit(BabySchema, ['id', 'createdAt', 'updatedAt']);
@@ -53,7 +55,13 @@ export function getBirthDraft(baby: Baby | undefined) {
 }
 
 export function createBabyDraft(baby: Baby | undefined): BabyDraft {
-  return { name: baby?.name ?? '', sex: baby?.sex, theme: baby?.theme, ...getBirthDraft(baby) };
+  return {
+    name: baby?.name ?? '',
+    sex: baby?.sex,
+    theme: baby?.theme,
+    movedEntryIds: [],
+    ...getBirthDraft(baby),
+  };
 }
 
 export function getDraftTheme({ theme, sex }: BabyDraft): ThemeName | undefined {
@@ -70,12 +78,12 @@ export function isDraftPreterm({ gestationWeeksText }: BabyDraft): boolean {
   return weeks !== undefined && weeks >= GESTATION_WEEKS_RANGE.min && isPreterm(weeks);
 }
 
-function getBirthDateError(birthDate: CalendarDate, context: ValidationContext) {
+function getBirthDateError({ birthDate, movedEntryIds }: BabyDraft, context: ValidationContext) {
   const { today, formatter, storedBaby, measurements } = context;
-  if (birthDate === storedBaby?.birthDate) return undefined;
+  if (birthDate === undefined || birthDate === storedBaby?.birthDate) return undefined;
   if (birthDate > today) return 'The birth date can’t be in the future.';
   const conflictDate =
-    storedBaby && findBirthDateConflict(measurements, storedBaby.birthDate, birthDate);
+    storedBaby && findBirthDateConflict(storedBaby, measurements, birthDate, movedEntryIds);
   if (!conflictDate) return undefined;
   return `There is an entry on ${formatter.formatDate(conflictDate)}, before this birth date. Change or delete that entry first.`;
 }
@@ -101,7 +109,7 @@ export function validateBabyDraft(
   const errors: BabyErrors = Object.fromEntries(
     Object.entries(SCHEMA_MESSAGES).filter(([key]) => invalidKeys.has(key)),
   );
-  const birthDateError = draft.birthDate && getBirthDateError(draft.birthDate, context);
+  const birthDateError = getBirthDateError(draft, context);
   if (birthDateError) errors.birthDate = birthDateError;
 
   const isValid = result.success && Object.keys(errors).length === 0;

@@ -1,7 +1,8 @@
+import { MEASURE_KEYS, type Measure } from '../growth/types';
 import { UserFacingError } from './errors';
 import { MAX_MEASUREMENTS } from './limits';
 import { countMeasurements, findBaby, getMeasurements, upsertById, type Records } from './records';
-import type { Measurement } from './schemas';
+import { hasAnyValue, type Measurement } from './schemas';
 
 function setMeasurements(records: Records, babyId: string, measurements: Measurement[]): Records {
   const baby = findBaby(records, babyId);
@@ -47,4 +48,12 @@ export function saveMeasurement(
   const base =
     previousBabyId === babyId ? records : deleteMeasurements(records, previousBabyId, [id]);
   return setMeasurements(base, babyId, upsertById(getMeasurements(base, babyId), measurement));
+}
+
+/** Deletes one value of a measurement, and the measurement itself with its last value. */
+export function deleteValue(records: Records, measurement: Measurement, measure: Measure): Records {
+  const remainder = { ...measurement, [MEASURE_KEYS[measure]]: undefined };
+  return hasAnyValue(remainder)
+    ? saveMeasurement(records, remainder)
+    : deleteMeasurements(records, measurement.babyId, [measurement.id]);
 }

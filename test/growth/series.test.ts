@@ -63,9 +63,35 @@ describe('previewEntry', () => {
     expect(previousPoints.weight.value).toBe(3);
   });
 
+  test('gives the BMI that the log shows when a later entry replaces the weight', () => {
+    const sameDaySeries = createSeries([{ heightCm: 70, weightKg: 8 }, { weightKg: 9 }]);
+    const { points } = previewEntry(sameDaySeries, sameDaySeries.rows[0].entry);
+    expect(points.bmi.value).toBeCloseTo(18.4, 1);
+  });
+
   test('pairs a typed weight with a stored height of the same date', () => {
     const { points } = previewEntry(series, { ...UNSAVED_ENTRY, date: '2026-01-25', weightKg: 4 });
     expect(points.bmi.value).toBe(16);
+  });
+});
+
+describe('birth weight', () => {
+  const { weight } = createSeries([
+    { weightKg: 3.5 },
+    { weightKg: 3.38 },
+    { day: 3, weightKg: 3.12 },
+  ]).points;
+
+  test('is the first-entered weight of the birth date', () => {
+    expect(describeBirthWeightChange(weight[2], SI_FORMATTER)).toBe('10.9% below birth weight');
+  });
+
+  test('is the baseline of a later weight on the birth date', () => {
+    expect(describeBirthWeightChange(weight[1], SI_FORMATTER)).toBe('3.4% below birth weight');
+  });
+
+  test('is not compared with itself', () => {
+    expect(describeBirthWeightChange(weight[0], SI_FORMATTER)).toBeUndefined();
   });
 });
 

@@ -1,7 +1,7 @@
 import { computeValueAtZScore } from '../../src/growth/lms';
 import { getLms } from '../../src/growth/reference';
-import { computeTrend, describeTrend } from '../../src/growth/trend';
-import { createSeries, getMedian, SI_FORMATTER } from '../support/builders';
+import { computeTrend } from '../../src/growth/trend';
+import { createSeries, getMedian } from '../support/builders';
 
 const PRETERM = { gestationWeeks: 31 };
 
@@ -24,12 +24,12 @@ test.each([
 
 test('the baseline is the nearest point at least 28 days before the latest', () => {
   const trend = computeWeightTrend([0, 30, 50, 60].map((day) => createWeighing(day)));
-  expect(trend.baseline.age.days).toBe(30);
+  expect(trend.comparison.earlier.age.days).toBe(30);
 });
 
 test('points 27 days apart say from when a trend is possible', () => {
   const trend = computeWeightTrend([createWeighing(0), createWeighing(27)]);
-  expect(describeTrend(trend, SI_FORMATTER, '2026-02-11')).toContain('from Feb 12');
+  expect(trend).toEqual({ kind: 'unknown', reason: 'tooRecent', startDate: '2026-02-12' });
 });
 
 test('WHO’s median BMI at 23 and 25 months is normal with CDC on show', () => {

@@ -34,6 +34,34 @@ test('a corrected birth date moves the birth entry', () => {
   ]);
 });
 
+describe('with a second entry on the birth date', () => {
+  const sameDayRecords = createRecords([[baby, [{ weightKg: 3.3 }, { weightKg: 3.9 }]]]);
+  const [, secondEntry] = getMeasurements(sameDayRecords, baby.id);
+  const correctBirthDate = (storedRecords, chosenIds) =>
+    getMeasurements(
+      saveBaby(storedRecords, { ...baby, birthDate: '2025-12-20' }, chosenIds),
+      baby.id,
+    ).map(({ date }) => date);
+
+  test('a corrected birth date leaves that entry on its date', () => {
+    expect(correctBirthDate(sameDayRecords, [])).toEqual(['2025-12-20', '2026-01-15']);
+  });
+
+  test('the parent can move that entry too', () => {
+    expect(correctBirthDate(sameDayRecords, [secondEntry.id])).toEqual([
+      '2025-12-20',
+      '2025-12-20',
+    ]);
+  });
+
+  test('an entry logged for "today" is no birth entry, even as the first', () => {
+    const createdAt = new Date(2026, 0, 15, 12).toISOString();
+    expect(correctBirthDate(createRecords([[baby, [{ weightKg: 3.9, createdAt }]]]), [])).toEqual([
+      '2026-01-15',
+    ]);
+  });
+});
+
 test('a birth date past another entry is blocked, naming that entry’s date', () => {
   expect(validateDraft({ birthDate: '2026-01-21' }).errors.birthDate).toContain('Jan 20, 2026');
 });

@@ -3,19 +3,21 @@ import type { Formatter } from '../../growth/formatter';
 import { checkPlausibility, type PlausibilityWarning } from '../../growth/plausibility';
 import { describeWarning } from '../../growth/plausibilityText';
 import type { PointsByIndicator, SeriesPoint } from '../../growth/series';
-import type { Measure } from '../../growth/types';
-import type { FieldDrafts } from '../../records/fieldDraft';
+import { MEASURE_KEYS, type Measure, type MeasureValues } from '../../growth/types';
 import { AppText } from '../AppText';
-import { useConfirm } from '../ConfirmDialog';
+import { useChoice, type Choice } from '../ConfirmDialog';
 import { FactList } from '../FactList';
+import type { MeasureFieldsState } from './useMeasureFields';
 
-interface WarningDetailsProps {
+interface QuestionedValue {
+  measure: Measure;
   point: SeriesPoint;
   warning: PlausibilityWarning;
+  /** Uses the units that the value was typed in. */
   formatter: Formatter;
 }
 
-function WarningDetails({ point, warning, formatter }: WarningDetailsProps) {
+function WarningDetails({ point, warning, formatter }: QuestionedValue) {
   const comparedPoints = point.previous ? [point.previous, point] : [point];
   const facts = comparedPoints.map(({ date, indicator, value }) => ({
     label: formatter.formatDate(date),
@@ -29,39 +31,59 @@ function WarningDetails({ point, warning, formatter }: WarningDetailsProps) {
   );
 }
 
+/** Each choice names the questioned values that it saves. */
+function listChoices(
+  questionedValues: QuestionedValue[],
+  typedValues: MeasureValues,
+): Choice<MeasureValues>[] {
+  const correctedValues = { ...typedValues };
+  const typedTexts: string[] = [];
+  const correctedTexts: string[] = [];
+  for (const { measure, point, warning, formatter } of questionedValues) {
+    const isWrongUnit = warning.kind === 'wrongUnit';
+    const units = isWrongUnit ? warning.likelyUnits : formatter.options.units;
+    const value = isWrongUnit ? warning.likelyValue : point.value;
+    correctedValues[MEASURE_KEYS[measure]] = value;
+    correctedTexts.push(formatter.withOptions({ units }).formatValue(measure, value));
+    typedTexts.push(formatter.formatValue(measure, point.value));
+  }
+
+  const corrected = correctedTexts.join(' · ');
+  const typed = typedTexts.join(' · ');
+  const saveChoice = { label: `Save ${corrected}`, value: correctedValues };
+  return corrected === typed
+    ? [saveChoice]
+    : [saveChoice, { label: `Keep ${typed}`, value: typedValues, variant: 'secondary' }];
+}
+
 /**
- * Returns a function that asks "Are you sure?" if any of `measures` has an implausible value, and
- * resolves to whether saving may proceed.
+ * Returns a function that asks "Are you sure?" if any of `measures` has an implausible value. It
+ * resolves to the values to save, or to undefined if the user returns to the form.
  */
 export function usePlausibilityCheck() {
-  const requestConfirmation = useConfirm();
-  const formatter = useFormatter();
+  const requestChoice = useChoice();
+  const appFormatter = useFormatter();
 
   return async function confirmValues(
     points: PointsByIndicator,
-    drafts: FieldDrafts,
+    { drafts, values }: MeasureFieldsState,
     measures: readonly Measure[],
-  ) {
-    const details = measures.flatMap((measure) => {
+  ): Promise<MeasureValues | undefined> {
+    const questionedValues = measures.flatMap((measure) => {
       const point = points[measure];
       const { units } = drafts[measure];
       const warning = point && checkPlausibility(point, units);
-      if (!warning) return [];
-      return (
-        <WarningDetails
-          key={measure}
-          point={point}
-          warning={warning}
-          formatter={formatter.withOptions({ units })}
-        />
-      );
+      const formatter = appFormatter.withOptions({ units, preciseWeights: true });
+      return warning ? { measure, point, warning, formatter } : [];
     });
-    if (details.length === 0) return true;
-    return requestConfirmation({
-      title: 'Are you sure?',
-      details,
-      confirmLabel: 'Yes, save it',
-      cancelLabel: 'Check again',
-    });
+    if (questionedValues.length === 0) return values;
+
+    const details = questionedValues.map((questioned) => (
+      <WarningDetails key={questioned.measure} {...questioned} />
+    ));
+    return requestChoice(
+      { title: 'Are you sure?', details, cancelLabel: 'Check again' },
+      listChoices(questionedValues, values),
+    );
   };
 }

@@ -1,5 +1,4 @@
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { PickerField } from '../../components/PickerField';
@@ -8,27 +7,10 @@ import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useToday } from '../../contexts/TodayContext';
-import type { Formatter } from '../../growth/formatter';
 import { useRecords } from '../../hooks/useRecords';
 import { getBirthDraft } from '../../records/babyDraft';
+import { BirthDateEntries } from './BirthDateEntries';
 import type { BabyForm } from './useBabyForm';
-
-function describeMovedEntries(
-  { storedBaby, draft, errors, measurements }: BabyForm,
-  formatter: Formatter,
-) {
-  if (
-    !storedBaby ||
-    !draft.birthDate ||
-    draft.birthDate === storedBaby.birthDate ||
-    errors.birthDate
-  )
-    return undefined;
-  const movedCount = measurements.filter(({ date }) => date === storedBaby.birthDate).length;
-  if (movedCount === 0) return undefined;
-  const subject = movedCount === 1 ? 'The entry' : `The ${movedCount} entries`;
-  return `${subject} on the old birth date will move to ${formatter.formatDate(draft.birthDate)}.`;
-}
 
 export function BirthDateSection({ form }: { form: BabyForm }) {
   const formatter = useFormatter();
@@ -63,7 +45,7 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
         onPress={chooseBirthDate}
       />
       <ErrorText message={form.errors.birthDate} />
-      <Banner tone="notice" message={describeMovedEntries(form, formatter)} />
+      <BirthDateEntries form={form} />
       {!form.storedBaby && babies.length > 0 && (
         <Button
           label="Twin of…"

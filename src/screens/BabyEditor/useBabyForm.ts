@@ -68,12 +68,13 @@ export function useBabyForm(babyId: string | undefined) {
       updatedAt: now,
     };
     const { points } = previewEntry(buildSeries(baby, [], 'auto'), birthEntry);
-    if (!(await confirmValues(points, birthFields.drafts, MEASURES))) return undefined;
+    const birthValues = await confirmValues(points, birthFields, MEASURES);
+    if (!birthValues) return undefined;
 
     await store.commitChange((records) => {
-      const recordsWithBaby = saveBaby(records, baby);
+      const recordsWithBaby = saveBaby(records, baby, draft.movedEntryIds);
       return hasAnyValue(birthEntry)
-        ? saveMeasurement(recordsWithBaby, birthEntry)
+        ? saveMeasurement(recordsWithBaby, { ...birthEntry, ...birthValues })
         : recordsWithBaby;
     });
     haptics.playFeedback('success');

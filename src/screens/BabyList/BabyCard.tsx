@@ -12,8 +12,8 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
 import { formatAge } from '../../growth/ageFormat';
-import { getRelativeDayName } from '../../growth/formatter';
 import { INDICATOR_LABELS } from '../../growth/labels';
+import { describeNewestDate, describeOlderDate } from '../../growth/latestValueText';
 import { MEASURES } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
@@ -27,12 +27,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
   const formatter = useFormatter();
   const today = useToday();
   const { hasLargeText } = useDisplay();
-  const { rows, points } = useSeries(baby);
-  const lastDate = rows.at(-1)?.entry.date;
-  const lastDateText =
-    lastDate &&
-    (getRelativeDayName(lastDate, today)?.toLowerCase() ??
-      formatter.formatShortDate(lastDate, today));
+  const series = useSeries(baby);
 
   return (
     <Card>
@@ -50,19 +45,28 @@ export function BabyCard({ baby }: { baby: Baby }) {
               {formatAge(baby.birthDate, today)}
             </AppText>
             <AppText size="caption" color="softInk">
-              {lastDateText ? `Measured ${lastDateText}` : 'Not measured yet'}
+              {describeNewestDate(series, formatter, today)}
             </AppText>
           </View>
         </View>
         <View style={styles.values}>
-          {MEASURES.map((measure) => (
-            <View key={measure} style={styles.value}>
-              <AppText size="caption" color="softInk">
-                {INDICATOR_LABELS[measure]}
-              </AppText>
-              <ValueText indicator={measure} value={points[measure].at(-1)?.value} />
-            </View>
-          ))}
+          {MEASURES.map((measure) => {
+            const point = series.points[measure].at(-1);
+            const dateText = point && describeOlderDate(point, series, formatter, today);
+            return (
+              <View key={measure} style={styles.value}>
+                <AppText size="caption" color="softInk">
+                  {INDICATOR_LABELS[measure]}
+                </AppText>
+                <ValueText indicator={measure} value={point?.value} />
+                {dateText !== undefined && (
+                  <AppText size="caption" color="softInk">
+                    {dateText}
+                  </AppText>
+                )}
+              </View>
+            );
+          })}
         </View>
       </Touchable>
       {!hasLargeText && (

@@ -12,9 +12,9 @@ import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getScoringAge } from '../../growth/age';
+import { assessGrowth } from '../../growth/assessment';
 import { INDICATOR_NOUNS } from '../../growth/labels';
 import { describeCoverage } from '../../growth/reference';
-import { computeTrend } from '../../growth/trend';
 import { getOtherStandard, type Indicator, type Standard } from '../../growth/types';
 import { useRecords } from '../../hooks/useRecords';
 import { selectSeries, useSeries } from '../../hooks/useSeries';
@@ -106,7 +106,7 @@ export const ChartScreen = memo(function ChartScreen() {
         />
       )}
       {model.points.length > 0 ? (
-        <TrendCard trend={computeTrend(series.points[indicator], standard)} />
+        <TrendCard assessment={assessGrowth(series.points[indicator], standard)} />
       ) : (
         <Banner
           tone="info"

@@ -1,49 +1,86 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { TONES, type Tone } from '../../components/Banner';
+import { TONES } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
-import { describeTrend, type Trend } from '../../growth/trend';
+import type { Assessment } from '../../growth/assessment';
+import { describeAssessment } from '../../growth/assessmentText';
 import { RADII, SPACING } from '../../styles/tokens';
 
-const CHIPS: Record<Trend['kind'], { label: string; tone: Tone; icon: IconName }> = {
-  normal: { label: 'Normal', tone: 'good', icon: 'checkmark-circle' },
-  slow: { label: 'Slow', tone: 'notice', icon: 'trending-down' },
-  fast: { label: 'Fast', tone: 'notice', icon: 'trending-up' },
-  unknown: { label: 'No trend yet', tone: 'info', icon: 'time-outline' },
-};
+const HEADLINE_COLORS = { onCurve: 'good', neutral: 'ink', review: 'notice' } as const;
+const CHANGE_ICONS = {
+  fall: 'trending-down',
+  rise: 'trending-up',
+  unconfirmed: 'refresh',
+} as const;
+const NEUTRAL_TONE = { color: 'ink', background: 'border' } as const;
 
-export function TrendCard({ trend }: { trend: Trend }) {
+function getHeadlineIcon({ status, change, isLowWeight, outlyingScore }: Assessment): IconName {
+  if (status === 'onCurve') return 'checkmark-circle';
+  if (isLowWeight && !change?.needsReview) return 'alert-circle';
+  if (change) return CHANGE_ICONS[change.kind];
+  return outlyingScore ? 'information-circle-outline' : 'time-outline';
+}
+
+/** A normal chip is green only on a card that is green as a whole. */
+function getChipTone({ status, trend }: Assessment) {
+  if (status === 'onCurve') return TONES.good;
+  return trend.kind === 'normal' ? NEUTRAL_TONE : TONES.notice;
+}
+
+export function TrendCard({ assessment }: { assessment: Assessment }) {
   const theme = useTheme();
-  const description = describeTrend(trend, useFormatter(), useToday());
-  const { label, tone, icon } = CHIPS[trend.kind];
-  const { color, background } = TONES[tone];
+  const { sex } = useCurrentBaby();
+  const { headline, sentences, chip } = describeAssessment(
+    assessment,
+    sex,
+    useFormatter(),
+    useToday(),
+  );
+  const headlineColor = HEADLINE_COLORS[assessment.status];
+  const chipTone = getChipTone(assessment);
+
   return (
     <Card testID="trend" style={styles.card}>
-      <View style={[styles.chip, { backgroundColor: theme[background] }]}>
-        <Icon name={icon} size={16} color={color} />
-        <AppText weight="bold" color={color}>
-          {label}
+      <View style={styles.headline}>
+        <Icon name={getHeadlineIcon(assessment)} size={18} color={headlineColor} />
+        <AppText role="heading" weight="semibold" color={headlineColor} style={styles.text}>
+          {headline}
         </AppText>
       </View>
       <AppText size="caption" color="softInk">
-        {description} Not medical advice.
+        {sentences.join(' ')}
       </AppText>
+      <View style={styles.footer}>
+        {chip !== undefined && (
+          <View style={[styles.chip, { backgroundColor: theme[chipTone.background] }]}>
+            <AppText size="caption" weight="bold" color={chipTone.color}>
+              {chip}
+            </AppText>
+          </View>
+        )}
+        <AppText size="caption" color="softInk" style={styles.text}>
+          Not medical advice.
+        </AppText>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start', gap: 6, padding: SPACING.md },
-  chip: {
+  card: { gap: 6, padding: SPACING.md },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+  footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 2,
-    borderRadius: RADII.pill,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
+  chip: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADII.control },
 });

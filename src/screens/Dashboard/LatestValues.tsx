@@ -5,23 +5,17 @@ import { ValueText } from '../../components/ValueText';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { useToday } from '../../contexts/TodayContext';
 import { formatCorrectedAge } from '../../growth/ageFormat';
-import { countDaysBetween } from '../../growth/calendarDate';
 import { INDICATOR_LABELS } from '../../growth/labels';
-import type { GrowthSeries, SeriesPoint } from '../../growth/series';
+import { describeNewestDate, describeOlderDate, isOutdated } from '../../growth/latestValueText';
+import type { GrowthSeries } from '../../growth/series';
 import { INDICATORS } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
-
-/** A value that is this much older than the latest entry is shown with its date. */
-const OUTDATED_DAYS = 183;
-
-function isOutdated({ date }: SeriesPoint, { rows }: GrowthSeries): boolean {
-  return countDaysBetween(date, rows.at(-1)?.entry.date ?? date) > OUTDATED_DAYS;
-}
 
 function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
   const latestDate = rows.at(-1)?.entry.date;
@@ -37,7 +31,12 @@ export function LatestValues() {
   const series = useSeries(useCurrentBaby());
   const { hasLargeText } = useDisplay();
   const formatter = useFormatter();
-  const correctionText = describeCorrection(series);
+  const today = useToday();
+  const newestDate = series.rows.at(-1)?.entry.date ?? today;
+  const footnotes = [
+    isOutdated(newestDate, today) ? describeNewestDate(series, formatter, today) : undefined,
+    describeCorrection(series),
+  ].filter((footnote) => footnote !== undefined);
   return (
     <View role="group" aria-label="Latest values" style={styles.card}>
       <ScrollView
@@ -48,6 +47,7 @@ export function LatestValues() {
       >
         {INDICATORS.map((indicator, index) => {
           const point = series.points[indicator].at(-1);
+          const dateText = point && describeOlderDate(point, series, formatter, today);
 
           return (
             <View
@@ -59,18 +59,23 @@ export function LatestValues() {
               </AppText>
               <ValueText indicator={indicator} value={point?.value} {...TEXT_PROPS} />
               {point && <PercentileBadge point={point} isStacked {...TEXT_PROPS} />}
-              {point && isOutdated(point, series) && (
-                <AppText size="caption" color="softInk" {...TEXT_PROPS}>
-                  {formatter.formatDate(point.date, 'shortMonthYear')}
+              {dateText !== undefined && (
+                <AppText
+                  size="caption"
+                  color="softInk"
+                  {...TEXT_PROPS}
+                  style={!hasLargeText && styles.date}
+                >
+                  {dateText}
                 </AppText>
               )}
             </View>
           );
         })}
       </ScrollView>
-      {correctionText !== undefined && (
+      {footnotes.length > 0 && (
         <AppText size="caption" color="softInk" {...TEXT_PROPS}>
-          {correctionText}
+          {footnotes.join(' · ')}
         </AppText>
       )}
     </View>
@@ -91,5 +96,7 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 2 },
 
   weightCell: { flexShrink: 1 },
+  // A date with a year takes two lines, so that it does not widen its cell.
+  date: { maxWidth: 60 },
   dividedCell: { borderLeftWidth: 1, borderLeftColor: COLORS.border },
 });

@@ -7,17 +7,15 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
 import { formatCorrectedAge, formatEntryAge } from '../../growth/ageFormat';
 import { getRelativeDayName } from '../../growth/formatter';
-import type { GrowthEntry } from '../../growth/types';
+import type { GrowthEntry, Indicator } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { useEntryActions } from './EntryActionsContext';
-
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'edit', label: 'Edit' },
-  { name: 'delete', label: 'Delete' },
-];
+import { useRowActions } from './useRowActions';
 
 interface EntryTitleProps {
   entry: GrowthEntry;
+  /** Set if the row shows only this value of the entry. */
+  indicator?: Indicator;
   /** Shows the weekday and omits the year, which the month heading gives. */
   isUnderMonthHeading?: boolean;
   /** Puts the age beside the date instead of below it. */
@@ -27,6 +25,7 @@ interface EntryTitleProps {
 /** A row's date and age. For screen readers it carries the row's Edit and Delete actions. */
 export function EntryTitle({
   entry: { id, date },
+  indicator,
   isUnderMonthHeading,
   isInline,
 }: EntryTitleProps) {
@@ -34,7 +33,8 @@ export function EntryTitle({
   const formatter = useFormatter();
   const today = useToday();
   const { isNarrow } = useDisplay();
-  const { editEntry, deleteEntry } = useEntryActions();
+  const { editEntry } = useEntryActions();
+  const actions = useRowActions(id, indicator);
   const dateText =
     getRelativeDayName(date, today) ??
     (isUnderMonthHeading
@@ -46,14 +46,13 @@ export function EntryTitle({
   ].filter(Boolean);
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent) {
-    if (nativeEvent.actionName === 'delete') deleteEntry(id);
-    else editEntry(id);
+    actions.find(({ name }) => name === nativeEvent.actionName)?.onPress();
   }
 
   return (
     <Touchable
       aria-label={`Entry: ${[dateText, ...ageTexts].join(', ')}`}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAction}
       onPress={() => editEntry(id)}
       style={isInline ? styles.inline : styles.stacked}

@@ -9,9 +9,8 @@ import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useChangeSettings } from '../../hooks/useChangeSettings';
+import type { Measure } from '../../growth/types';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
-import { useSetting } from '../../hooks/useRecords';
 import { useSeries } from '../../hooks/useSeries';
 import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
 import { ExportSheet } from '../Export/ExportSheet';
@@ -19,14 +18,14 @@ import { useCsvImport } from '../Import/useCsvImport';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 import { EntryActionsContext } from './EntryActionsContext';
 import { LogList } from './LogList';
+import { useLogGrouping } from './useLogGrouping';
 
 const GROUPING_OPTIONS = createOptions(['date', 'type'], { date: 'By date', type: 'By type' });
 
 export function LogsScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
-  const grouping = useSetting('logGrouping');
-  const changeSettings = useChangeSettings();
+  const [grouping, setGrouping] = useLogGrouping();
   const openEditor = useMeasurementEditor();
   const openOverlay = useOpenOverlay();
   const importCsv = useCsvImport(baby);
@@ -34,7 +33,7 @@ export function LogsScreen() {
   const entryActions = useMemo(
     () => ({
       editEntry: (entryId: string) => openEditor(baby.id, entryId),
-      deleteEntry: (entryId: string) => deleteEntry(baby.id, entryId),
+      deleteEntry: (entryId: string, measure?: Measure) => deleteEntry(baby.id, entryId, measure),
     }),
     [baby.id, openEditor, deleteEntry],
   );
@@ -60,7 +59,7 @@ export function LogsScreen() {
           label="Grouping"
           options={GROUPING_OPTIONS}
           value={grouping}
-          onSelect={(logGrouping) => changeSettings({ logGrouping })}
+          onSelect={setGrouping}
           style={styles.segments}
         />
         <IconButton icon="download-outline" label="Import" onPress={importCsv} />

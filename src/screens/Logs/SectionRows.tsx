@@ -69,10 +69,10 @@ function SectionValueContent({ point, isLast }: { point: SeriesPoint; isLast: bo
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
     <View testID="log-row" style={[styles.slice, isLast && styles.lastSlice]}>
-      <SwipeRow entryId={point.entry.id}>
+      <SwipeRow entryId={point.entry.id} indicator={point.indicator}>
         <View style={styles.value}>
           <ValueLine point={point} changeText={describePointChange(point, formatter)}>
-            <EntryTitle entry={point.entry} />
+            <EntryTitle entry={point.entry} indicator={point.indicator} />
           </ValueLine>
           {birthWeightText !== undefined && (
             <AppText size="caption" color="softInk">

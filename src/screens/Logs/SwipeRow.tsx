@@ -12,8 +12,10 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useControllers } from '../../contexts/ControllersContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import type { Indicator } from '../../growth/types';
 import { useAnimation } from '../../hooks/useAnimation';
 import { useEntryActions } from './EntryActionsContext';
+import { useRowActions, type RowAction } from './useRowActions';
 
 const ACTION_WIDTH = 72;
 const OPEN_OFFSET = -2 * ACTION_WIDTH;
@@ -21,25 +23,23 @@ const ACTIVATION_DISTANCE = 12;
 /** A release is projected this far ahead, so a short flick also opens or closes the row. */
 const PROJECTION_SECONDS = 0.1;
 
-function SwipeActions({ entryId, onDone }: { entryId: string; onDone(): void }) {
+const ACTION_ICONS = { edit: 'create-outline', delete: 'trash-outline' } as const;
+
+function SwipeActions({ actions, onDone }: { actions: RowAction[]; onDone(): void }) {
   const styles = useStyles();
-  const { editEntry, deleteEntry } = useEntryActions();
-  const actions = [
-    { label: 'Edit', icon: 'create-outline', style: styles.editAction, runAction: editEntry },
-    { label: 'Delete', icon: 'trash-outline', style: styles.deleteAction, runAction: deleteEntry },
-  ] as const;
+
   return (
     <View style={styles.actions}>
-      {actions.map(({ label, icon, style, runAction }) => (
+      {actions.map(({ name, label, onPress }) => (
         <Touchable
           key={label}
           onPress={() => {
             onDone();
-            runAction(entryId);
+            onPress();
           }}
-          style={[styles.action, style]}
+          style={[styles.action, styles[name]]}
         >
-          <Icon name={icon} size={20} color="onPrimary" />
+          <Icon name={ACTION_ICONS[name]} size={20} color="onPrimary" />
           <AppText
             size="caption"
             weight="semibold"
@@ -54,8 +54,15 @@ function SwipeActions({ entryId, onDone }: { entryId: string; onDone(): void }) 
   );
 }
 
+interface SwipeRowProps extends PropsWithChildren {
+  entryId: string;
+  /** Set if the row shows only this value of the entry. */
+  indicator?: Indicator;
+}
+
 /** A log row: a tap edits the entry, and a swipe to the left reveals Edit and Delete. */
-export function SwipeRow({ entryId, children }: PropsWithChildren<{ entryId: string }>) {
+export function SwipeRow({ entryId, indicator, children }: SwipeRowProps) {
+  const actions = useRowActions(entryId, indicator);
   const styles = useStyles();
   const { editEntry } = useEntryActions();
   const { subscribe, getValue } = useControllers().highlight.entryId;
@@ -102,7 +109,7 @@ export function SwipeRow({ entryId, children }: PropsWithChildren<{ entryId: str
     <>
       {hasActions && (
         <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
-          <SwipeActions entryId={entryId} onDone={closeRow} />
+          <SwipeActions actions={actions} onDone={closeRow} />
         </View>
       )}
       <GestureDetector gesture={panGesture} touchAction="pan-y">
@@ -137,6 +144,6 @@ const useStyles = createThemedStyles((theme) => ({
   },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  editAction: { backgroundColor: theme.softInk },
-  deleteAction: { backgroundColor: theme.error },
+  edit: { backgroundColor: theme.softInk },
+  delete: { backgroundColor: theme.error },
 }));

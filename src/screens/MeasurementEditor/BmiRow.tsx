@@ -2,26 +2,37 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
+import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import type { SeriesPoint } from '../../growth/series';
+import { Formatter } from '../../growth/formatter';
+import type { PointsByIndicator } from '../../growth/series';
 import { SPACING } from '../../styles/tokens';
 
-export function BmiRow({ point }: { point: SeriesPoint | undefined }) {
+/** Names the inputs of the date's BMI that come from another entry. */
+function describeOtherInputs({ bmi, weight, height }: PointsByIndicator, formatter: Formatter) {
+  const values = Object.values(bmi?.inputs ?? {})
+    .filter((input) => input !== weight && input !== height)
+    .map(({ indicator, value }) => formatter.formatValue(indicator, value))
+    .join(', ');
+  return values ? `With this day’s latest ${values}` : undefined;
+}
+
+export function BmiRow({ points = {} }: { points: PointsByIndicator | undefined }) {
   const styles = useStyles();
+  const formatter = useFormatter();
+  const { bmi } = points;
+
   return (
     <View style={styles.row}>
-      <AppText weight="semibold" style={styles.label}>
-        BMI
+      <AppText weight="semibold">BMI</AppText>
+      <AppText size="caption" color="softInk" align={bmi ? undefined : 'right'} style={styles.hint}>
+        {bmi ? describeOtherInputs(points, formatter) : 'Needs weight and height'}
       </AppText>
-      {point ? (
+      {bmi && (
         <>
-          <ValueText indicator="bmi" value={point.value} />
-          <PercentileBadge point={point} variant="card" />
+          <ValueText indicator="bmi" value={bmi.value} />
+          <PercentileBadge point={bmi} variant="card" />
         </>
-      ) : (
-        <AppText size="caption" color="softInk" align="right" style={styles.hint}>
-          Needs weight and height
-        </AppText>
       )}
     </View>
   );
@@ -36,6 +47,5 @@ const useStyles = createThemedStyles((theme) => ({
     paddingHorizontal: SPACING.md,
     backgroundColor: theme.tint,
   },
-  label: { flexGrow: 1, flexShrink: 0 },
-  hint: { flexShrink: 1 },
+  hint: { flex: 1 },
 }));

@@ -150,7 +150,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
               />
             )}
           />
-          <BmiRow point={preview?.points.bmi} />
+          <BmiRow points={preview?.points} />
         </Card>
         <NoteField form={form} scrollRef={scrollRef} />
         {storedEntry && <MoveEntryButton form={form} />}

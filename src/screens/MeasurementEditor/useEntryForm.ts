@@ -53,14 +53,15 @@ export function useEntryForm(initialBaby: Baby, storedEntry: Measurement | undef
       return undefined;
     }
     const checkedMeasures = isMoved ? MEASURES : fields.changedMeasures;
-    if (!(await confirmValues(preview.points, fields.drafts, checkedMeasures))) return undefined;
+    const values = await confirmValues(preview.points, fields, checkedMeasures);
+    if (!values) return undefined;
 
     const now = new Date().toISOString();
     const entry: Measurement = {
       id: storedEntry?.id ?? createId(),
       babyId: baby.id,
       date,
-      ...fields.values,
+      ...values,
       note: normalizeNote(note),
       createdAt: storedEntry?.createdAt ?? now,
       updatedAt: now,

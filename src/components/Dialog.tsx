@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlay } from '../contexts/OverlayContext';
+import { COLORS } from '../styles/themes';
+import { RADII, SPACING } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  buttons: ReactNode;
+  onDismiss(): void;
+}
+
+/** A centered dialog; render it through `useOpenOverlay`. */
+export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps) {
+  const { progress } = useOverlay();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <>
+      <Backdrop onDismiss={onDismiss} />
+      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+        <Animated.View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={[styles.dialog, { opacity: progress }]}
+        >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <AppText role="heading" size="title" weight="bold">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="softInk">{message}</AppText>}
+            {children}
+            <View style={styles.buttons}>{buttons}</View>
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 350,
+    flexShrink: 1,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.card,
+  },
+  content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
+  buttons: { gap: SPACING.sm, marginTop: SPACING.sm },
+});

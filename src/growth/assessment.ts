@@ -1,0 +1,139 @@
+import { isPreterm } from './age';
+import { SAME_CURVE_Z_LIMIT, type CoveredScore, type PointComparison } from './comparison';
+import {
+  findLargestChanges,
+  listBaselines,
+  type Direction,
+  type RequiredPoints,
+} from './longTermChange';
+import { REFERENCE_PERCENTILES } from './reference';
+import { scoreValue } from './score';
+import { selectDailyPoints, type SeriesPoint } from './series';
+import { computeTrend, type Trend } from './trend';
+import type { Standard } from './types';
+
+/** In z. NICE guideline NG75 states its weight thresholds in centile spaces. */
+const CENTILE_SPACES = { one: 0.67, two: 1.33, three: 2 };
+const SMALL_AT_BIRTH_PERCENTILE = 9;
+const LARGE_AT_BIRTH_PERCENTILE = 91;
+export const LOW_WEIGHT_PERCENTILE = 2;
+
+/** A move to another curve, or a tape reading that suggests one and needs repeating. */
+export interface CurveChange {
+  kind: Direction | 'unconfirmed';
+  comparison: PointComparison;
+  needsReview: boolean;
+}
+
+/** Everything that the trend card and the report say about one indicator. */
+export interface Assessment {
+  trend: Trend;
+  change?: CurveChange;
+  /** The latest score, if it lies beyond the outermost curves. */
+  outlyingScore?: CoveredScore;
+  isLowWeight: boolean;
+  /** `review` advises seeing a doctor or nurse; only `onCurve` may reassure. */
+  status: 'onCurve' | 'neutral' | 'review';
+}
+
+function getWeightFallThreshold({ child, birthWeightEntry }: SeriesPoint['context']): number {
+  const value = birthWeightEntry?.weightKg;
+  const isBornPreterm = child.gestationWeeks !== undefined && isPreterm(child.gestationWeeks);
+  if (value === undefined || isBornPreterm) return CENTILE_SPACES.two;
+
+  const score = scoreValue({
+    standardChoice: 'auto',
+    indicator: 'weight',
+    sex: child.sex,
+    ageDays: 0,
+    value,
+  });
+  if (score.status !== 'scored') return CENTILE_SPACES.two;
+  if (score.percentile < SMALL_AT_BIRTH_PERCENTILE) return CENTILE_SPACES.one;
+  return score.percentile > LARGE_AT_BIRTH_PERCENTILE ? CENTILE_SPACES.three : CENTILE_SPACES.two;
+}
+
+/** Returns the change in z from which a review is advised; Infinity where none is. */
+function getReviewThreshold({ indicator, context }: SeriesPoint, direction: Direction): number {
+  if (indicator === 'head') return CENTILE_SPACES.two;
+  if (direction === 'rise' || indicator === 'bmi') return Infinity;
+  return indicator === 'weight' ? getWeightFallThreshold(context) : CENTILE_SPACES.two;
+}
+
+/** Returns the change that needs a review, or else the fall, or else the rise. */
+function findLeadingChange(
+  dailyPoints: readonly SeriesPoint[],
+  standard: Standard,
+  requiredPoints: RequiredPoints,
+): CurveChange | undefined {
+  const { fall, rise } = findLargestChanges(dailyPoints, standard, requiredPoints);
+  const changes = [fall, rise]
+    .filter((change) => change !== undefined)
+    .filter(({ magnitude }) => magnitude > SAME_CURVE_Z_LIMIT)
+    .map(({ direction, magnitude, comparison }) => ({
+      kind: direction,
+      comparison,
+      needsReview: magnitude >= getReviewThreshold(comparison.later, direction),
+    }));
+  return changes.find(({ needsReview }) => needsReview) ?? changes[0];
+}
+
+function getRecentChange(trend: Trend): CurveChange | undefined {
+  if (trend.kind !== 'slow' && trend.kind !== 'fast') return undefined;
+  const kind = trend.kind === 'slow' ? 'fall' : 'rise';
+  return { kind, comparison: trend.comparison, needsReview: false };
+}
+
+function findCurveChange(
+  dailyPoints: readonly SeriesPoint[],
+  standard: Standard,
+  trend: Trend,
+): CurveChange | undefined {
+  const indicator = dailyPoints[0]?.indicator;
+  const findChange = (requiredPoints: RequiredPoints) =>
+    findLeadingChange(dailyPoints, standard, requiredPoints);
+  if (indicator !== 'height' && indicator !== 'head')
+    return findChange({ latestCount: 1, baselineCount: 1 }) ?? getRecentChange(trend);
+
+  // A tape is noisy, so two readings must show a change against two others.
+  const confirmedChange = findChange({ latestCount: 2, baselineCount: 2 });
+  if (confirmedChange) return confirmedChange;
+
+  // A short log cannot tell an outlying baseline from a real change.
+  const baselineCount = listBaselines(dailyPoints).length > 2 ? 2 : 1;
+  const change = findChange({ latestCount: 1, baselineCount }) ?? getRecentChange(trend);
+  return change && { kind: 'unconfirmed', comparison: change.comparison, needsReview: false };
+}
+
+function getOutlyingScore(
+  { indicator, context, age, value }: SeriesPoint,
+  standard: Standard,
+): CoveredScore | undefined {
+  const input = { indicator, sex: context.child.sex, ageDays: age.days, value };
+  const score = [standard, 'auto' as const]
+    .map((standardChoice) => scoreValue({ ...input, standardChoice }))
+    .find((candidate) => candidate.status === 'scored');
+  if (!score) return undefined;
+  const curves = REFERENCE_PERCENTILES[score.standard];
+  const isOutlying =
+    score.percentile < Math.min(...curves) || score.percentile > Math.max(...curves);
+  return isOutlying ? score : undefined;
+}
+
+/** Combines the recent trend of `points` with their longer view and the latest percentile. */
+export function assessGrowth(points: readonly SeriesPoint[], shownStandard: Standard): Assessment {
+  const dailyPoints = selectDailyPoints(points);
+  const latest = dailyPoints.at(-1);
+  const trend = computeTrend(dailyPoints, shownStandard);
+  const change = findCurveChange(dailyPoints, shownStandard, trend);
+  const outlyingScore = latest && getOutlyingScore(latest, shownStandard);
+  const isLowWeight =
+    latest?.indicator === 'weight' &&
+    outlyingScore !== undefined &&
+    outlyingScore.percentile < LOW_WEIGHT_PERCENTILE;
+
+  const findings = { trend, change, outlyingScore, isLowWeight };
+  if (change?.needsReview || isLowWeight) return { ...findings, status: 'review' };
+  const isOnCurve = trend.kind === 'normal' && !change && !outlyingScore;
+  return { ...findings, status: isOnCurve ? 'onCurve' : 'neutral' };
+}
