@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlay } from '../contexts/OverlayContext';
+import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
 import { COLORS } from '../styles/themes';
 import { RADII, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
@@ -18,16 +18,17 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps) {
   const { progress } = useOverlay();
   const insets = useSafeAreaInsets();
+  const dismissDialog = useDismissHandler(onDismiss);
 
   return (
     <>
-      <Backdrop onDismiss={onDismiss} />
+      <Backdrop onDismiss={dismissDialog} />
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View
           role="alertdialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onDismiss}
+          onAccessibilityEscape={dismissDialog}
           style={[styles.dialog, { opacity: progress }]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -11,7 +11,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlayContext, OverlayHostContext } from '../contexts/OverlayContext';
 import { ThemeContext } from '../contexts/ThemeContext';
 import { useAnimation } from '../hooks/useAnimation';
-import { useBackButton } from '../hooks/useBackButton';
 import type { ThemeName } from '../styles/themes';
 import { Layer } from './Layer';
 
@@ -31,18 +30,12 @@ interface OverlayLayerProps {
   onClose(id: number): void;
 }
 
-/** Keeps Android's back button from dismissing an overlay that is already closing. */
-function BackButtonBlocker() {
-  useBackButton(() => undefined);
-  return null;
-}
-
 function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
   const { id, content, themeName, isClosing } = entry;
   const [progress, animateTo] = useAnimation(0);
   const overlay = useMemo(
-    () => ({ progress, closeOverlay: () => onClose(id) }),
-    [progress, onClose, id],
+    () => ({ progress, isClosing, closeOverlay: () => onClose(id) }),
+    [progress, isClosing, onClose, id],
   );
   useEffect(() => animateTo(isClosing ? 0 : 1), [animateTo, isClosing]);
 
@@ -57,7 +50,6 @@ function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
       <ThemeContext value={themeName}>
         <OverlayContext value={overlay}>{content}</OverlayContext>
       </ThemeContext>
-      {isClosing && <BackButtonBlocker />}
       {(isOpening || isClosing) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Layer>
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useOverlay } from '../contexts/OverlayContext';
+import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { COLORS } from '../styles/themes';
 import { CONTENT_COLUMN, RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
@@ -36,7 +36,7 @@ export function Sheet({
   const { progress, closeOverlay } = useOverlay();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const dismissSheet = onDismiss ?? closeOverlay;
+  const dismissSheet = useDismissHandler(onDismiss ?? closeOverlay);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   const dynamicStyle = {
     marginTop: insets.top + SPACING.xs,

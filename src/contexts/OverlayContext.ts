@@ -24,7 +24,16 @@ export function useOpenOverlay() {
 interface Overlay {
   /** Runs from 0 (closed) to 1 (open). */
   progress: Animated.Value;
+  isClosing: boolean;
   closeOverlay(): void;
 }
 
 export const [OverlayContext, useOverlay] = createRequiredContext<Overlay>('OverlayContext');
+
+/** Wraps `onDismiss` so that a back action does nothing once the overlay is closing. */
+export function useDismissHandler(onDismiss: () => void): () => void {
+  const { isClosing } = useOverlay();
+  return () => {
+    if (!isClosing) onDismiss();
+  };
+}

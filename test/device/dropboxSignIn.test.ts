@@ -73,6 +73,16 @@ test('declining access is a cancellation', async () => {
   expect(fetch).not.toHaveBeenCalled();
 });
 
+test('check 12: a phone without a network sends no request', async () => {
+  refresh.mockResolvedValueOnce({ type: 'none', isConnected: false });
+  const { secureStorage } = createTestServices();
+  await secureStorage.writeSecret('dropboxRefreshToken', 'refresh');
+  await expect(createDeviceBackupStore(secureStorage).upload('a.json', '{}')).rejects.toMatchObject(
+    { kind: 'offline' },
+  );
+  expect(fetch).not.toHaveBeenCalled();
+});
+
 test('NetInfo’s reachability ping is turned off before its first use', async () => {
   await connectWithRedirect(approveAccess);
   expect(configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);

@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
+import { getCorrectionDays } from '../../src/growth/age';
 import { countDaysBetween } from '../../src/growth/calendarDate';
 import { explainPoint } from '../../src/growth/explanation';
 import { computeZScore } from '../../src/growth/lms';
 import { resolveStandard, scoreValue } from '../../src/growth/score';
-import { createSeries, SI_FORMATTER } from '../support/builders';
+import { createBaby, createSeries, SI_FORMATTER } from '../support/builders';
 
 const BOY = { sex: 'male' } as const;
 const PRETERM_BOY = { ...BOY, gestationWeeks: 31 };
@@ -102,3 +103,13 @@ describe('explainPoint', () => {
     ]);
   });
 });
+
+test.each([
+  [36, 6, 22],
+  [37, 0, 0],
+])(
+  'birth at %i+%i weeks corrects the age by %i days',
+  (gestationWeeks, gestationDays, expected) => {
+    expect(getCorrectionDays(createBaby({ gestationWeeks, gestationDays }))).toBe(expected);
+  },
+);

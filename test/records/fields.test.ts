@@ -104,3 +104,12 @@ test.each([
 ])('the ¼ key turns "%s" into "%s"', (text, expected) => {
   expect(toggleFraction(createDraft('height', 'US', text), '¼').text).toBe(expected);
 });
+
+test.each([
+  ['weight', ['0.29', '0.3', '150', '150.1']],
+  ['height', ['29.9', '30', '200', '200.1']],
+  ['head', ['19.9', '20', '65', '65.1']],
+])('the %s range accepts only the inner two of %j', (measure, texts) => {
+  const acceptedTexts = texts.filter((text) => !parseDraft(measure, 'SI', text).error);
+  expect(acceptedTexts).toEqual(texts.slice(1, 3));
+});

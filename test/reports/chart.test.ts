@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { convertToSi } from '../../src/growth/units';
 import { getInitialWindow, panWindow, zoomWindow } from '../../src/reports/chart/ageWindow';
 import { describeChartPoint } from '../../src/reports/chart/description';
 import { computeChartGeometry } from '../../src/reports/chart/geometry';
@@ -119,4 +120,19 @@ test('a point is described on the standard that the chart shows', () => {
     'WHO',
   );
   expect(describeChartPoint(model, model.points[0], SI_FORMATTER).headline).toBe('87.1 cm · P50.0');
+});
+
+test('the value axis is in pounds in US units', () => {
+  const model = buildChartModel(
+    createSeries([{ day: 365, weightKg: convertToSi('weight', 20, 'US') }]),
+    'weight',
+    'WHO',
+  );
+  const { valueTicks, childLine } = computeChartGeometry(
+    model,
+    getInitialWindow(model, 365),
+    SIZE,
+    'US',
+  );
+  expect(valueTicks).toContainEqual({ value: 20, y: expect.closeTo(childLine[0].y) });
 });

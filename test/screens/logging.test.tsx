@@ -14,6 +14,13 @@ const records = createRecords([[createBaby(), [{ date: '2027-01-01', weightKg: 8
 
 let services;
 
+/** Android has a back button; iOS has VoiceOver's escape gesture. */
+async function performBackAction(sheet) {
+  if (Platform.OS === 'android')
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else fireEvent(sheet, 'accessibilityEscape');
+}
+
 beforeEach(async () => {
   services = await renderApp(await createSeededServices(records));
 });
@@ -44,11 +51,12 @@ describe('a new measurement', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Saved');
   });
 
-  test('is not offered for discarding by a back press just after its save', async () => {
+  test('is not offered for discarding by a back action just after its save', async () => {
+    const sheet = screen.getByLabelText('New measurement');
     typeText('Weight', '8.6');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await advanceTime(50);
-    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await performBackAction(sheet);
     expect(await readStoredEntries(services)).toHaveLength(2);
     expect(screen.queryByText('Discard changes?')).toBeNull();
   });
@@ -80,9 +88,7 @@ describe('a new measurement', () => {
 
   test('asks before the system’s back action discards input', async () => {
     typeText('Weight', '8.6');
-    if (Platform.OS === 'android')
-      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
-    else fireEvent(screen.getByLabelText('New measurement'), 'accessibilityEscape');
+    await performBackAction(screen.getByLabelText('New measurement'));
     await advanceTime();
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -94,7 +100,7 @@ describe('a screen reader', () => {
     await advanceTime();
   }
 
-  beforeEach(() => pressControl(/Measured/));
+  beforeEach(() => pressControl(/Weighed/));
 
   test('can edit a row', async () => {
     await performAction(screen.getByLabelText(/^Entry: /), 'edit');
@@ -119,7 +125,7 @@ describe('a screen reader', () => {
 });
 
 test('the Standards table follows the platform’s picker', async () => {
-  await pressControl(/Measured/);
+  await pressControl(/Weighed/);
   await pressControl('Standards', 'tab');
   if (Platform.OS === 'ios') await pressControl('Standard, WHO');
   fireEvent(screen.getAllByLabelText('Standard').at(-1), 'valueChange', 'CDC');

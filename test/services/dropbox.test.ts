@@ -89,6 +89,11 @@ describe('files', () => {
     expect(await store.download('zoë-李.json')).toBe('{"note":"重👶"}');
   });
 
+  test('are never overwritten by an upload of the same name', async () => {
+    await (await createConnectedStore()).upload('a.json', '[]');
+    expect([server.files.get('/a.json'), server.files.get('/a (1).json')]).toEqual(['{}', '[]']);
+  });
+
   test('are listed across pages', async () => {
     const backups = await (await createConnectedStore()).list();
     expect(backups.map(({ name }) => name)).toEqual(['a.json', 'b.json', 'c.json', 'd.json']);

@@ -71,6 +71,23 @@ describe.each([
   );
 });
 
+test('an earlier change’s cleanup spares the data of a root write that may have persisted', async () => {
+  const values = await serializeRecords(family);
+  const { store, storage } = await openStore(values);
+  jest
+    .spyOn(storage, 'setItem')
+    .mockImplementationOnce(async (key, value) => void values.set(key, value))
+    .mockImplementationOnce(async (key, value) => {
+      values.set(key, value);
+      throw new Error('Root write persisted but reported failure');
+    })
+    .mockRejectedValueOnce(new Error('Rollback failed'));
+
+  await Promise.allSettled([store.commitChange(addEntry), store.commitChange(() => otherFamily)]);
+  await flushPromises();
+  expect((await openStore(values)).store.getRecords()).toEqual(otherFamily);
+});
+
 test('concurrent changes are all kept', async () => {
   const values = await serializeRecords(family);
   const { store } = await openStore(values);

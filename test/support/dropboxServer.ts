@@ -97,14 +97,17 @@ export class DropboxServer {
     const argumentHeader = headers['dropbox-api-arg'] ?? '{}';
     if (/[^\x20-\x7e]/.test(argumentHeader))
       return [400, 'Dropbox-API-Arg: could not decode input as JSON'];
-    const { path } = JSON.parse(argumentHeader);
+    const { path, mode = 'add', autorename = false } = JSON.parse(argumentHeader);
     switch (`${method} ${url} ${headers['content-type'] ?? ''}`.trim()) {
       case 'POST /2/auth/token/revoke':
         this.accessTokens.clear();
         this.refreshTokens.clear();
         return [200, null];
       case 'POST /2/files/upload application/octet-stream': {
-        const storedPath = this.files.has(path) ? path.replace('.json', ' (1).json') : path;
+        const isConflict = this.files.has(path) && (mode['.tag'] ?? mode) !== 'overwrite';
+        if (isConflict && !autorename)
+          return [409, createApiError('path', { reason: { '.tag': 'conflict' } })];
+        const storedPath = isConflict ? path.replace('.json', ' (1).json') : path;
         this.files.set(storedPath, body);
         return [200, this.describeFile(storedPath)];
       }

@@ -42,10 +42,11 @@ const useStyles = createThemedStyles((theme) => ({
   row: {
     minHeight: 40,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     backgroundColor: theme.tint,
   },
-  hint: { flex: 1 },
+  hint: { flexGrow: 1, flexShrink: 1 },
 }));
