@@ -2,10 +2,12 @@ import type { Page } from '@playwright/test';
 import { serializeBackup } from '../src/records/backupFile';
 import { createBaby, createRecords, createReminder } from '../test/support/builders';
 import {
+  addMeasurement,
   chooseFile,
   downloadFile,
   getButton,
   getDialog,
+  getLogRows,
   NOW,
   openApp,
   openBackupScreen,
@@ -109,15 +111,16 @@ test('a backup file holds neither the passcode nor the token', async ({ page }) 
   );
 });
 
-test('the safety copy brings the records back after the store resets itself', async ({ page }) => {
+test('a snapshot brings the records back after the store resets itself', async ({ page }) => {
   await openDashboard(page, records);
+  await addMeasurement(page, { Height: '74' });
+  await expect(getLogRows(page)).toHaveCount(2);
   await page.clock.runFor(3000);
   const readBrowserStorage = async () =>
     JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(readBrowserStorage).toContain('safety-copy-2.json');
+  await expect.poll(readBrowserStorage).toContain('.manifest');
   await page.evaluate(() => localStorage.clear());
   await page.reload();
-  await getButton(page, /^Restore the safety copy/).click();
-  await getButton(getDialog(page), 'Restore').click();
-  await expect(getButton(page, /^Maya/)).toContainText('3.3 kg');
+  await getButton(page, /^Recover my records/).click();
+  await expect(getButton(page, /^Maya/)).toContainText(/3\.3\skg.*74\.0\scm/);
 });

@@ -9,22 +9,22 @@ import { useSetting } from '../hooks/useRecords';
 import { LockGate } from '../screens/Lock/LockGate';
 import { ErrorBoundary } from '../screens/Recovery/ErrorBoundary';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
-import { openRecords, type LoadProblem } from '../services/startup';
+import { openRecords, type LoadStatus } from '../services/startup';
 import { RootNavigator } from './RootNavigator';
 
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
 export function AppRoot() {
-  const { documents, hideSplashScreen, setAppSwitcherPrivacy } = useServices();
-  const { store, lock } = useControllers();
+  const { hideSplashScreen, setAppSwitcherPrivacy } = useServices();
+  const { store, snapshots, lock } = useControllers();
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
   const themeName = useSetting('theme');
   const areFontsReady = useAppFonts();
-  const [loadResult, setLoadResult] = useState<{ problem: LoadProblem | undefined }>();
-  const isReady = areFontsReady && lockStatus !== 'loading' && loadResult !== undefined;
+  const [loadStatus, setLoadStatus] = useState<LoadStatus>();
+  const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
 
   const loadRecords = useCallback(() => {
-    void openRecords(store, documents).then((problem) => setLoadResult({ problem }));
-  }, [store, documents]);
+    void openRecords(store, snapshots).then(setLoadStatus);
+  }, [store, snapshots]);
 
   useEffect(() => {
     void lock.loadPasscode();
@@ -40,17 +40,20 @@ export function AppRoot() {
     if (isReady) hideSplashScreen();
   }, [hideSplashScreen, isReady]);
 
-  useForegroundChange((isForeground) => lock.handleForegroundChange(isForeground));
+  useForegroundChange((isForeground) => {
+    lock.handleForegroundChange(isForeground);
+    if (!isForeground) void snapshots.takeDueSnapshot();
+  });
 
   if (!isReady) return null;
   return (
     <ThemeContext value={themeName}>
       <LockGate>
         <ErrorBoundary>
-          {loadResult.problem ? (
-            <RecoveryScreen problem={loadResult.problem} onReload={loadRecords} />
-          ) : (
+          {loadStatus === 'ready' ? (
             <RootNavigator />
+          ) : (
+            <RecoveryScreen status={loadStatus} onReload={loadRecords} />
           )}
         </ErrorBoundary>
       </LockGate>

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useLocalCopies } from '../hooks/useLocalCopies';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { useMeasurementEditor } from '../screens/MeasurementEditor/useMeasurementEditor';
 
@@ -33,7 +32,6 @@ function useReminderTaps(): void {
 /** Hosts the work that belongs to no screen. Mount it once the records have loaded. */
 export function BackgroundTasks() {
   const { files } = useServices();
-  useLocalCopies();
   useReminderSync();
   useReminderTaps();
   useEffect(() => {

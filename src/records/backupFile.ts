@@ -55,9 +55,13 @@ export function serializeBackup({ exportedAt, records }: Backup): string {
   });
 }
 
-/** Names a backup by its local date and time: "inchling-backup-2027-01-08-093000.json". */
+/** The local date and time of `instant`: "2027-01-08-093000". */
+export function formatFileTimestamp(instant: Date): string {
+  return formatISO(instant).slice(0, 19).replace('T', '-').replaceAll(':', '');
+}
+
 export function createBackupName(exportedAt: Date): string {
-  return `inchling-backup-${formatISO(exportedAt).slice(0, 19).replace('T', '-').replaceAll(':', '')}.json`;
+  return `inchling-backup-${formatFileTimestamp(exportedAt)}.json`;
 }
 
 function createRefusal(cause: string): UserFacingError {

@@ -57,3 +57,8 @@ export function upsertById<Item extends { id: string }>(items: readonly Item[], 
     ? items.map((existing) => (existing.id === item.id ? item : existing))
     : [...items, item];
 }
+
+export function differOnlyInSettings(first: Records, second: Records): boolean {
+  const keys = Object.keys(first) as (keyof Records)[];
+  return keys.every((key) => key === 'settings' || first[key] === second[key]);
+}

@@ -1,4 +1,4 @@
-import { LocalCopies } from './localCopies';
+import { Snapshots } from '../controllers/storage/snapshots';
 import { PasscodeLock } from './passcodeLock';
 import { RecordStore } from './recordStore';
 import { ReminderSync } from './reminderSync';
@@ -10,7 +10,7 @@ export function createControllers(services: Services) {
   const store = new RecordStore(services.storage, services.createId);
   return {
     store,
-    localCopies: new LocalCopies(services.documents, store),
+    snapshots: new Snapshots(services.documents, store),
     highlight: new SavedEntryHighlight(),
     lock: new PasscodeLock(services),
     reminderSync: new ReminderSync(services.reminderScheduler, store.getRecords),

@@ -13,33 +13,24 @@ import {
 } from '../records/storageFormat';
 import type { KeyValueStorage } from './keyValueStorage';
 
-/** The records that remain when some chunks are unreadable. */
-export interface PartialRecords {
-  records: Records;
-  unreadableCount: number;
-}
-
 export type StoredState =
   | { status: 'empty' }
   | { status: 'loaded'; records: Records; indexKey: string; chunks: Chunk[] }
-  | { status: 'damaged'; partial?: PartialRecords }
-  | { status: 'newerVersion' };
+  | { status: 'damaged' | 'newerVersion' };
 
+/** Resolves to undefined unless every chunk that `index` lists is complete and valid. */
 async function readChunks(storage: KeyValueStorage, index: StorageIndex) {
   const chunks: Chunk[] = [];
-  let unreadableCount = 0;
-  if (index.chunks.length === 0) return { chunks, unreadableCount };
+  if (index.chunks.length === 0) return chunks;
 
   const jsonByKey = new Map(await storage.multiGet(index.chunks.map(({ key }) => key)));
   for (const { key, babyId, count } of index.chunks) {
     const measurements = parseChecked(ChunkSchema, jsonByKey.get(key));
-    if (measurements?.length === count && measurements.every((entry) => entry.babyId === babyId)) {
-      chunks.push({ key, babyId, measurements });
-    } else {
-      unreadableCount += count;
-    }
+    if (measurements?.length !== count || measurements.some((entry) => entry.babyId !== babyId))
+      return undefined;
+    chunks.push({ key, babyId, measurements });
   }
-  return { chunks, unreadableCount };
+  return chunks;
 }
 
 function assembleRecords({ babies, reminders, settings }: StorageIndex, chunks: Chunk[]): Records {
@@ -70,9 +61,12 @@ export async function readStoredRecords(storage: KeyValueStorage): Promise<Store
   const index = parseChecked(IndexSchema, await storage.getItem(root.indexKey));
   if (!index) return { status: 'damaged' };
 
-  const { chunks, unreadableCount } = await readChunks(storage, index);
-  const records = assembleRecords(index, chunks);
-  return chunks.length === index.chunks.length
-    ? { status: 'loaded', records, indexKey: root.indexKey, chunks }
-    : { status: 'damaged', partial: { records, unreadableCount } };
+  const chunks = await readChunks(storage, index);
+  if (!chunks) return { status: 'damaged' };
+  return {
+    status: 'loaded',
+    records: assembleRecords(index, chunks),
+    indexKey: root.indexKey,
+    chunks,
+  };
 }

@@ -1,10 +1,5 @@
 import { partitionIntoChunks, type Chunk } from '../records/chunking';
-import {
-  EMPTY_RECORDS,
-  getMeasurements,
-  type Records,
-  type RecordsChange,
-} from '../records/records';
+import { EMPTY_RECORDS, getMeasurements, type Records } from '../records/records';
 import {
   ChunkSchema,
   DATA_KEY_PREFIX,
@@ -24,6 +19,8 @@ interface StoredLayout {
   chunks: Chunk[];
 }
 
+type CommitListener = (previous: Records, next: Records) => void;
+
 const EMPTY_LAYOUT: StoredLayout = { indexKey: null, chunks: [] };
 
 /**
@@ -33,6 +30,7 @@ const EMPTY_LAYOUT: StoredLayout = { indexKey: null, chunks: [] };
 export class RecordStore {
   private readonly records = new ObservableValue(EMPTY_RECORDS);
   private readonly queue = new TaskQueue();
+  private readonly commitListeners: CommitListener[] = [];
   /** Undefined until storage has been read successfully. */
   private layout: StoredLayout | undefined;
   /** True from a failed root write until the next successful one. */
@@ -47,6 +45,16 @@ export class RecordStore {
     private readonly createId: () => string,
   ) {}
 
+  /** Unlike `subscribe`, this does not report the records that a load brings. */
+  subscribeToCommits(listener: CommitListener): void {
+    this.commitListeners.push(listener);
+  }
+
+  /** Identifies the committed state; every commit gives a new value. */
+  getRevision(): string | undefined {
+    return this.layout?.indexKey?.slice(DATA_KEY_PREFIX.length);
+  }
+
   loadRecords(): Promise<StoredState> {
     return this.queue.enqueue(async () => {
       const state = await readStoredRecords(this.storage);
@@ -60,11 +68,11 @@ export class RecordStore {
   }
 
   /** Applies `change` to the latest records. Resolves once written; on rejection nothing changed. */
-  commitChange(change: RecordsChange): Promise<void> {
+  commitChange(change: (records: Records) => Records | Promise<Records>): Promise<void> {
     return this.queue.enqueue(async () => {
       if (!this.layout) throw new Error('commitChange requires a successful loadRecords');
       if (this.layout.indexKey === null) await this.writeRoot(null);
-      await this.writeRecords(change(this.getRecords()));
+      await this.writeRecords(await change(this.getRecords()));
     });
   }
 
@@ -110,8 +118,10 @@ export class RecordStore {
       await this.rollBackRoot();
       throw error;
     }
+    const previousRecords = this.getRecords();
     this.layout = layout;
     this.records.setValue(records);
+    this.commitListeners.forEach((listener) => listener(previousRecords, records));
     this.scheduleCleanup();
   }
 

@@ -1,22 +1,18 @@
-import type { DocumentStorage } from './documentStorage';
-import type { StoredState } from './readStoredRecords';
+import { Snapshots } from '../controllers/storage/snapshots';
 import type { RecordStore } from './recordStore';
-import { hasSafetyCopy } from './safetyCopy';
 
-export type LoadProblem = Extract<StoredState, { status: 'damaged' | 'newerVersion' }>;
+export type LoadStatus = 'ready' | 'damaged' | 'newerVersion';
 
-/** Loads the records and resolves to the reason for recovery, if there is one. Never rejects. */
-export async function openRecords(
-  store: RecordStore,
-  documents: DocumentStorage,
-): Promise<LoadProblem | undefined> {
+/** Loads the records. Never rejects. */
+export async function openRecords(store: RecordStore, snapshots: Snapshots): Promise<LoadStatus> {
   try {
-    const state = await store.loadRecords();
-    if (state.status === 'loaded') return undefined;
-    if (state.status !== 'empty') return state;
+    const { status } = await store.loadRecords();
     // AsyncStorage can reset itself, and then reads exactly like a new installation.
-    return (await hasSafetyCopy(documents)) ? { status: 'damaged' } : undefined;
+    if (status === 'empty') return (await snapshots.hasFiles()) ? 'damaged' : 'ready';
+    if (status !== 'loaded') return status;
+    void snapshots.resumeErasures();
+    return 'ready';
   } catch {
-    return { status: 'damaged' };
+    return 'damaged';
   }
 }

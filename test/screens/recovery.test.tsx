@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Formatter } from '../../src/growth/formatter';
+import { serializeBackup } from '../../src/records/backupFile';
 import { ROOT_KEY } from '../../src/records/storageFormat';
 import { readStoredRecords } from '../../src/services/readStoredRecords';
 import { createBaby, createRecords, createWeighings } from '../support/builders';
@@ -36,9 +37,22 @@ test('the recovery screen writes nothing by itself', async () => {
 test('the readable entries can be kept when one chunk is lost', async () => {
   await services.storage.multiRemove([(await readStoredRecords(services.storage)).chunks[1].key]);
   await renderApp(services);
-  await pressControl(/^Keep what can be read/);
-  await pressControl('Erase');
+  await pressControl(/^Recover my records.*1 entry can’t be recovered/s);
   expect(await readStoredEntries(services)).toHaveLength(250);
+});
+
+test('a backup in a connected Dropbox can be restored', async () => {
+  const records = createRecords([[createBaby(), createWeighings(2)]]);
+  services.backupStore = {
+    isConnected: async () => true,
+    list: async () => [{ name: 'backup.json', modifiedAt: new Date(), size: 1000 }],
+    download: async () => serializeBackup({ exportedAt: new Date(), records }),
+  };
+  await services.storage.setItem(ROOT_KEY, '{');
+  await renderApp(services);
+  await pressControl(/Restore · 1 kB/);
+  await pressControl('Restore');
+  expect(await readStoredEntries(services)).toHaveLength(2);
 });
 
 test('records from a newer version cannot be erased', async () => {
@@ -53,7 +67,7 @@ test('a screen that throws offers a way back', async () => {
   const formatScore = jest.spyOn(Formatter.prototype, 'formatScore').mockImplementation(() => {
     throw new Error('Render failure');
   });
-  await pressControl(/Measured/);
+  await pressControl(/Weighed/);
   formatScore.mockRestore();
   consoleError.mockRestore();
   await pressControl('Back to my babies');

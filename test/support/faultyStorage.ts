@@ -1,5 +1,5 @@
+import { createMemoryDocuments } from '../../dev/standIns/documents';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import type { KeyValueStorage } from '../../src/services/keyValueStorage';
 
 export interface Fault {
   callIndex: number;
@@ -13,27 +13,34 @@ export const FAULT_KINDS = (['none', 'partial', 'full'] as const).flatMap((effec
   [false, true].map((isFatal) => ({ effect, isFatal })),
 );
 
-/** A storage over `values` that fails one call, counted from `injectFault`. */
-export function createFaultyStorage(values: Map<string, string>) {
+/** Storage over `values` and documents over `texts` that fail one call, counted from `injectFault`. */
+export function createFaultyStorage(
+  values: Map<string, string>,
+  texts = new Map<string, string>(),
+) {
   let fault: Fault | undefined;
   let callCount = 0;
 
-  const wrapMethod = (method) => async (firstArgument, secondArgument) => {
+  const wrapMethod = (name, method) => async (firstArgument, secondArgument) => {
     const callIndex = callCount++;
     if (fault?.isFatal && callIndex > fault.callIndex) throw new Error('Process killed');
     if (callIndex !== fault?.callIndex) return method(firstArgument, secondArgument);
+
     if (fault.effect === 'full') await method(firstArgument, secondArgument);
     if (fault.effect === 'partial' && Array.isArray(firstArgument))
       await method(firstArgument.slice(0, -1));
+    if (fault.effect === 'partial' && name === 'writeDocument')
+      await method(firstArgument, secondArgument.slice(0, -9));
     throw new Error('Storage call failed');
   };
-  const methods = Object.entries(createMemoryStorage(values)).map(([name, method]) => [
-    name,
-    wrapMethod(method),
-  ]);
+  const wrapMethods = (service) =>
+    Object.fromEntries(
+      Object.entries(service).map(([name, method]) => [name, wrapMethod(name, method)]),
+    );
 
   return {
-    storage: Object.fromEntries(methods) as KeyValueStorage,
+    storage: wrapMethods(createMemoryStorage(values)),
+    documents: wrapMethods(createMemoryDocuments(texts)),
     injectFault(newFault: Fault | undefined) {
       fault = newFault;
       callCount = 0;

@@ -16,11 +16,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
+import { useControllers } from '../../contexts/ControllersContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { formatEntryCount } from '../../growth/labels';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useRecordStore, useSetting } from '../../hooks/useRecords';
-import { deleteBaby } from '../../records/babyChanges';
+import { useSetting } from '../../hooks/useRecords';
 import { getDraftTheme } from '../../records/babyDraft';
 import type { Baby } from '../../records/schemas';
 import { BirthDateSection } from './BirthDateSection';
@@ -29,7 +29,7 @@ import { useBabyForm } from './useBabyForm';
 
 export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string }>) {
   const navigation = useNavigation();
-  const store = useRecordStore();
+  const { snapshots } = useControllers();
   const requestConfirmation = useConfirm();
   const appTheme = useSetting('theme');
   const { runTask, errorMessage } = useAsyncTask();
@@ -61,12 +61,12 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   async function deleteAndLeave({ id, name }: Baby) {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: `This also deletes ${formatEntryCount(form.measurements.length)} and any reminders. It can’t be undone.`,
+      message: `This also deletes ${formatEntryCount(form.measurements.length)} and any reminders, and erases ${name} from every snapshot on this phone. It can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await store.commitChange((records) => deleteBaby(records, id));
+    await snapshots.eraseBaby(id);
     isFinishedRef.current = true;
     navigation.dispatch(StackActions.popToTop());
   }

@@ -8,26 +8,23 @@ import { useControllers } from '../../contexts/ControllersContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { createBackupName, serializeBackup, type Backup } from '../../records/backupFile';
-import { pickBackup } from '../../services/pickBackup';
+import { createBackupName, serializeBackup } from '../../records/backupFile';
 import { DropboxSection } from './DropboxSection';
-import { UndoRestoreSection } from './UndoRestoreSection';
-import { useRestoreConfirmation } from './useRestoreConfirmation';
+import { SnapshotSection } from './SnapshotSection';
+import { useRestore } from './useRestore';
 
 export function BackupScreen() {
   const navigation = useNavigation();
   const { backupStore, files, haptics } = useServices();
-  const { store, localCopies } = useControllers();
-  const confirmRestore = useRestoreConfirmation();
+  const { store, snapshots } = useControllers();
   const showToast = useShowToast();
   const { runTask, runningTaskName, errorMessage } = useAsyncTask();
 
-  async function restoreBackup(backup: Backup | undefined) {
-    if (!backup || !(await confirmRestore(backup, store.getRecords()))) return;
-    await localCopies.restoreRecords(backup.records);
+  const restore = useRestore(store.getRecords, async (records) => {
+    await snapshots.restoreRecords(records);
     haptics.playFeedback('success');
     showToast({ message: 'Restored' });
-  }
+  });
 
   function saveBackupFile() {
     const exportedAt = new Date();
@@ -43,7 +40,7 @@ export function BackupScreen() {
   return (
     <Screen title="Backup" onBack={navigation.goBack}>
       {backupStore ? (
-        <DropboxSection backupStore={backupStore} restoreBackup={restoreBackup} />
+        <DropboxSection backupStore={backupStore} onRestore={restore.requestRestore} />
       ) : (
         <Banner
           tone="info"
@@ -55,7 +52,7 @@ export function BackupScreen() {
         label="Backup file"
         hint="A backup holds every baby, entry, reminder and setting, but not your passcode. Anyone who has it can read it."
       >
-        <Banner tone="error" message={errorMessage} />
+        <Banner tone="error" message={errorMessage ?? restore.errorMessage} />
         <ListCard>
           <ListRow
             icon="document-outline"
@@ -66,12 +63,11 @@ export function BackupScreen() {
           <ListRow
             icon="folder-open-outline"
             title="Restore from a file"
-            isBusy={runningTaskName === 'restore'}
-            onPress={() => runTask(() => pickBackup(files).then(restoreBackup), 'restore')}
+            onPress={restore.requestFileRestore}
           />
         </ListCard>
       </Section>
-      <UndoRestoreSection restoreBackup={restoreBackup} />
+      <SnapshotSection onRestore={restore.requestRestore} />
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { Backup } from '../../records/backupFile';
 import type { BackupStore } from '../../services/backupStore';
 import { useDropbox } from './useDropbox';
+import type { RequestRestore } from './useRestore';
 
-function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDropbox> }) {
+export function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDropbox> }) {
   const formatter = useFormatter();
   const { backups, listError } = dropbox.connection ?? {};
   if (backups?.length) {
@@ -22,7 +22,7 @@ function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDropbox> 
             icon="cloud-download-outline"
             title={formatter.formatInstant(backup.modifiedAt)}
             subtitle={`Restore · ${formatter.formatNumber(Math.ceil(backup.size / 1000))} kB`}
-            isBusy={dropbox.runningTaskName === backup.name}
+
             onPress={() => dropbox.restoreRemoteBackup(backup)}
           />
         )}
@@ -46,12 +46,12 @@ function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDropbox> 
 
 interface DropboxSectionProps {
   backupStore: BackupStore;
-  restoreBackup(backup: Backup): Promise<void>;
+  onRestore: RequestRestore;
 }
 
-export function DropboxSection({ backupStore, restoreBackup }: DropboxSectionProps) {
+export function DropboxSection({ backupStore, onRestore }: DropboxSectionProps) {
   const formatter = useFormatter();
-  const dropbox = useDropbox(backupStore, restoreBackup);
+  const dropbox = useDropbox(backupStore, onRestore);
   const { connection, lastBackupAt, hasChanges, runningTaskName } = dropbox;
   if (!connection) return null;
 

@@ -3,12 +3,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useRecords } from '../../hooks/useRecords';
-import {
-  createBackupName,
-  parseBackup,
-  serializeBackup,
-  type Backup,
-} from '../../records/backupFile';
+import { createBackupName, parseBackup, serializeBackup } from '../../records/backupFile';
 import { getUserMessage } from '../../records/errors';
 import {
   computeContentHash,
@@ -18,6 +13,7 @@ import {
 } from '../../services/backupMeta';
 import type { BackupStore, RemoteBackup } from '../../services/backupStore';
 import { assertFileSize } from '../../services/files';
+import type { RequestRestore } from './useRestore';
 
 interface Connection {
   isConnected: boolean;
@@ -47,10 +43,7 @@ async function listBackups(backupStore: BackupStore): Promise<Connection> {
 }
 
 /** The Dropbox connection, its backups and the actions on them. */
-export function useDropbox(
-  backupStore: BackupStore,
-  restoreBackup: (backup: Backup) => Promise<void>,
-) {
+export function useDropbox(backupStore: BackupStore, requestRestore: RequestRestore) {
   const services = useServices();
   const records = useRecords((current) => current);
   const showToast = useShowToast();
@@ -103,9 +96,9 @@ export function useDropbox(
     await writeBackupMeta(services, newMeta).catch(() => undefined);
   }
 
-  async function downloadAndRestore({ name, size }: RemoteBackup) {
+  async function downloadBackup({ name, size }: RemoteBackup) {
     assertFileSize(size);
-    await restoreBackup(parseBackup(await backupStore.download(name)));
+    return parseBackup(await backupStore.download(name).finally(refreshConnection));
   }
 
   /** Any call can end the session or change the list, so both are read again afterward. */
@@ -122,7 +115,6 @@ export function useDropbox(
     connectAccount: () => runAction(() => backupStore.connect(), 'connect'),
     disconnectAccount: () => runAction(() => backupStore.disconnect(), 'disconnect'),
     backUpRecords: () => runAction(uploadBackup, 'upload'),
-    restoreRemoteBackup: (backup: RemoteBackup) =>
-      runAction(() => downloadAndRestore(backup), backup.name),
+    restoreRemoteBackup: (backup: RemoteBackup) => requestRestore(() => downloadBackup(backup)),
   };
 }

@@ -1,101 +1,123 @@
 import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ListCard } from '../../components/Card';
+import { Card, ListCard } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useControllers } from '../../contexts/ControllersContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
+import {
+  findRecoverableRecords,
+  type RecoverableRecords,
+} from '../../controllers/storage/recovery';
+import { Formatter } from '../../growth/formatter';
 import { formatEntryCount } from '../../growth/labels';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useRecordStore } from '../../hooks/useRecords';
-import type { Backup } from '../../records/backupFile';
-import { countMeasurements, EMPTY_RECORDS, type Records } from '../../records/records';
-import { pickBackup } from '../../services/pickBackup';
-import type { PartialRecords } from '../../services/readStoredRecords';
-import { readSafetyCopy } from '../../services/safetyCopy';
-import { useRestoreConfirmation } from '../Backup/useRestoreConfirmation';
+import { EMPTY_RECORDS, type Records } from '../../records/records';
+import { summarizeRecords } from '../../records/summary';
+import type { BackupStore } from '../../services/backupStore';
+import { describeRecords } from '../Backup/backupText';
+import { RemoteBackupList } from '../Backup/DropboxSection';
+import { useDropbox } from '../Backup/useDropbox';
+import { useRestore, type RequestRestore } from '../Backup/useRestore';
 
-interface RecoveryOptionsProps {
-  partial: PartialRecords | undefined;
-  onRecovered(): void;
+function describeRecoverable(
+  { records, snapshotTakenAt, lostCount }: RecoverableRecords,
+  formatter: Formatter,
+) {
+  const lines = [describeRecords(summarizeRecords(records), formatter)];
+  if (snapshotTakenAt) {
+    const time = formatter.formatInstant(snapshotTakenAt);
+    lines.push(`The snapshot of ${time}, plus every entry that can still be read.`);
+  }
+  if (lostCount > 0) lines.push(`${formatEntryCount(lostCount)} can’t be recovered.`);
+  return lines.join('\n');
 }
 
-export function RecoveryOptions({ partial, onRecovered }: RecoveryOptionsProps) {
-  const store = useRecordStore();
-  const { documents, files } = useServices();
+function DropboxBackups({
+  backupStore,
+  onRestore,
+}: {
+  backupStore: BackupStore;
+  onRestore: RequestRestore;
+}) {
+  const dropbox = useDropbox(backupStore, onRestore);
+  if (!dropbox.connection?.isConnected) return null;
+  return (
+    <Section label="In your Dropbox" error={dropbox.connection.listError}>
+      <RemoteBackupList dropbox={dropbox} />
+    </Section>
+  );
+}
+
+export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
+  const { snapshots } = useControllers();
+  const { storage, backupStore } = useServices();
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
-  const confirmRestore = useRestoreConfirmation();
-  const { runTask, errorMessage } = useAsyncTask();
-  const [safetyCopy, setSafetyCopy] = useState<Backup>();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const [recoverable, setRecoverable] = useState<RecoverableRecords>();
+  const recoverableRecords = recoverable?.records ?? EMPTY_RECORDS;
 
   useEffect(() => {
-    void readSafetyCopy(documents).then(setSafetyCopy);
-  }, [documents]);
+    void findRecoverableRecords(storage, snapshots).then(setRecoverable);
+  }, [storage, snapshots]);
 
   async function replaceRecords(records: Records) {
-    await store.replaceUnreadableRecords(records);
+    await snapshots.recoverRecords(records, recoverableRecords);
+    onRecovered();
+  }
+  const restore = useRestore(() => recoverableRecords, replaceRecords);
+
+  async function eraseEverything() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Erase everything?',
+      message: 'This erases all records and every snapshot from this phone for good.',
+      confirmLabel: 'Erase',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await snapshots.eraseEverything();
     onRecovered();
   }
 
-  async function restoreBackup(backup: Backup | undefined) {
-    if (backup && (await confirmRestore(backup, partial?.records)))
-      await replaceRecords(backup.records);
+  if (!recoverable) {
+    return (
+      <Card>
+        <ListRow title="Looking for your records…" isBusy />
+      </Card>
+    );
   }
-
-  async function acceptLoss(remainingRecords: Records, lostDataText: string) {
-    const message = `This erases ${lostDataText} from this phone for good.`;
-    if (
-      await requestConfirmation({
-        title: 'Erase and go on?',
-        message,
-        confirmLabel: 'Erase',
-        isDestructive: true,
-      })
-    )
-      await replaceRecords(remainingRecords);
-  }
-
   return (
     <>
-      <Banner tone="error" message={errorMessage} />
+      <Banner tone="error" message={errorMessage ?? restore.errorMessage} />
       <ListCard>
-        {safetyCopy && (
+        {recoverableRecords.babies.length > 0 && (
           <ListRow
             icon="shield-checkmark-outline"
-            title="Restore the safety copy"
-            subtitle={`${formatter.formatInstant(safetyCopy.exportedAt)} · ${formatEntryCount(countMeasurements(safetyCopy.records))}`}
-            onPress={() => runTask(() => restoreBackup(safetyCopy))}
-          />
-        )}
-        {partial && (
-          <ListRow
-            icon="bandage-outline"
-            title="Keep what can be read"
-            subtitle={`${formatEntryCount(countMeasurements(partial.records))} readable, ${partial.unreadableCount} not`}
-            onPress={() =>
-              runTask(() =>
-                acceptLoss(
-                  partial.records,
-                  `${formatEntryCount(partial.unreadableCount)}, also in any safety copy,`,
-                ),
-              )
-            }
+            title="Recover my records"
+            subtitle={describeRecoverable(recoverable, formatter)}
+            isBusy={runningTaskName === 'recover'}
+            onPress={() => runTask(() => replaceRecords(recoverableRecords), 'recover')}
           />
         )}
         <ListRow
           icon="folder-open-outline"
           title="Restore from a file"
-          subtitle="A backup file that you saved, or one from your Dropbox"
-          onPress={() => runTask(() => pickBackup(files).then(restoreBackup))}
+          subtitle="A backup file that you saved"
+          onPress={restore.requestFileRestore}
         />
       </ListCard>
+      {backupStore && (
+        <DropboxBackups backupStore={backupStore} onRestore={restore.requestRestore} />
+      )}
       <Button
         label="Start with an empty app"
         variant="plain"
         isCompact
-        onPress={() => runTask(() => acceptLoss(EMPTY_RECORDS, 'all records and any safety copy'))}
+        onPress={() => runTask(eraseEverything)}
       />
     </>
   );

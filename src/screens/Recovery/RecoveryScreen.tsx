@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { OverlayHost } from '../../components/OverlayHost';
 import { Screen } from '../../components/Screen';
-import type { LoadProblem } from '../../services/startup';
+import type { LoadStatus } from '../../services/startup';
 import { RecoveryOptions } from './RecoveryOptions';
 
 const TEXTS = {
@@ -18,16 +18,19 @@ const TEXTS = {
   },
 };
 
-export function RecoveryScreen({ problem, onReload }: { problem: LoadProblem; onReload(): void }) {
+interface RecoveryScreenProps {
+  status: Exclude<LoadStatus, 'ready'>;
+  onReload(): void;
+}
+
+export function RecoveryScreen({ status, onReload }: RecoveryScreenProps) {
   return (
     <OverlayHost>
       <Screen title="Inchling">
-        <EmptyState {...TEXTS[problem.status]}>
+        <EmptyState {...TEXTS[status]}>
           <Button label="Try again" onPress={onReload} />
         </EmptyState>
-        {problem.status === 'damaged' && (
-          <RecoveryOptions partial={problem.partial} onRecovered={onReload} />
-        )}
+        {status === 'damaged' && <RecoveryOptions onRecovered={onReload} />}
       </Screen>
     </OverlayHost>
   );

@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { getMeasurements, type Records } from './records';
+import { CalendarDateSchema, IdSchema } from './schemas';
+
+export const RecordsSummarySchema = v.object({
+  babies: v.array(
+    v.object({
+      id: IdSchema,
+      name: v.string(),
+      measurementCount: v.number(),
+      latestDate: v.optional(CalendarDateSchema),
+    }),
+  ),
+  reminderCount: v.number(),
+});
+export type RecordsSummary = v.InferOutput<typeof RecordsSummarySchema>;
+
+export function summarizeRecords(records: Records): RecordsSummary {
+  const babies = records.babies.map(({ id, name }) => {
+    const dates = getMeasurements(records, id).map(({ date }) => date);
+    return { id, name, measurementCount: dates.length, latestDate: dates.sort().at(-1) };
+  });
+  return { babies, reminderCount: records.reminders.length };
+}

@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useConfirm } from '../../components/ConfirmDialog';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Section } from '../../components/Section';
+import { useControllers } from '../../contexts/ControllersContext';
+import { useFormatter } from '../../contexts/FormatterContext';
+import type { Snapshot } from '../../controllers/storage/snapshotFiles';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useObservable } from '../../hooks/useObservable';
+import { UserFacingError } from '../../records/errors';
+import { describeRecords } from './backupText';
+import type { RequestRestore } from './useRestore';
+
+export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
+  const { snapshots } = useControllers();
+  const changeCount = useObservable(snapshots.changeCount);
+  const formatter = useFormatter();
+  const requestConfirmation = useConfirm();
+  const { runTask, errorMessage } = useAsyncTask();
+  const [list, setList] = useState<Snapshot[]>([]);
+
+  useEffect(() => {
+    snapshots.listSnapshots().then(setList, () => setList([]));
+  }, [snapshots, changeCount]);
+
+  async function loadSnapshot(snapshot: Snapshot) {
+    const backup = await snapshots.readSnapshot(snapshot);
+    if (!backup)
+      throw new UserFacingError('This snapshot can no longer be read. Nothing was changed.');
+    return backup;
+  }
+
+  async function deleteSnapshot(snapshot: Snapshot) {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this snapshot?',
+      message: 'Your current records stay as they are.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) await snapshots.deleteSnapshot(snapshot);
+  }
+
+  const undoSnapshot = list.find(({ kind }) => kind === 'beforeRestore');
+
+  function renderSnapshot(snapshot: Snapshot) {
+    const time = formatter.formatInstant(new Date(snapshot.takenAt));
+    const isUndo = snapshot === undoSnapshot;
+    const title = snapshot.kind === 'automatic' ? time : `Before a restore, ${time}`;
+    return (
+      <ListRow
+        key={snapshot.name}
+        icon={isUndo ? 'arrow-undo-outline' : 'time-outline'}
+        title={isUndo ? `Undo restore of ${time}` : title}
+        subtitle={describeRecords(snapshot.summary, formatter)}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label={`Delete the snapshot of ${time}`}
+            variant="plain"
+            onPress={() => runTask(() => deleteSnapshot(snapshot))}
+          />
+        }
+        onPress={() => onRestore(() => loadSnapshot(snapshot))}
+      />
+    );
+  }
+
+  if (list.length === 0) return null;
+  return (
+    <Section
+      label="On this phone"
+      hint="Inchling keeps a snapshot of your last three changes and from before your last ten restores. Snapshots are lost with the phone."
+      error={errorMessage}
+    >
+      <PagedList items={list} renderItem={renderSnapshot} />
+    </Section>
+  );
+}
