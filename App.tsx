@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppProviders } from './src/contexts/AppProviders';
+import { AppProviders } from './src/navigation/AppProviders';
 import { AppRoot } from './src/navigation/AppRoot';
 import type { Services } from './src/services/services';
 

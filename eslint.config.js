@@ -4,17 +4,22 @@ const prettierConfig = require('eslint-config-prettier');
 
 /** A layer may import only from layers that come after it. */
 const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['components'],
-  ['contexts', 'hooks'],
-  ['services'],
-  ['reports'],
-  ['records'],
-  ['growth'],
-  ['styles'],
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'contexts',
+  'controllers',
+  'services',
+  'reports',
+  'chart',
+  'csv',
+  'text',
+  'records',
+  'growth',
+  'styles',
 ];
-const PURE_DIRECTORIES = ['reports', 'records', 'growth', 'styles'];
+const PURE_LAYERS = LAYERS.slice(LAYERS.indexOf('reports'));
 
 const NO_TOOLING = {
   regex: '^\\.{1,2}/(.*/)?(dev|test|e2e|bench|scripts)/',
@@ -29,23 +34,20 @@ const NO_FRAMEWORK = {
   message: 'Pure directories must not import React or Expo.',
 };
 
-const layerConfigs = LAYERS.flatMap((directories, layerIndex) =>
-  directories.map((directory) => {
-    const patterns = [NO_TOOLING, NO_DEVICE_SERVICES];
-    const upperDirectories = LAYERS.slice(0, layerIndex).flat();
-    if (upperDirectories.length > 0) {
-      patterns.push({
-        regex: `^(\\.\\./)+(${upperDirectories.join('|')})/`,
-        message: `src/${directory} must not import from a layer above it.`,
-      });
-    }
-    if (PURE_DIRECTORIES.includes(directory)) patterns.push(NO_FRAMEWORK);
-    return {
-      files: [`src/${directory}/**`],
-      rules: { 'no-restricted-imports': ['error', { patterns }] },
-    };
-  }),
-);
+const layerConfigs = LAYERS.map((layer, layerIndex) => {
+  const patterns = [NO_TOOLING, NO_DEVICE_SERVICES];
+  if (layerIndex > 0) {
+    patterns.push({
+      regex: `^(\\.\\./)+(${LAYERS.slice(0, layerIndex).join('|')})/`,
+      message: `src/${layer} must not import from a layer above it.`,
+    });
+  }
+  if (PURE_LAYERS.includes(layer) || layer === 'controllers') patterns.push(NO_FRAMEWORK);
+  return {
+    files: [`src/${layer}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+});
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },

@@ -10,11 +10,13 @@ const ES_MODULE_PACKAGES = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
 
+const PLATFORM_ROOTS = ['<rootDir>/test/screens', '<rootDir>/test/device'];
+
 function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/test/screens', '<rootDir>/test/device'],
+    roots: PLATFORM_ROOTS,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts'],
@@ -27,7 +29,8 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      roots: ['growth', 'records', 'reports', 'services'].map((name) => `<rootDir>/test/${name}`),
+      roots: ['<rootDir>/test'],
+      testPathIgnorePatterns: PLATFORM_ROOTS,
       testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns,

@@ -1,4 +1,4 @@
-import { ObservableValue } from '../src/services/observableValue';
+import { ObservableValue } from '../src/controllers/observableValue';
 
 /** The device conditions that the dev panel can simulate. The first of each is the default. */
 export const CONDITION_CHOICES = {

@@ -16,7 +16,7 @@ import {
   openBaby,
   openBackupScreen,
   openDashboard,
-  readEntries,
+  readMeasurements,
   readRecords,
   setPasscode,
   submitDate,
@@ -27,7 +27,7 @@ import { expect, test } from './support/fixtures';
 
 const baby = createBaby({ birthDate: addDays(TODAY, -180) });
 const emptyLog = createRecords([[baby, []]]);
-const oneEntry = createRecords([[baby, [{ date: TODAY, heightCm: 70, weightKg: 8 }]]]);
+const oneMeasurement = createRecords([[baby, [{ date: TODAY, heightCm: 70, weightKg: 8 }]]]);
 
 test('check 1: a fresh install shows the empty Baby List and no passcode prompt', async ({
   page,
@@ -48,11 +48,11 @@ test('check 2: 70 cm and 8 kg give BMI 16.3, live and under both groupings', asy
 });
 
 test('check 3: US units change the display and not the stored values', async ({ page }) => {
-  await openDashboard(page, oneEntry);
+  await openDashboard(page, oneMeasurement);
   await chooseSetting(page, /^US/);
   await expect(getLogRows(page)).toContainText('27.6 in');
   await expect(getLogRows(page)).toContainText('17 lb 10 oz');
-  expect(await readEntries(page)).toMatchObject([{ heightCm: 70, weightKg: 8 }]);
+  expect(await readMeasurements(page)).toMatchObject([{ heightCm: 70, weightKg: 8 }]);
 });
 
 test('check 4: WHO’s median weight at 180 days reads 50.0', async ({ page }) => {
@@ -65,7 +65,7 @@ test('check 5: a future date blocks saving', async ({ page }) => {
   await openDashboard(page, emptyLog);
   await addMeasurement(page, { Weight: '8' }, addDays(TODAY, 1));
   await expect(getSheet(page).getByRole('alert')).toHaveText('The date can’t be in the future.');
-  expect(await readEntries(page)).toEqual([]);
+  expect(await readMeasurements(page)).toEqual([]);
 });
 
 test('check 6: a height of 250 cm blocks saving', async ({ page }) => {
@@ -74,13 +74,13 @@ test('check 6: a height of 250 cm blocks saving', async ({ page }) => {
   await expect(getSheet(page).getByRole('alert')).toHaveText(
     'Height must be between 30 cm and 200 cm.',
   );
-  expect(await readEntries(page)).toEqual([]);
+  expect(await readMeasurements(page)).toEqual([]);
 });
 
 test('check 7: three weights over two months give a line, curves and a trend', async ({ page }) => {
   const specs = [6.4, 6.9, 7.3].map((weightKg, index) => ({ day: 120 + index * 30, weightKg }));
   await openDashboard(page, createRecords([[baby, specs]]), 'Chart');
-  await expect(page.getByTestId('chart-child-line')).toHaveAttribute('d', /^M[^C]+C[^C]+C[^C]+$/);
+  await expect(page.getByTestId('chart-baby-line')).toHaveAttribute('d', /^M[^C]+C[^C]+C[^C]+$/);
   await expect(page.getByTestId('chart-median-curve')).toBeVisible();
   await expect(page.getByTestId('chart-curve')).toHaveText(['P3', 'P15', 'P50', 'P85', 'P97']);
   await expect(page.getByTestId('trend')).toContainText(/Last 30 days: normal.*Not medical advice/);
@@ -107,7 +107,7 @@ test('check 8: deleting a baby deletes its entries and silences its reminder', a
   await expect(getButton(page, /^Leo/)).toBeVisible();
   await page.clock.fastForward('02:00:00');
   await expect(page.getByText(/^Time to measure/)).toHaveText('Time to measure Leo');
-  expect(await readEntries(page)).toEqual([]);
+  expect(await readMeasurements(page)).toEqual([]);
 });
 
 test('check 9: five wrong codes lock input for 30 s, and then 1234 unlocks', async ({ page }) => {
@@ -141,7 +141,7 @@ test('check 10: a reminder set one minute ahead names the baby', async ({ page }
 });
 
 test('check 11: a deleted baby returns with a restore from Dropbox', async ({ page }) => {
-  await openDashboard(page, oneEntry);
+  await openDashboard(page, oneMeasurement);
   await openBackupScreen(page);
   await getButton(page, 'Connect Dropbox').click();
   await getButton(page, 'Back up now').click();
@@ -159,12 +159,12 @@ test('check 11: a deleted baby returns with a restore from Dropbox', async ({ pa
 });
 
 test('check 12: backing up offline says so and changes nothing', async ({ page, context }) => {
-  await openApp(page, oneEntry);
+  await openApp(page, oneMeasurement);
   await openBackupScreen(page);
   await getButton(page, 'Connect Dropbox').click();
   await expect(page.getByText('No backups yet')).toBeVisible();
   await context.setOffline(true);
   await getButton(page, 'Back up now').click();
   await expect(page.getByRole('alert')).toContainText('You’re offline');
-  expect(await readRecords(page)).toEqual(oneEntry);
+  expect(await readRecords(page)).toEqual(oneMeasurement);
 });

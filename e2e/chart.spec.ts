@@ -80,7 +80,7 @@ test('points outside the coverage are drawn, with one tap to the other standard'
   page,
 }) => {
   await getRadio(page, 'CDC').click();
-  await expect(page.getByTestId('chart-child-line')).toBeVisible();
+  await expect(page.getByTestId('chart-baby-line')).toBeVisible();
   await expect(page.getByText('CDC covers weight from 2 to 20 years.')).toBeVisible();
   await getButton(page, 'Show WHO').click();
   await expect(getRadio(page, 'WHO')).toBeChecked();

@@ -14,7 +14,7 @@ import {
   NOW,
   openBaby,
   openDashboard,
-  readEntries,
+  readMeasurements,
   seedRecords,
   setCondition,
   typeMeasurement,
@@ -78,7 +78,7 @@ test.describe('the Measurement Editor', () => {
     await getButton(page, 'One half').click();
     await expect(getSheet(page)).toContainText('= 72.4 cm');
     await getButton(page, 'Save').click();
-    await expect.poll(() => readEntries(page)).toMatchObject([{}, { heightCm: 72.39 }]);
+    await expect.poll(() => readMeasurements(page)).toMatchObject([{}, { heightCm: 72.39 }]);
   });
 
   test('asks about a change of over 20%, with both values and dates', async ({ page }) => {
@@ -115,7 +115,7 @@ test.describe('the Measurement Editor', () => {
     await getButton(page, 'Save').click();
     await expect
       .poll(async () =>
-        (await readEntries(page)).slice(1).map(({ date, weightKg }) => `${date} ${weightKg}`),
+        (await readMeasurements(page)).slice(1).map(({ date, weightKg }) => `${date} ${weightKg}`),
       )
       .toEqual(['2026-02-15 4.2', '2026-02-22 4.4', '2026-03-22 5.2']);
   });
@@ -133,7 +133,7 @@ test.describe('the Measurement Editor', () => {
     await fillFields(page, { Note: 'Clinic' });
     await getButton(page, 'Save').click();
     await expect
-      .poll(() => readEntries(page))
+      .poll(() => readMeasurements(page))
       .toMatchObject([{ weightKg: 8.456, heightCm: 72, headCm: 44, note: 'Clinic' }]);
   });
 
@@ -143,7 +143,7 @@ test.describe('the Measurement Editor', () => {
     await getButton(page, /^Leo/).click();
     await getButton(page, 'Save').click();
     await expect(getButton(page, /Switch or edit baby/)).toContainText('Leo');
-    expect(await readEntries(page)).toMatchObject([{ babyId: twin.id }]);
+    expect(await readMeasurements(page)).toMatchObject([{ babyId: twin.id }]);
   });
 
   test('returns to Logs from another tab', async ({ page }) => {
@@ -165,7 +165,7 @@ test.describe('the Measurement Editor', () => {
     await typeMeasurement(page, { Weight: '8.6' });
     await page.clock.fastForward('14:00:30');
     await getButton(page, 'Save').click();
-    await expect.poll(() => readEntries(page)).toMatchObject([{}, { date: '2027-01-09' }]);
+    await expect.poll(() => readMeasurements(page)).toMatchObject([{}, { date: '2027-01-09' }]);
   });
 });
 
@@ -178,6 +178,6 @@ test.describe('at 21:00 in Los Angeles', () => {
     await page.goto('/');
     await openBaby(page, 'Leo');
     await addMeasurement(page, { Weight: '5.4' });
-    await expect.poll(() => readEntries(page)).toMatchObject([{}, { date: '2026-03-10' }]);
+    await expect.poll(() => readMeasurements(page)).toMatchObject([{}, { date: '2026-03-10' }]);
   });
 });

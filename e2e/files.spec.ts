@@ -9,7 +9,7 @@ import {
   getRadio,
   getSheet,
   openDashboard,
-  readEntries,
+  readMeasurements,
   readRecords,
   setCondition,
 } from './support/app';
@@ -25,8 +25,8 @@ const records = createRecords([
 const importSample = (page: Page, name: string) =>
   chooseFile(getButton(page, 'Import'), name, readFileSync(`test/fixtures/imports/${name}`));
 
-/** Counts the pixels in the color of the child's line. */
-function countChildLinePixels(page: Page, png: Buffer) {
+/** Counts the pixels in the color of the baby's line. */
+function countBabyLinePixels(page: Page, png: Buffer) {
   return page.evaluate(
     async (bytes) => {
       const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
@@ -70,7 +70,7 @@ test.describe('export', () => {
   test('the attached image shows the child’s point', async ({ page }) => {
     await getButton(page, 'Email the log').click();
     const png = await downloadFile(getButton(page, /\.png$/));
-    expect(await countChildLinePixels(page, png)).toBeGreaterThan(30);
+    expect(await countBabyLinePixels(page, png)).toBeGreaterThan(30);
   });
 
   test('without a mail account the user chooses a file to share', async ({ page }) => {
@@ -127,7 +127,7 @@ test.describe('import', () => {
     await getRadio(page, 'cm').click();
     await getButton(page, 'Import 2 entries').click();
     await expect
-      .poll(() => readEntries(page))
+      .poll(() => readMeasurements(page))
       .toMatchObject([
         {},
         { weightKg: 3.35, heightCm: 50, headCm: 34.5 },

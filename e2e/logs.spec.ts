@@ -10,7 +10,7 @@ import {
   getTab,
   openBaby,
   openDashboard,
-  readEntries,
+  readMeasurements,
   readRecords,
 } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -28,7 +28,7 @@ test.describe('the log', () => {
   test('deletes by swipe, and Undo brings the same entry back', async ({ page }) => {
     await swipeHorizontally(getLogRows(page).first(), -160);
     await getButton(page, 'Delete').click();
-    await expect.poll(() => readEntries(page)).toHaveLength(49);
+    await expect.poll(() => readMeasurements(page)).toHaveLength(49);
     await getButton(page, 'Undo').click();
     await expect.poll(() => readRecords(page)).toEqual(records);
   });

@@ -28,9 +28,7 @@ const IMAGES: Record<string, ImageSpec> = {
 
 function createSvg({ size, markScale, hasBackground, isMonochrome }: ImageSpec): string {
   const { body, head, antennae, smile, dots, ruler } = MARK;
-  const [wormColor, rulerColor] = isMonochrome
-    ? ['white', 'white']
-    : [COLORS.childLine, COLORS.ink];
+  const [wormColor, rulerColor] = isMonochrome ? ['white', 'white'] : [COLORS.babyLine, COLORS.ink];
   const side = MARK.size / markScale;
   const x = (MARK.size - side) / 2;
   // The drawing's center lies below the center of its own view box.

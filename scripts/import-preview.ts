@@ -1,16 +1,16 @@
 /**
- * Prints the entries that the app would import from a CSV file, as `date,heightCm,weightKg,headCm`.
+ * Prints the measurements that the app would import from a CSV file, as `date,heightCm,weightKg,headCm`.
  * Values without a unit are taken as SI. Skipped rows go to standard error. Exits with 1 where the
  * app would ask a question, refuse the file or find nothing to import.
  */
 import { readFile, stat } from 'node:fs/promises';
+import { readFileText } from '../src/controllers/incomingFile';
+import { detectColumnRoles } from '../src/csv/columns';
+import { describeQuestion, planImport } from '../src/csv/importPlan';
+import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../src/csv/table';
 import { toCalendarDate } from '../src/growth/calendarDate';
-import { Formatter } from '../src/growth/formatter';
-import { detectColumnRoles } from '../src/records/csv/columns';
-import { describeQuestion, planImport } from '../src/records/csv/importPlan';
-import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../src/records/csv/table';
 import { MAX_MEASUREMENTS } from '../src/records/limits';
-import { readFileText } from '../src/services/files';
+import { Formatter } from '../src/text/formatter';
 
 async function previewFile(filePath: string | undefined): Promise<void> {
   if (!filePath) throw new Error('Usage: npm run -s import-preview -- FILE');

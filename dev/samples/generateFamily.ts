@@ -19,7 +19,7 @@ export interface Visit {
   note?: string;
 }
 
-export interface ChildProfile {
+export interface BabyProfile {
   name: string;
   sex: Sex;
   ageDays: number;
@@ -60,9 +60,9 @@ function generateValue(
   return roundToDecimals(value, measure === 'weight' ? 3 : 1);
 }
 
-/** Generates fictional children who follow the reference curves. Deterministic for a `seed`. */
+/** Generates fictional babies who follow the reference curves. Deterministic for a `seed`. */
 export function generateFamily(
-  profiles: ChildProfile[],
+  profiles: BabyProfile[],
   today: CalendarDate,
   seed: number,
 ): Records {
@@ -86,16 +86,16 @@ export function generateFamily(
     };
     const measurements = visits.map((visit): Measurement => {
       const date = addDays(birthDate, visit.ageDays);
-      const measureChild = (measure: Measure) =>
+      const measureBaby = (measure: Measure) =>
         generateValue(baby, measure, date, z + (getRandom() - 0.5) * 0.16);
       const lengths = visit.isWeightOnly
         ? {}
-        : { heightCm: measureChild('height'), headCm: measureChild('head') };
+        : { heightCm: measureBaby('height'), headCm: measureBaby('head') };
       return {
         ...createIdentity(date),
         babyId: baby.id,
         date,
-        weightKg: measureChild('weight'),
+        weightKg: measureBaby('weight'),
         ...lengths,
         note: visit.note,
       };

@@ -1,4 +1,4 @@
-import type { ChildProfile, Visit } from './generateFamily';
+import type { BabyProfile, Visit } from './generateFamily';
 
 const createCheckups = (...days: number[]): Visit[] => days.map((ageDays) => ({ ageDays }));
 const createWeighings = (...days: number[]): Visit[] =>
@@ -10,7 +10,7 @@ const TWIN_VISITS = [
   { ageDays: 245, note: 'Follow-up clinic' },
 ];
 
-export const NEWBORN: ChildProfile = {
+export const NEWBORN: BabyProfile = {
   name: 'Nora',
   sex: 'female',
   ageDays: 19,
@@ -22,7 +22,7 @@ export const NEWBORN: ChildProfile = {
   ],
 };
 
-export const PRETERM_GIRL: ChildProfile = {
+export const PRETERM_GIRL: BabyProfile = {
   name: 'Maya',
   sex: 'female',
   ageDays: 245,
@@ -31,9 +31,9 @@ export const PRETERM_GIRL: ChildProfile = {
   visits: TWIN_VISITS,
 };
 
-const PRETERM_BOY: ChildProfile = { ...PRETERM_GIRL, name: 'Leo', sex: 'male', z: 0.1 };
+const PRETERM_BOY: BabyProfile = { ...PRETERM_GIRL, name: 'Leo', sex: 'male', z: 0.1 };
 
-export const FIVE_YEAR_OLD: ChildProfile = {
+export const FIVE_YEAR_OLD: BabyProfile = {
   name: 'Theo',
   sex: 'male',
   ageDays: 1890,

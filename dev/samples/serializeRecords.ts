@@ -1,5 +1,5 @@
+import { RecordStore } from '../../src/controllers/storage/recordStore';
 import type { Records } from '../../src/records/records';
-import { RecordStore } from '../../src/services/recordStore';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 
 /** Returns the storage keys and values that the app would write for `records`. */

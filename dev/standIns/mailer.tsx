@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
+import { ObservableValue } from '../../src/controllers/observableValue';
 import { useObservable } from '../../src/hooks/useObservable';
 import { html, Html } from '../../src/reports/html';
 import type { Mail, Mailer } from '../../src/services/mailer';
-import { ObservableValue } from '../../src/services/observableValue';
 import { COLORS } from '../../src/styles/themes';
 import { RADII, SPACING } from '../../src/styles/tokens';
 import { conditions } from '../conditions';

@@ -2,10 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../src/components/IconButton';
 import { ListRow } from '../../src/components/ListRow';
+import { ObservableValue } from '../../src/controllers/observableValue';
 import { useObservable } from '../../src/hooks/useObservable';
-import type { NotificationTrigger, PlannedNotification } from '../../src/records/reminderPlan';
-import { ObservableValue } from '../../src/services/observableValue';
-import type { ReminderScheduler } from '../../src/services/reminderScheduler';
+import type {
+  NotificationTrigger,
+  PlannedNotification,
+  ReminderScheduler,
+} from '../../src/services/reminderScheduler';
 import { COLORS } from '../../src/styles/themes';
 import { RADII, RAISED_SHADOW, SPACING } from '../../src/styles/tokens';
 import { conditions, updateConditions } from '../conditions';

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { readStoredRecords } from '../../src/controllers/storage/readStoredRecords';
 import type { Records } from '../../src/records/records';
-import { readStoredRecords } from '../../src/services/readStoredRecords';
 
 /** A Friday. */
 export const TODAY = '2027-01-08';
@@ -166,6 +166,6 @@ export async function readRecords(page: Page): Promise<Records> {
   return state.records;
 }
 
-export async function readEntries(page: Page) {
+export async function readMeasurements(page: Page) {
   return Object.values((await readRecords(page)).measurementsByBaby).flat();
 }

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, type ReactNode } from 'react';
 import { useOverlay } from '../contexts/OverlayContext';
 import { useToday } from '../contexts/TodayContext';
-import { formatAge } from '../growth/ageFormat';
 import type { Baby } from '../records/schemas';
+import { formatAge } from '../text/ageText';
 import { Avatar } from './Avatar';
 import { ListCard } from './Card';
 import { ListRow } from './ListRow';

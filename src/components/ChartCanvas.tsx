@@ -1,16 +1,16 @@
 import { memo, useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
-import { useFormatter } from '../contexts/FormatterContext';
-import { useTheme } from '../contexts/ThemeContext';
-import type { ChartGeometry } from '../reports/chart/geometry';
+import type { ChartGeometry } from '../chart/geometry';
 import {
   LABEL_FONT_SIZE,
   LABEL_LINE_HEIGHT,
   listChartLabels,
   type ChartLabel,
-} from '../reports/chart/labels';
-import { listChartShapes } from '../reports/chart/shapes';
+} from '../chart/labels';
+import { listChartShapes } from '../chart/shapes';
+import { useFormatter } from '../contexts/FormatterContext';
+import { useTheme } from '../contexts/ThemeContext';
 import { COLORS } from '../styles/themes';
 import { FONT_FAMILIES } from '../styles/tokens';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useFormatter } from '../contexts/FormatterContext';
-import { INDICATOR_LABELS } from '../growth/labels';
 import type { Indicator } from '../growth/types';
 import { UNIT_SYMBOLS } from '../growth/units';
+import { INDICATOR_LABELS } from '../text/labels';
 import { AppText } from './AppText';
 
 export function ChartTitle({ indicator }: { indicator: Indicator }) {

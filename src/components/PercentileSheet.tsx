@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useFormatter } from '../contexts/FormatterContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
-import { describeChangeWithInterval } from '../growth/changeText';
-import { explainPoint } from '../growth/explanation';
-import { INDICATOR_LABELS } from '../growth/labels';
 import type { SeriesPoint } from '../growth/series';
 import { RADII, SPACING } from '../styles/tokens';
+import { describeChangeWithInterval } from '../text/changeText';
+import { INDICATOR_LABELS } from '../text/labels';
+import { explainPoint } from '../text/percentileText';
 import { AppText } from './AppText';
 import { FactList } from './FactList';
 import { Sheet } from './Sheet';
@@ -87,6 +87,6 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADII.pill,
     borderWidth: 3,
     borderColor: theme.card,
-    backgroundColor: theme.childLine,
+    backgroundColor: theme.babyLine,
   },
 }));

@@ -1,6 +1,6 @@
-import { INDICATOR_LABELS, SEX_LABELS } from '../growth/labels';
 import { INDICATORS, SEXES, STANDARDS } from '../growth/types';
 import { THEME_NAMES } from '../styles/themes';
+import { INDICATOR_LABELS, SEX_LABELS } from '../text/labels';
 import type { IconName } from './Icon';
 
 /** One choice of a `Segments` or `Select` control. */

@@ -1,4 +1,4 @@
-import type { Controllers } from '../services/controllers';
+import type { Controllers } from '../controllers/controllers';
 import { createRequiredContext } from './createRequiredContext';
 
 export const [ControllersContext, useControllers] =

@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { toCalendarDate, type CalendarDate } from '../growth/calendarDate';
-import { useForegroundChange } from '../hooks/useForegroundChange';
+import { useControllers } from './ControllersContext';
 import { createRequiredContext } from './createRequiredContext';
 
 const MINUTE_MS = 60_000;
@@ -13,7 +13,9 @@ export { useNow, useToday };
 export function TodayProvider({ children }: PropsWithChildren) {
   const [now, setNow] = useState(() => new Date());
 
-  useForegroundChange(() => setNow(new Date()));
+  const { isForeground } = useControllers();
+
+  useEffect(() => isForeground.subscribe(() => setNow(new Date())), [isForeground]);
   useEffect(() => {
     const timer = setTimeout(() => setNow(new Date()), MINUTE_MS - (now.getTime() % MINUTE_MS));
     return () => clearTimeout(timer);

@@ -1,5 +1,5 @@
 import { countDaysBetween, type CalendarDate } from './calendarDate';
-import type { Child } from './types';
+import type { GrowthBaby } from './types';
 
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_MONTH = 30.4375;
@@ -19,16 +19,16 @@ export function isPreterm(gestationWeeks: number): boolean {
   return gestationWeeks < PRETERM_LIMIT_WEEKS;
 }
 
-/** Returns the days from birth to the due date, or 0 if `child` does not use corrected age. */
-export function getCorrectionDays(child: Child): number {
-  const { gestationWeeks, gestationDays = 0, usesCorrectedAge = true } = child;
+/** Returns the days from birth to the due date, or 0 if `baby` does not use corrected age. */
+export function getCorrectionDays(baby: GrowthBaby): number {
+  const { gestationWeeks, gestationDays = 0, usesCorrectedAge = true } = baby;
   if (gestationWeeks === undefined || !isPreterm(gestationWeeks) || !usesCorrectedAge) return 0;
   return TERM_GESTATION_DAYS - (gestationWeeks * DAYS_PER_WEEK + gestationDays);
 }
 
 /** Correction applies until 24 months of actual age. */
-export function getScoringAge(child: Child, date: CalendarDate): ScoringAge {
-  const actualDays = countDaysBetween(child.birthDate, date);
-  const correctionDays = actualDays < CORRECTION_END_DAYS ? getCorrectionDays(child) : 0;
+export function getScoringAge(baby: GrowthBaby, date: CalendarDate): ScoringAge {
+  const actualDays = countDaysBetween(baby.birthDate, date);
+  const correctionDays = actualDays < CORRECTION_END_DAYS ? getCorrectionDays(baby) : 0;
   return { days: actualDays - correctionDays, isCorrected: correctionDays > 0 };
 }

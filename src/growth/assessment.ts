@@ -36,15 +36,15 @@ export interface Assessment {
   status: 'onCurve' | 'neutral' | 'review';
 }
 
-function getWeightFallThreshold({ child, birthWeightEntry }: SeriesPoint['context']): number {
-  const value = birthWeightEntry?.weightKg;
-  const isBornPreterm = child.gestationWeeks !== undefined && isPreterm(child.gestationWeeks);
+function getWeightFallThreshold({ baby, birthWeightMeasurement }: SeriesPoint['context']): number {
+  const value = birthWeightMeasurement?.weightKg;
+  const isBornPreterm = baby.gestationWeeks !== undefined && isPreterm(baby.gestationWeeks);
   if (value === undefined || isBornPreterm) return CENTILE_SPACES.two;
 
   const score = scoreValue({
     standardChoice: 'auto',
     indicator: 'weight',
-    sex: child.sex,
+    sex: baby.sex,
     ageDays: 0,
     value,
   });
@@ -109,7 +109,7 @@ function getOutlyingScore(
   { indicator, context, age, value }: SeriesPoint,
   standard: Standard,
 ): CoveredScore | undefined {
-  const input = { indicator, sex: context.child.sex, ageDays: age.days, value };
+  const input = { indicator, sex: context.baby.sex, ageDays: age.days, value };
   const score = [standard, 'auto' as const]
     .map((standardChoice) => scoreValue({ ...input, standardChoice }))
     .find((candidate) => candidate.status === 'scored');

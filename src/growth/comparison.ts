@@ -29,12 +29,12 @@ export function comparePoints(
   later: SeriesPoint,
   preferredStandard: Standard,
 ): PointComparison | undefined {
-  const { child } = later.context;
+  const { baby } = later.context;
   const { isCorrected } = earlier.age;
-  const correctionDays = isCorrected ? getCorrectionDays(child) : 0;
+  const correctionDays = isCorrected ? getCorrectionDays(baby) : 0;
   const scorePoint = ({ indicator, date, value }: SeriesPoint, standard: Standard) => {
-    const ageDays = countDaysBetween(child.birthDate, date) - correctionDays;
-    return scoreValue({ standardChoice: standard, indicator, sex: child.sex, ageDays, value });
+    const ageDays = countDaysBetween(baby.birthDate, date) - correctionDays;
+    return scoreValue({ standardChoice: standard, indicator, sex: baby.sex, ageDays, value });
   };
 
   for (const standard of [preferredStandard, getOtherStandard(preferredStandard)]) {

@@ -18,7 +18,7 @@ export type PlausibilityWarning =
 /** Uses "auto", so the check still works at ages that the chosen standard does not cover. */
 function computeAutoZScore(point: SeriesPoint, value: number): number | undefined {
   const { indicator, context, age } = point;
-  const { sex } = context.child;
+  const { sex } = context.baby;
   const score = scoreValue({ standardChoice: 'auto', indicator, sex, ageDays: age.days, value });
   return score.status === 'scored' ? score.z : undefined;
 }

@@ -1,5 +1,4 @@
 import { DAYS_PER_MONTH } from './age';
-import { INDICATOR_NOUNS } from './labels';
 import type { Lms } from './lms';
 import { decodeTable, type EncodedTable, type ReferenceColumns } from './tableEncoding';
 import cdcTables from './tables/cdc.json';
@@ -39,10 +38,6 @@ const CDC_COVERAGE = {
 export function getCoverage(standard: Standard, indicator: Indicator): Coverage {
   if (standard === 'WHO') return WHO_COVERAGE;
   return indicator === 'head' ? CDC_HEAD_COVERAGE : CDC_COVERAGE;
-}
-
-export function describeCoverage(standard: Standard, indicator: Indicator): string {
-  return `${standard} covers ${INDICATOR_NOUNS[indicator]} from ${getCoverage(standard, indicator).label}.`;
 }
 
 export function isAgeCovered(standard: Standard, indicator: Indicator, ageDays: number): boolean {

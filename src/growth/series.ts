@@ -4,18 +4,18 @@ import { scoreValue, type Score } from './score';
 import {
   MEASURE_KEYS,
   MEASURES,
-  type Child,
-  type GrowthEntry,
+  type GrowthBaby,
+  type GrowthMeasurement,
   type Indicator,
   type StandardChoice,
 } from './types';
 
 /** What all points of a series have in common. */
 interface SeriesContext {
-  child: Child;
+  baby: GrowthBaby;
   standardChoice: StandardChoice;
-  /** The first-created entry of the birth date that has a weight. */
-  birthWeightEntry: GrowthEntry | undefined;
+  /** The first-created measurement of the birth date that has a weight. */
+  birthWeightMeasurement: GrowthMeasurement | undefined;
 }
 
 /**
@@ -26,7 +26,7 @@ export class SeriesPoint {
   constructor(
     readonly context: SeriesContext,
     readonly indicator: Indicator,
-    readonly entry: GrowthEntry,
+    readonly measurement: GrowthMeasurement,
     /** In SI units. */
     readonly value: number,
     /** The nearest earlier value of the same indicator, possibly of the same date. */
@@ -36,18 +36,18 @@ export class SeriesPoint {
   ) {}
 
   get date(): CalendarDate {
-    return this.entry.date;
+    return this.measurement.date;
   }
 
   get age(): ScoringAge {
-    return getScoringAge(this.context.child, this.date);
+    return getScoringAge(this.context.baby, this.date);
   }
 
   get score(): Score {
     return scoreValue({
       standardChoice: this.context.standardChoice,
       indicator: this.indicator,
-      sex: this.context.child.sex,
+      sex: this.context.baby.sex,
       ageDays: this.age.days,
       value: this.value,
     });
@@ -56,9 +56,9 @@ export class SeriesPoint {
 
 export type PointsByIndicator = Partial<Record<Indicator, SeriesPoint>>;
 
-/** An entry and its points. A date's BMI belongs to that date's last entry with height or weight. */
+/** A measurement and its points. A date's BMI belongs to that date's last measurement with height or weight. */
 export interface SeriesRow extends PointsByIndicator {
-  entry: GrowthEntry;
+  measurement: GrowthMeasurement;
 }
 
 /** All arrays ascend by date, then by creation time. */
@@ -72,7 +72,7 @@ export function computeBmi(weightKg: number, heightCm: number): number {
   return weightKg / (heightCm / 100) ** 2;
 }
 
-export function compareEntries(first: GrowthEntry, second: GrowthEntry): number {
+export function compareMeasurements(first: GrowthMeasurement, second: GrowthMeasurement): number {
   if (first.date !== second.date) return first.date < second.date ? -1 : 1;
   if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
   return 0;
@@ -85,35 +85,46 @@ function appendBmi({ context, points }: GrowthSeries, dateRows: SeriesRow[]): vo
   const row = dateRows.findLast((dateRow) => dateRow.weight ?? dateRow.height);
   if (!row || !weight || !height || weight.date !== height.date) return;
   const bmi = computeBmi(weight.value, height.value);
-  row.bmi = new SeriesPoint(context, 'bmi', row.entry, bmi, points.bmi.at(-1), { weight, height });
+  row.bmi = new SeriesPoint(context, 'bmi', row.measurement, bmi, points.bmi.at(-1), {
+    weight,
+    height,
+  });
   points.bmi.push(row.bmi);
 }
 
 /** The single source of values and scores for the header, logs, chart, trend and exports. */
 export function buildSeries(
-  child: Child,
-  entries: readonly GrowthEntry[],
+  baby: GrowthBaby,
+  measurements: readonly GrowthMeasurement[],
   standardChoice: StandardChoice,
 ): GrowthSeries {
-  const rows: SeriesRow[] = [...entries].sort(compareEntries).map((entry) => ({ entry }));
+  const rows: SeriesRow[] = [...measurements]
+    .sort(compareMeasurements)
+    .map((measurement) => ({ measurement }));
   const birthRow = rows.find(
-    ({ entry }) => entry.date === child.birthDate && entry.weightKg !== undefined,
+    ({ measurement }) => measurement.date === baby.birthDate && measurement.weightKg !== undefined,
   );
-  const context = { child, standardChoice, birthWeightEntry: birthRow?.entry };
+  const context = { baby, standardChoice, birthWeightMeasurement: birthRow?.measurement };
   const points: GrowthSeries['points'] = { weight: [], height: [], head: [], bmi: [] };
   const series = { context, rows, points };
 
   let dateStartIndex = 0;
   rows.forEach((row, rowIndex) => {
     for (const measure of MEASURES) {
-      const value = row.entry[MEASURE_KEYS[measure]];
+      const value = row.measurement[MEASURE_KEYS[measure]];
       if (value === undefined) continue;
-      const point = new SeriesPoint(context, measure, row.entry, value, points[measure].at(-1));
+      const point = new SeriesPoint(
+        context,
+        measure,
+        row.measurement,
+        value,
+        points[measure].at(-1),
+      );
       row[measure] = point;
       points[measure].push(point);
     }
     const nextIndex = rowIndex + 1;
-    if (rows[nextIndex]?.entry.date !== row.entry.date) {
+    if (rows[nextIndex]?.measurement.date !== row.measurement.date) {
       appendBmi(series, rows.slice(dateStartIndex, nextIndex));
       dateStartIndex = nextIndex;
     }
@@ -121,7 +132,7 @@ export function buildSeries(
   return series;
 }
 
-/** Keeps one point a date: that of the latest-created entry. */
+/** Keeps one point a date: that of the latest-created measurement. */
 export function selectDailyPoints(points: readonly SeriesPoint[]): SeriesPoint[] {
   return points.filter((point, index) => points[index + 1]?.date !== point.date);
 }
@@ -133,13 +144,13 @@ export function arePointsEqual(
 ): boolean {
   if (!first || !second) return first === second;
   return (
-    first.entry === second.entry &&
+    first.measurement === second.measurement &&
     first.indicator === second.indicator &&
     first.value === second.value &&
-    first.previous?.entry === second.previous?.entry &&
+    first.previous?.measurement === second.previous?.measurement &&
     first.previous?.value === second.previous?.value &&
-    first.context.child === second.context.child &&
+    first.context.baby === second.context.baby &&
     first.context.standardChoice === second.context.standardChoice &&
-    first.context.birthWeightEntry === second.context.birthWeightEntry
+    first.context.birthWeightMeasurement === second.context.birthWeightMeasurement
   );
 }

@@ -30,16 +30,16 @@ export interface MeasureValues {
 }
 
 /** The properties of a measurement that scoring depends on. */
-export interface GrowthEntry extends MeasureValues {
+export interface GrowthMeasurement extends MeasureValues {
   id: string;
   date: CalendarDate;
   note?: string;
-  /** ISO 8601 UTC timestamp; orders the entries of one date. */
+  /** ISO 8601 UTC timestamp; orders the measurements of one date. */
   createdAt: string;
 }
 
 /** The properties of a baby that scoring depends on. */
-export interface Child {
+export interface GrowthBaby {
   sex: Sex;
   birthDate: CalendarDate;
   gestationWeeks?: number;

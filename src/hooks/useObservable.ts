@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { ObservableValue } from '../services/observableValue';
+import type { ObservableValue } from '../controllers/observableValue';
 
 export function useObservable<Value>(observable: ObservableValue<Value>): Value {
   return useSyncExternalStore(observable.subscribe, observable.getValue);

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { useControllers } from '../contexts/ControllersContext';
+import type { RecordStore } from '../controllers/storage/recordStore';
 import type { Records } from '../records/records';
 import type { Settings } from '../records/schemas';
-import type { RecordStore } from '../services/recordStore';
 
 export function useRecordStore(): RecordStore {
   return useControllers().store;

@@ -1,21 +1,21 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
 import { ThemeContext } from '../contexts/ThemeContext';
+import { openRecords, type LoadStatus } from '../controllers/storage/openRecords';
 import { useAppFonts } from '../hooks/useAppFonts';
-import { useForegroundChange } from '../hooks/useForegroundChange';
 import { useObservable } from '../hooks/useObservable';
 import { useSetting } from '../hooks/useRecords';
 import { LockGate } from '../screens/Lock/LockGate';
 import { ErrorBoundary } from '../screens/Recovery/ErrorBoundary';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
-import { openRecords, type LoadStatus } from '../services/startup';
 import { RootNavigator } from './RootNavigator';
 
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
 export function AppRoot() {
   const { hideSplashScreen, setAppSwitcherPrivacy } = useServices();
-  const { store, snapshots, lock } = useControllers();
+  const { store, snapshots, lock, isForeground } = useControllers();
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
   const themeName = useSetting('theme');
   const areFontsReady = useAppFonts();
@@ -40,10 +40,12 @@ export function AppRoot() {
     if (isReady) hideSplashScreen();
   }, [hideSplashScreen, isReady]);
 
-  useForegroundChange((isForeground) => {
-    lock.handleForegroundChange(isForeground);
-    if (!isForeground) void snapshots.takeDueSnapshot();
-  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      isForeground.setValue(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [isForeground]);
 
   if (!isReady) return null;
   return (

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useReminderSync } from '../hooks/useReminderSync';
 import { useMeasurementEditor } from '../screens/MeasurementEditor/useMeasurementEditor';
 
 /** Opens the baby's editor when a reminder is tapped, waiting until the app is unlocked. */
@@ -32,7 +31,6 @@ function useReminderTaps(): void {
 /** Hosts the work that belongs to no screen. Mount it once the records have loaded. */
 export function BackgroundTasks() {
   const { files } = useServices();
-  useReminderSync();
   useReminderTaps();
   useEffect(() => {
     // Files that cannot be removed now are removed on the next launch.

@@ -1,37 +1,39 @@
 import { toCalendarDate, type CalendarDate } from '../growth/calendarDate';
-import { compareEntries } from '../growth/series';
+import { compareMeasurements } from '../growth/series';
 import { UserFacingError } from './errors';
 import { MAX_BABIES } from './limits';
 import { findBaby, getMeasurements, upsertById, type Records } from './records';
 import type { Baby, Measurement } from './schemas';
 
 /**
- * Splits the entries of the birth date. The first one is the birth entry if it was saved with the
+ * Splits the measurements of the birth date. The first one is the birth measurement if it was saved with the
  * baby or backdated. One that was logged for "today" on that date may be a later visit.
  */
-export function splitBirthDateEntries(baby: Baby, measurements: readonly Measurement[]) {
-  const entries = measurements.filter(({ date }) => date === baby.birthDate).sort(compareEntries);
+export function splitBirthDateMeasurements(baby: Baby, measurements: readonly Measurement[]) {
+  const entries = measurements
+    .filter(({ date }) => date === baby.birthDate)
+    .sort(compareMeasurements);
   const [first] = entries;
-  const hasBirthEntry =
+  const hasBirthMeasurement =
     first !== undefined &&
     (first.createdAt === baby.createdAt ||
       toCalendarDate(new Date(first.createdAt)) !== first.date);
-  return hasBirthEntry
-    ? { birthEntry: first, otherEntries: entries.slice(1) }
-    : { birthEntry: undefined, otherEntries: entries };
+  return hasBirthMeasurement
+    ? { birthMeasurement: first, otherMeasurements: entries.slice(1) }
+    : { birthMeasurement: undefined, otherMeasurements: entries };
 }
 
-/** Returns the ids of the birth entry and of the birth date's other entries in `chosenIds`. */
+/** Returns the ids of the birth measurement and of the birth date's other measurements in `chosenIds`. */
 function listMovedIds(
   baby: Baby,
   measurements: readonly Measurement[],
   chosenIds: readonly string[],
 ) {
-  const { birthEntry } = splitBirthDateEntries(baby, measurements);
-  return new Set(birthEntry ? [birthEntry.id, ...chosenIds] : chosenIds);
+  const { birthMeasurement } = splitBirthDateMeasurements(baby, measurements);
+  return new Set(birthMeasurement ? [birthMeasurement.id, ...chosenIds] : chosenIds);
 }
 
-/** Returns the earliest date of an entry that would stay behind, before `newBirthDate`. */
+/** Returns the earliest date of a measurement that would stay behind, before `newBirthDate`. */
 export function findBirthDateConflict(
   storedBaby: Baby,
   measurements: readonly Measurement[],
@@ -45,7 +47,7 @@ export function findBirthDateConflict(
     .sort()[0];
 }
 
-function moveBirthEntries(
+function moveBirthMeasurements(
   storedBaby: Baby,
   measurements: readonly Measurement[],
   { birthDate, updatedAt }: Baby,
@@ -57,12 +59,12 @@ function moveBirthEntries(
     throw new RangeError(`birthDate ${birthDate} is after a measurement dated ${conflictDate}`);
   }
   const movedIds = listMovedIds(storedBaby, measurements, chosenIds);
-  return measurements.map((entry) =>
-    movedIds.has(entry.id) ? { ...entry, date: birthDate, updatedAt } : entry,
+  return measurements.map((measurement) =>
+    movedIds.has(measurement.id) ? { ...measurement, date: birthDate, updatedAt } : measurement,
   );
 }
 
-/** Inserts or replaces `baby`. A new birth date takes the birth entry and `chosenIds` along. */
+/** Inserts or replaces `baby`. A new birth date takes the birth measurement and `chosenIds` along. */
 export function saveBaby(records: Records, baby: Baby, chosenIds: readonly string[] = []): Records {
   const storedBaby = findBaby(records, baby.id);
   if (!storedBaby && records.babies.length >= MAX_BABIES) {
@@ -71,7 +73,7 @@ export function saveBaby(records: Records, baby: Baby, chosenIds: readonly strin
     );
   }
   const measurements = storedBaby
-    ? moveBirthEntries(storedBaby, getMeasurements(records, baby.id), baby, chosenIds)
+    ? moveBirthMeasurements(storedBaby, getMeasurements(records, baby.id), baby, chosenIds)
     : [];
   return {
     ...records,

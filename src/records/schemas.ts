@@ -58,7 +58,10 @@ export const MeasurementSchema = v.pipe(
     createdAt: TimestampSchema,
     updatedAt: TimestampSchema,
   }),
-  v.check((entry) => hasAnyValue(entry), 'Expected at least one of weightKg, heightCm and headCm'),
+  v.check(
+    (measurement) => hasAnyValue(measurement),
+    'Expected at least one of weightKg, heightCm and headCm',
+  ),
 );
 export type Measurement = v.InferOutput<typeof MeasurementSchema>;
 

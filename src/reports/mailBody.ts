@@ -1,36 +1,31 @@
-import { INDICATOR_LABELS } from '../growth/labels';
 import type { SeriesRow } from '../growth/series';
 import { INDICATORS } from '../growth/types';
-import { renderEntryTable } from './entryTable';
+import { listAges } from '../text/ageText';
+import { INDICATOR_LABELS } from '../text/labels';
 import { html } from './html';
-import {
-  describeBirth,
-  describeScore,
-  listAges,
-  REPORT_FOOTNOTE,
-  type ReportInput,
-} from './reportText';
+import { renderMeasurementTable } from './measurementTable';
+import { describeBirth, describeScore, REPORT_FOOTNOTE, type ReportInput } from './reportText';
 
 /** Android passes the body in an intent, whose size is limited. */
-const MAX_BODY_ENTRIES = 100;
+const MAX_BODY_MEASUREMENTS = 100;
 
 function listIntroLines(input: ReportInput): string[] {
-  const isTruncated = input.series.rows.length > MAX_BODY_ENTRIES;
+  const isTruncated = input.series.rows.length > MAX_BODY_MEASUREMENTS;
   const scope = isTruncated
-    ? [`These are the latest ${MAX_BODY_ENTRIES} entries. The attached CSV has all of them.`]
+    ? [`These are the latest ${MAX_BODY_MEASUREMENTS} entries. The attached CSV has all of them.`]
     : [];
   return [`${input.baby.name}. ${describeBirth(input)}.`, ...scope];
 }
 
 export function createHtmlBody(input: ReportInput): string {
   const intro = listIntroLines(input).map((line) => html`<p>${line}</p>`);
-  const table = renderEntryTable(input.series.rows.slice(-MAX_BODY_ENTRIES), input);
+  const table = renderMeasurementTable(input.series.rows.slice(-MAX_BODY_MEASUREMENTS), input);
   return html`${intro}${table}
     <p>${REPORT_FOOTNOTE}</p>`.markup;
 }
 
-function formatEntryBlock(row: SeriesRow, { baby, formatter }: ReportInput): string {
-  const { date, note } = row.entry;
+function formatMeasurementBlock(row: SeriesRow, { baby, formatter }: ReportInput): string {
+  const { date, note } = row.measurement;
   const valueLines = INDICATORS.flatMap((indicator) => row[indicator] ?? []).map(
     (point) =>
       `${INDICATOR_LABELS[point.indicator]}: ${formatter.formatValue(point.indicator, point.value)} (${describeScore(point, formatter)})`,
@@ -39,10 +34,10 @@ function formatEntryBlock(row: SeriesRow, { baby, formatter }: ReportInput): str
   return [heading, ...valueLines, ...(note ? [`Note: ${note}`] : [])].join('\n  ');
 }
 
-/** One block for each entry, because columns do not align in a proportional font. */
+/** One block for each measurement, because columns do not align in a proportional font. */
 export function createPlainBody(input: ReportInput): string {
   const blocks = input.series.rows
-    .slice(-MAX_BODY_ENTRIES)
-    .map((row) => formatEntryBlock(row, input));
+    .slice(-MAX_BODY_MEASUREMENTS)
+    .map((row) => formatMeasurementBlock(row, input));
   return [...listIntroLines(input), ...blocks, REPORT_FOOTNOTE].join('\n\n');
 }

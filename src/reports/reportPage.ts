@@ -1,16 +1,17 @@
+import { getInitialWindow } from '../chart/ageWindow';
+import { computeChartGeometry, type ChartGeometry, type Size } from '../chart/geometry';
+import { buildChartModel, buildComplementModel, getDefaultStandard } from '../chart/model';
 import { getScoringAge } from '../growth/age';
-import { INDICATOR_LABELS } from '../growth/labels';
 import { getCoverage } from '../growth/reference';
 import { INDICATORS, type Indicator } from '../growth/types';
 import { UNIT_SYMBOLS } from '../growth/units';
 import { THEMES, type Theme } from '../styles/themes';
-import { getInitialWindow } from './chart/ageWindow';
-import { computeChartGeometry, type ChartGeometry, type Size } from './chart/geometry';
-import { buildChartModel, buildComplementModel, getDefaultStandard } from './chart/model';
-import { renderChartSvg } from './chart/svg';
-import { listPointLines, renderEntryTable } from './entryTable';
+import { listAges } from '../text/ageText';
+import { INDICATOR_LABELS } from '../text/labels';
+import { renderChartSvg } from './chartSvg';
 import { Html, html } from './html';
-import { describeBirth, listAges, REPORT_FOOTNOTE, type ReportInput } from './reportText';
+import { listPointLines, renderMeasurementTable } from './measurementTable';
+import { describeBirth, REPORT_FOOTNOTE, type ReportInput } from './reportText';
 
 const CHART_SIZE = { width: 350, height: 280 };
 
@@ -127,7 +128,7 @@ export function createReportPage(input: ReportInput): string {
         <p class="detail">${REPORT_FOOTNOTE}</p>
         ${renderComplementCharts(input, geometries)}
         <h2 class="new-page">All measurements</h2>
-        ${renderEntryTable(series.rows, input)}
+        ${renderMeasurementTable(series.rows, input)}
       </body>
     </html>`.markup;
 }

@@ -1,10 +1,10 @@
 import { DAYS_PER_WEEK } from '../growth/age';
-import { formatCorrectedAge, formatEntryAge, formatGestation } from '../growth/ageFormat';
 import type { CalendarDate } from '../growth/calendarDate';
-import type { Formatter } from '../growth/formatter';
-import { SEX_LABELS, STANDARD_TITLES } from '../growth/labels';
 import type { GrowthSeries, SeriesPoint } from '../growth/series';
 import type { Baby } from '../records/schemas';
+import { formatGestation } from '../text/ageText';
+import type { Formatter } from '../text/formatter';
+import { SEX_LABELS, STANDARD_TITLES } from '../text/labels';
 
 export interface ReportInput {
   baby: Baby;
@@ -21,14 +21,6 @@ export function describeBirth({ baby, formatter }: ReportInput): string {
   return gestationWeeks
     ? `${birth} at ${formatGestation(gestationWeeks * DAYS_PER_WEEK + gestationDays)}`
     : birth;
-}
-
-/** The actual age on `date`, followed by the corrected age where one is used. */
-export function listAges(baby: Baby, date: CalendarDate): string[] {
-  return [
-    formatEntryAge(baby.birthDate, date, 'short'),
-    formatCorrectedAge(baby, date, 'short'),
-  ].filter((age) => age !== undefined);
 }
 
 /** "P63.1 WHO", or the reason why `point` has no percentile. */

@@ -1,4 +1,17 @@
-import type { PlannedNotification } from '../records/reminderPlan';
+export type NotificationTrigger =
+  | { type: 'date'; date: Date }
+  | { type: 'daily'; hour: number; minute: number }
+  /** `dayOfWeek` is 0 for Sunday, as in `Date.getDay`. */
+  | { type: 'weekly'; dayOfWeek: number; hour: number; minute: number };
+
+export interface PlannedNotification {
+  /** Derived from the reminder's id, so planning again replaces the same notification. */
+  id: string;
+  babyId: string;
+  title: string;
+  body: string;
+  trigger: NotificationTrigger;
+}
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 

@@ -14,7 +14,7 @@ export const COLORS = {
   /** Controls that sit on the header gradient. */
   translucentCard: 'rgba(255, 255, 255, 0.6)',
   backdrop: 'rgba(26, 32, 44, 0.45)',
-  childLine: '#5B4B9E',
+  babyLine: '#5B4B9E',
   siblingLine: '#0B7269',
   tableHead: '#F4F0FF',
   good: '#1B6E45',

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { assessGrowth } from '../../src/growth/assessment';
-import { describeAssessment } from '../../src/growth/assessmentText';
 import { computeValueAtZScore, convertPercentileToZScore } from '../../src/growth/lms';
 import { getLms } from '../../src/growth/reference';
 import { MEASURE_KEYS } from '../../src/growth/types';
+import { describeAssessment } from '../../src/text/assessmentText';
 import { createSeries, PROPERTY_OPTIONS, SI_FORMATTER } from '../support/builders';
 
 /** A girl measured every 30 days from day 30, at each of `zScores` on WHO's curves. */

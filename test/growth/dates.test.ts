@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import { formatAge, formatCorrectedAge } from '../../src/growth/ageFormat';
 import {
   addDays,
   countDaysBetween,
@@ -7,6 +6,7 @@ import {
   toCalendarDate,
   toLocalNoon,
 } from '../../src/growth/calendarDate';
+import { formatAge, formatCorrectedAge } from '../../src/text/ageText';
 import { createBaby, PROPERTY_OPTIONS, SI_FORMATTER, TIME_ZONES } from '../support/builders';
 
 test('21:00 in Los Angeles is still the local date', () => {

@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { getCorrectionDays } from '../../src/growth/age';
 import { countDaysBetween } from '../../src/growth/calendarDate';
-import { explainPoint } from '../../src/growth/explanation';
 import { computeZScore } from '../../src/growth/lms';
 import { resolveStandard, scoreValue } from '../../src/growth/score';
+import { explainPoint } from '../../src/text/percentileText';
 import { createBaby, createSeries, SI_FORMATTER } from '../support/builders';
 
 const BOY = { sex: 'male' } as const;
@@ -57,10 +57,13 @@ test.each([
     'auto',
   ],
   ['P50.0', 'weight', { day: 91, weightKg: 4.6185 }, { ...PRETERM_BOY, gestationDays: 6 }, 'auto'],
-] as const)('%s for %s of %j, %j, on %s', (expected, indicator, entry, baby, standardChoice) => {
-  const [point] = createSeries([entry], baby, standardChoice).points[indicator];
-  expect(SI_FORMATTER.formatScore(point.score)).toBe(expected);
-});
+] as const)(
+  '%s for %s of %j, %j, on %s',
+  (expected, indicator, measurement, baby, standardChoice) => {
+    const [point] = createSeries([measurement], baby, standardChoice).points[indicator];
+    expect(SI_FORMATTER.formatScore(point.score)).toBe(expected);
+  },
+);
 
 test('an uncovered head size leaves the weight of the same entry scored', () => {
   const [row] = createSeries([{ day: 1461, weightKg: 16, headCm: 50 }], BOY, 'CDC').rows;

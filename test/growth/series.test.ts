@@ -1,11 +1,11 @@
+import { previewMeasurement, UNSAVED_MEASUREMENT } from '../../src/growth/measurementPreview';
+import { selectDailyPoints } from '../../src/growth/series';
+import { convertToSi } from '../../src/growth/units';
 import {
   describeBirthWeightChange,
   describeChange,
   describeWeeklyGain,
-} from '../../src/growth/changeText';
-import { previewEntry, UNSAVED_ENTRY } from '../../src/growth/entryPreview';
-import { selectDailyPoints } from '../../src/growth/series';
-import { convertToSi } from '../../src/growth/units';
+} from '../../src/text/changeText';
 import { createSeries, SI_FORMATTER, US_FORMATTER } from '../support/builders';
 
 const getValues = (points) => points.map((point) => point.value);
@@ -51,13 +51,16 @@ describe('previewEntry', () => {
   ]);
 
   test('finds the previous value in date order for a backdated entry', () => {
-    const { previousPoints } = previewEntry(series, { ...UNSAVED_ENTRY, date: '2026-01-20' });
+    const { previousPoints } = previewMeasurement(series, {
+      ...UNSAVED_MEASUREMENT,
+      date: '2026-01-20',
+    });
     expect(previousPoints.weight.value).toBe(3);
   });
 
   test('never uses the edited entry as its own previous value', () => {
-    const { previousPoints } = previewEntry(series, {
-      ...series.rows[1].entry,
+    const { previousPoints } = previewMeasurement(series, {
+      ...series.rows[1].measurement,
       date: '2026-01-30',
     });
     expect(previousPoints.weight.value).toBe(3);
@@ -65,12 +68,16 @@ describe('previewEntry', () => {
 
   test('gives the BMI that the log shows when a later entry replaces the weight', () => {
     const sameDaySeries = createSeries([{ heightCm: 70, weightKg: 8 }, { weightKg: 9 }]);
-    const { points } = previewEntry(sameDaySeries, sameDaySeries.rows[0].entry);
+    const { points } = previewMeasurement(sameDaySeries, sameDaySeries.rows[0].measurement);
     expect(points.bmi.value).toBeCloseTo(18.4, 1);
   });
 
   test('pairs a typed weight with a stored height of the same date', () => {
-    const { points } = previewEntry(series, { ...UNSAVED_ENTRY, date: '2026-01-25', weightKg: 4 });
+    const { points } = previewMeasurement(series, {
+      ...UNSAVED_MEASUREMENT,
+      date: '2026-01-25',
+      weightKg: 4,
+    });
     expect(points.bmi.value).toBe(16);
   });
 });

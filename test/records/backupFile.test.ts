@@ -4,7 +4,7 @@ import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { createBackupName, parseBackup, serializeBackup } from '../../src/records/backupFile';
 import { UserFacingError } from '../../src/records/errors';
 import { MAX_FILE_BYTES } from '../../src/records/limits';
-import { entrySpecsArbitrary } from '../support/arbitraries';
+import { measurementSpecsArbitrary } from '../support/arbitraries';
 import {
   createBaby,
   createRecords,
@@ -32,8 +32,8 @@ test('a backup restores the same records in any time zone', () => {
   const timeZoneArbitrary = fc.constantFrom(...TIME_ZONES);
   fc.assert(
     fc.property(
-      entrySpecsArbitrary,
-      entrySpecsArbitrary,
+      measurementSpecsArbitrary,
+      measurementSpecsArbitrary,
       timeZoneArbitrary,
       timeZoneArbitrary,
       (specs, siblingSpecs, backupZone, restoreZone) => {

@@ -1,10 +1,10 @@
 import { deleteBaby, saveBaby } from '../../src/records/babyChanges';
-import { createBabyDraft, validateBabyDraft } from '../../src/records/babyDraft';
 import { saveMeasurement } from '../../src/records/measurementChanges';
 import { EMPTY_RECORDS, getMeasurements } from '../../src/records/records';
+import { createBabyDraft, validateBabyDraft } from '../../src/screens/BabyEditor/babyDraft';
 import {
   createBaby,
-  createEntry,
+  createMeasurement,
   createRecords,
   createReminder,
   createWeighings,
@@ -36,7 +36,7 @@ test('a corrected birth date moves the birth entry', () => {
 
 describe('with a second entry on the birth date', () => {
   const sameDayRecords = createRecords([[baby, [{ weightKg: 3.3 }, { weightKg: 3.9 }]]]);
-  const [, secondEntry] = getMeasurements(sameDayRecords, baby.id);
+  const [, secondMeasurement] = getMeasurements(sameDayRecords, baby.id);
   const correctBirthDate = (storedRecords, chosenIds) =>
     getMeasurements(
       saveBaby(storedRecords, { ...baby, birthDate: '2025-12-20' }, chosenIds),
@@ -48,7 +48,7 @@ describe('with a second entry on the birth date', () => {
   });
 
   test('the parent can move that entry too', () => {
-    expect(correctBirthDate(sameDayRecords, [secondEntry.id])).toEqual([
+    expect(correctBirthDate(sameDayRecords, [secondMeasurement.id])).toEqual([
       '2025-12-20',
       '2025-12-20',
     ]);
@@ -90,16 +90,16 @@ test('deleting a baby deletes its entries and reminders', () => {
 
 test('moving an entry removes it from the previous baby', () => {
   const twin = createBaby();
-  const movedEntry = { ...getMeasurements(records, baby.id)[0], babyId: twin.id };
-  const changed = saveMeasurement(saveBaby(records, twin), movedEntry, baby.id);
+  const movedMeasurement = { ...getMeasurements(records, baby.id)[0], babyId: twin.id };
+  const changed = saveMeasurement(saveBaby(records, twin), movedMeasurement, baby.id);
   expect(changed.measurementsByBaby).toEqual({
     [baby.id]: getMeasurements(records, baby.id).slice(1),
-    [twin.id]: [movedEntry],
+    [twin.id]: [movedMeasurement],
   });
 });
 
 test('an entry for a deleted baby is refused', () => {
-  expect(() => saveMeasurement(EMPTY_RECORDS, createEntry(baby, { weightKg: 3 }))).toThrow(
+  expect(() => saveMeasurement(EMPTY_RECORDS, createMeasurement(baby, { weightKg: 3 }))).toThrow(
     'deleted',
   );
 });
@@ -111,7 +111,7 @@ test('the 51st baby is refused', () => {
 
 test('the 20,001st entry is refused', () => {
   const fullRecords = createRecords([[baby, createWeighings(20_000)]]);
-  expect(() => saveMeasurement(fullRecords, createEntry(baby, { weightKg: 3 }))).toThrow(
+  expect(() => saveMeasurement(fullRecords, createMeasurement(baby, { weightKg: 3 }))).toThrow(
     'up to 20,000 entries',
   );
 });

@@ -5,7 +5,7 @@ import { createSeries, createWeighings, SI_FORMATTER } from '../support/builders
 
 function createInput(specs, babyOverrides = {}) {
   const series = createSeries(specs, babyOverrides);
-  return { baby: series.context.child, series, formatter: SI_FORMATTER, today: '2027-01-08' };
+  return { baby: series.context.baby, series, formatter: SI_FORMATTER, today: '2027-01-08' };
 }
 
 const PRETERM_INPUT = createInput([{ day: 91, weightKg: 4.367 }], {

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { PasscodeLock } from '../../src/services/passcodeLock';
+import { PasscodeLock } from '../../src/controllers/lock/passcodeLock';
 import { createBaby, createRecords } from '../support/builders';
 import {
   advanceTime,

@@ -4,7 +4,7 @@ import {
   advanceTime,
   createSeededServices,
   pressControl,
-  readStoredEntries,
+  readStoredMeasurements,
   renderApp,
   typeText,
 } from '../support/renderApp';
@@ -34,14 +34,14 @@ describe('by type', () => {
   test('deleting a head size keeps the rest of the visit', async () => {
     const services = await openLog([visit], { logGrouping: 'type' });
     await deleteRow(HEAD_ROW_INDEX);
-    const [{ date, weightKg, heightCm, headCm, note }] = await readStoredEntries(services);
+    const [{ date, weightKg, heightCm, headCm, note }] = await readStoredMeasurements(services);
     expect({ date, weightKg, heightCm, headCm, note }).toEqual({ ...visit, headCm: undefined });
   });
 
   test('deleting the last value deletes the entry', async () => {
     const services = await openLog([{ weightKg: 3.3 }], { logGrouping: 'type' });
     await deleteRow(0);
-    expect(await readStoredEntries(services)).toEqual([]);
+    expect(await readStoredMeasurements(services)).toEqual([]);
   });
 
   test('a BMI cannot be deleted', async () => {
@@ -58,7 +58,7 @@ describe('editing an entry', () => {
     { date: '2027-01-01', weightKg: 8.4 },
   ];
 
-  async function editOlderEntry(label, text) {
+  async function editOlderMeasurement(label, text) {
     await pressControl(/^Entry: Fri, Dec 25/);
     typeText(label, text);
     await pressControl('Save');
@@ -66,21 +66,21 @@ describe('editing an entry', () => {
 
   test('updates its own row', async () => {
     await openLog(specs);
-    await editOlderEntry('Note', 'Clinic');
+    await editOlderMeasurement('Note', 'Clinic');
     expect(screen.getAllByTestId('log-row')[1]).toHaveTextContent(/Clinic/);
   });
 
   test('updates the change in the next row', async () => {
     await openLog(specs);
-    await editOlderEntry('Weight', '8.1');
+    await editOlderMeasurement('Weight', '8.1');
     expect(screen.getAllByTestId('log-row')[0]).toHaveTextContent(/\+300 g/);
   });
 
   test('keeps its createdAt', async () => {
     const services = await openLog(specs);
-    const [{ createdAt }] = await readStoredEntries(services);
-    await editOlderEntry('Weight', '8.1');
-    expect((await readStoredEntries(services))[0]).toMatchObject({ weightKg: 8.1, createdAt });
+    const [{ createdAt }] = await readStoredMeasurements(services);
+    await editOlderMeasurement('Weight', '8.1');
+    expect((await readStoredMeasurements(services))[0]).toMatchObject({ weightKg: 8.1, createdAt });
   });
 });
 

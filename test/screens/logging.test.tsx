@@ -5,7 +5,7 @@ import {
   advanceTime,
   createSeededServices,
   pressControl,
-  readStoredEntries,
+  readStoredMeasurements,
   renderApp,
   typeText,
 } from '../support/renderApp';
@@ -39,7 +39,7 @@ describe('a new measurement', () => {
     typeText('Weight', '8,6');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await pressControl('Save');
-    expect((await readStoredEntries(services)).slice(1)).toMatchObject([
+    expect((await readStoredMeasurements(services)).slice(1)).toMatchObject([
       { date: '2027-01-08', weightKg: 8.6 },
     ]);
   });
@@ -57,7 +57,7 @@ describe('a new measurement', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await advanceTime(50);
     await performBackAction(sheet);
-    expect(await readStoredEntries(services)).toHaveLength(2);
+    expect(await readStoredMeasurements(services)).toHaveLength(2);
     expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 
@@ -109,7 +109,7 @@ describe('a screen reader', () => {
 
   test('can delete a row', async () => {
     await performAction(screen.getByLabelText(/^Entry: /), 'delete');
-    expect(await readStoredEntries(services)).toEqual([]);
+    expect(await readStoredMeasurements(services)).toEqual([]);
   });
 
   test('can step to a point of the chart', async () => {

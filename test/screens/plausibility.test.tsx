@@ -3,7 +3,7 @@ import { createBaby, createRecords } from '../support/builders';
 import {
   createSeededServices,
   pressControl,
-  readStoredEntries,
+  readStoredMeasurements,
   renderApp,
   typeText,
 } from '../support/renderApp';
@@ -21,7 +21,9 @@ test.each([
   typeText('Weight', '7.5');
   await pressControl('Save');
   await pressControl(buttonName);
-  expect(await readStoredEntries(services)).toMatchObject([{ weightKg: expect.closeTo(expected) }]);
+  expect(await readStoredMeasurements(services)).toMatchObject([
+    { weightKg: expect.closeTo(expected) },
+  ]);
 });
 
 test('a gain of over 20% on the same curve is called usual', async () => {

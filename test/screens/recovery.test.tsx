@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { Formatter } from '../../src/growth/formatter';
+import { readStoredRecords } from '../../src/controllers/storage/readStoredRecords';
 import { serializeBackup } from '../../src/records/backupFile';
 import { ROOT_KEY } from '../../src/records/storageFormat';
-import { readStoredRecords } from '../../src/services/readStoredRecords';
+import { Formatter } from '../../src/text/formatter';
 import { createBaby, createRecords, createWeighings } from '../support/builders';
 import {
   advanceTime,
   createSeededServices,
   pressControl,
-  readStoredEntries,
+  readStoredMeasurements,
   renderApp,
 } from '../support/renderApp';
 
@@ -38,7 +38,7 @@ test('the readable entries can be kept when one chunk is lost', async () => {
   await services.storage.multiRemove([(await readStoredRecords(services.storage)).chunks[1].key]);
   await renderApp(services);
   await pressControl(/^Recover my records.*1 entry can’t be recovered/s);
-  expect(await readStoredEntries(services)).toHaveLength(250);
+  expect(await readStoredMeasurements(services)).toHaveLength(250);
 });
 
 test('a backup in a connected Dropbox can be restored', async () => {
@@ -52,7 +52,7 @@ test('a backup in a connected Dropbox can be restored', async () => {
   await renderApp(services);
   await pressControl(/Restore · 1 kB/);
   await pressControl('Restore');
-  expect(await readStoredEntries(services)).toHaveLength(2);
+  expect(await readStoredMeasurements(services)).toHaveLength(2);
 });
 
 test('records from a newer version cannot be erased', async () => {

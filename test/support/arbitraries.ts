@@ -10,8 +10,8 @@ const noteArbitrary = fc
   .string({ unit: fc.constantFrom(...'ab1 é重👶=+-@\'",;\n\t<&\\'), maxLength: 12 })
   .map(normalizeNote);
 
-/** Entries crowd onto a few dates, so that repeats of a date are common. */
-export const entrySpecsArbitrary = fc.array(
+/** Measurements crowd onto a few dates, so that repeats of a date are common. */
+export const measurementSpecsArbitrary = fc.array(
   fc
     .record({
       day: fc.constantFrom(0, 1, 90, 300),

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '../../src/growth/calendarDate';
-import { Formatter } from '../../src/growth/formatter';
 import { getLms } from '../../src/growth/reference';
 import { buildSeries } from '../../src/growth/series';
 import type { Indicator, Sex, Standard, StandardChoice } from '../../src/growth/types';
 import { EMPTY_RECORDS, type Records } from '../../src/records/records';
 import type { Baby, Measurement, Reminder, Settings } from '../../src/records/schemas';
+import { Formatter } from '../../src/text/formatter';
 
 const TIMESTAMP = '2026-01-01T00:00:00.000Z';
 
@@ -39,9 +39,12 @@ export function createBaby(overrides: Partial<Baby> = {}): Baby {
 }
 
 /** `day` is the age in days; `date` takes precedence over it. */
-export type EntrySpec = Partial<Measurement> & { day?: number };
+export type MeasurementSpec = Partial<Measurement> & { day?: number };
 
-export function createEntry(baby: Baby, { day = 0, ...overrides }: EntrySpec): Measurement {
+export function createMeasurement(
+  baby: Baby,
+  { day = 0, ...overrides }: MeasurementSpec,
+): Measurement {
   return {
     id: randomUUID(),
     babyId: baby.id,
@@ -65,13 +68,13 @@ export function createReminder(baby: Baby, overrides: Partial<Reminder> = {}): R
 }
 
 export function createRecords(
-  logs: [Baby, EntrySpec[]][],
+  logs: [Baby, MeasurementSpec[]][],
   { reminders = [], ...settings }: Partial<Settings> & { reminders?: Reminder[] } = {},
 ): Records {
   return {
     babies: logs.map(([baby]) => baby),
     measurementsByBaby: Object.fromEntries(
-      logs.map(([baby, specs]) => [baby.id, specs.map((spec) => createEntry(baby, spec))]),
+      logs.map(([baby, specs]) => [baby.id, specs.map((spec) => createMeasurement(baby, spec))]),
     ),
     reminders,
     settings: { ...EMPTY_RECORDS.settings, ...settings },
@@ -79,19 +82,19 @@ export function createRecords(
 }
 
 export function createSeries(
-  specs: EntrySpec[],
+  specs: MeasurementSpec[],
   babyOverrides: Partial<Baby> = {},
   standardChoice: StandardChoice = 'auto',
 ) {
   const baby = createBaby(babyOverrides);
   return buildSeries(
     baby,
-    specs.map((spec) => createEntry(baby, spec)),
+    specs.map((spec) => createMeasurement(baby, spec)),
     standardChoice,
   );
 }
 
-export function createWeighings(count: number, note?: string): EntrySpec[] {
+export function createWeighings(count: number, note?: string): MeasurementSpec[] {
   return Array.from({ length: count }, (_, index) => ({
     day: index % 300,
     weightKg: 3 + index / 10_000,

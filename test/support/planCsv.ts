@@ -1,6 +1,6 @@
-import { detectColumnRoles } from '../../src/records/csv/columns';
-import { planImport } from '../../src/records/csv/importPlan';
-import { parseTable } from '../../src/records/csv/table';
+import { detectColumnRoles } from '../../src/csv/columns';
+import { planImport } from '../../src/csv/importPlan';
+import { parseTable } from '../../src/csv/table';
 import { createBaby, SI_FORMATTER } from './builders';
 
 export function planCsv(text: string, { roles = undefined, answers = {}, ...target } = {}) {

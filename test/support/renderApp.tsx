@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../App';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
+import { readStoredRecords } from '../../src/controllers/storage/readStoredRecords';
 import type { Records } from '../../src/records/records';
-import { readStoredRecords } from '../../src/services/readStoredRecords';
 import { createTestServices } from './testServices';
 
 const appStateListeners = new Set<(state: string) => void>();
@@ -42,6 +42,6 @@ export function typeText(label: string, text: string) {
 export const setAppState = (state: string) =>
   act(async () => appStateListeners.forEach((listener) => listener(state)));
 
-export async function readStoredEntries({ storage }) {
+export async function readStoredMeasurements({ storage }) {
   return Object.values((await readStoredRecords(storage)).records.measurementsByBaby).flat();
 }

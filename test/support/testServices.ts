@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createMemoryDocuments } from '../../dev/standIns/documents';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createStandInSecureStorage } from '../../dev/standIns/secureStorage';
-import type { PlannedNotification } from '../../src/records/reminderPlan';
+import type { PlannedNotification } from '../../src/services/reminderScheduler';
 import type { Services } from '../../src/services/services';
 
 export function createTestScheduler() {

@@ -2,13 +2,11 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { INDICATOR_LABELS } from '../../growth/labels';
 import type { PointsByIndicator } from '../../growth/series';
 import { MEASURE_KEYS, MEASURES, type Measure } from '../../growth/types';
-import { hasOuncesInput, toggleFraction } from '../../records/fieldDraft';
-import { describeEquivalent } from '../../records/fieldParsing';
 import { COLORS } from '../../styles/themes';
 import { SPACING } from '../../styles/tokens';
+import { INDICATOR_LABELS } from '../../text/labels';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
@@ -16,6 +14,8 @@ import { INDICATOR_ICONS } from '../Icon';
 import { IconTile } from '../IconTile';
 import { PercentileBadge } from '../PercentileBadge';
 import { ResponsiveRow } from '../ResponsiveRow';
+import { hasOuncesInput, toggleFraction } from './fieldDraft';
+import { describeEquivalent } from './fieldParsing';
 import { FractionKeys } from './FractionKeys';
 import { MeasureInput } from './MeasureInput';
 import type { MeasureFieldsState } from './useMeasureFields';
@@ -67,7 +67,7 @@ export function MeasureFields({
 }: MeasureFieldsProps) {
   const { isNarrow, hasLargeText } = useDisplay();
   const [activeMeasure, setActiveMeasure] = useState<Measure>('weight');
-  const hasRoomForIcons = !isNarrow && !hasOuncesInput(fields.drafts.weight);
+  const hasSpaceForIcons = !isNarrow && !hasOuncesInput(fields.drafts.weight);
 
   function activateMeasure(measure: Measure) {
     if (measure === activeMeasure) return;
@@ -84,7 +84,7 @@ export function MeasureFields({
     return (
       <View key={measure} style={[styles.field, !isWeight && styles.dividedField]}>
         <ResponsiveRow>
-          {hasRoomForIcons && <IconTile name={INDICATOR_ICONS[measure]} />}
+          {hasSpaceForIcons && <IconTile name={INDICATOR_ICONS[measure]} />}
           <View style={styles.label}>
             <View style={styles.title}>
               <AppText weight="semibold">{INDICATOR_LABELS[measure]}</AppText>

@@ -2,17 +2,12 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { INDICATOR_LABELS, INDICATOR_NOUNS } from '../../growth/labels';
 import { getOtherUnitSystem } from '../../growth/types';
 import { UNIT_SYMBOLS } from '../../growth/units';
-import {
-  editFieldDraft,
-  hasOuncesInput,
-  toggleFieldUnits,
-  type FieldDraft,
-} from '../../records/fieldDraft';
 import { SPACING } from '../../styles/tokens';
+import { INDICATOR_LABELS, INDICATOR_NOUNS } from '../../text/labels';
 import { useFieldStyles } from '../TextField';
+import { editFieldDraft, hasOuncesInput, toggleFieldUnits, type FieldDraft } from './fieldDraft';
 import { NumberInput, UnitButton } from './NumberInput';
 
 interface MeasureInputProps {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { MEASURE_KEYS, MEASURES, type Measure, type MeasureValues } from '../../growth/types';
-import { createFieldDrafts, editFieldDraft, type FieldDraft } from '../../records/fieldDraft';
-import { parseField } from '../../records/fieldParsing';
+import { createFieldDrafts, editFieldDraft, type FieldDraft } from './fieldDraft';
+import { parseField } from './fieldParsing';
 
 /** Holds the weight, height and head inputs, and the SI values parsed from them. */
 export function useMeasureFields(storedValues: MeasureValues = {}) {

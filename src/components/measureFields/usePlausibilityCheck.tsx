@@ -1,9 +1,9 @@
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { Formatter } from '../../growth/formatter';
 import { checkPlausibility, type PlausibilityWarning } from '../../growth/plausibility';
-import { describeWarning } from '../../growth/plausibilityText';
 import type { PointsByIndicator, SeriesPoint } from '../../growth/series';
 import { MEASURE_KEYS, type Measure, type MeasureValues } from '../../growth/types';
+import type { Formatter } from '../../text/formatter';
+import { describeWarning } from '../../text/plausibilityText';
 import { AppText } from '../AppText';
 import { useChoice, type Choice } from '../ConfirmDialog';
 import { FactList } from '../FactList';

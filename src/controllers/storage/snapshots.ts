@@ -2,10 +2,10 @@ import { deleteBaby } from '../../records/babyChanges';
 import type { Backup } from '../../records/backupFile';
 import { differOnlyInSettings, EMPTY_RECORDS, type Records } from '../../records/records';
 import type { DocumentStorage } from '../../services/documentStorage';
-import { ObservableValue } from '../../services/observableValue';
-import { RecordStore } from '../../services/recordStore';
-import { TaskQueue } from '../../services/taskQueue';
+import { ObservableValue } from '../observableValue';
+import { TaskQueue } from '../taskQueue';
 import { completeErasures, requestErasure } from './babyErasure';
+import { RecordStore } from './recordStore';
 import { SnapshotFiles, type Snapshot } from './snapshotFiles';
 import type { SnapshotKind } from './snapshotNames';
 
@@ -25,6 +25,7 @@ export class Snapshots {
   constructor(
     private readonly documents: DocumentStorage,
     private readonly store: RecordStore,
+    isForeground: ObservableValue<boolean>,
   ) {
     this.files = new SnapshotFiles(documents);
     store.subscribeToCommits((previous, next) => {
@@ -32,6 +33,9 @@ export class Snapshots {
       this.isSnapshotDue = true;
       clearTimeout(this.timer);
       this.timer = setTimeout(() => void this.takeDueSnapshot(), SNAPSHOT_DELAY_MS);
+    });
+    isForeground.subscribe(() => {
+      if (!isForeground.getValue()) void this.takeDueSnapshot();
     });
   }
 

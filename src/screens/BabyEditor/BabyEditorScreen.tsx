@@ -18,11 +18,11 @@ import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
 import { useControllers } from '../../contexts/ControllersContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
-import { formatEntryCount } from '../../growth/labels';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSetting } from '../../hooks/useRecords';
-import { getDraftTheme } from '../../records/babyDraft';
 import type { Baby } from '../../records/schemas';
+import { formatMeasurementCount } from '../../text/labels';
+import { getDraftTheme } from './babyDraft';
 import { BirthDateSection } from './BirthDateSection';
 import { GestationSection } from './GestationSection';
 import { useBabyForm } from './useBabyForm';
@@ -61,7 +61,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   async function deleteAndLeave({ id, name }: Baby) {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
-      message: `This also deletes ${formatEntryCount(form.measurements.length)} and any reminders, and erases ${name} from every snapshot on this phone. It can’t be undone.`,
+      message: `This also deletes ${formatMeasurementCount(form.measurements.length)} and any reminders, and erases ${name} from every snapshot on this phone. It can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

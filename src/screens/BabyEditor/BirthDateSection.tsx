@@ -8,8 +8,8 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useToday } from '../../contexts/TodayContext';
 import { useRecords } from '../../hooks/useRecords';
-import { getBirthDraft } from '../../records/babyDraft';
-import { BirthDateEntries } from './BirthDateEntries';
+import { getBirthDraft } from './babyDraft';
+import { BirthDateMeasurements } from './BirthDateMeasurements';
 import type { BabyForm } from './useBabyForm';
 
 export function BirthDateSection({ form }: { form: BabyForm }) {
@@ -45,7 +45,7 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
         onPress={chooseBirthDate}
       />
       <ErrorText message={form.errors.birthDate} />
-      <BirthDateEntries form={form} />
+      <BirthDateMeasurements form={form} />
       {!form.storedBaby && babies.length > 0 && (
         <Button
           label="Twin of…"

@@ -5,8 +5,8 @@ import { ListRow } from '../../components/ListRow';
 import { ResponsiveRow } from '../../components/ResponsiveRow';
 import { Section } from '../../components/Section';
 import { Toggle } from '../../components/Toggle';
-import { isDraftPreterm } from '../../records/babyDraft';
 import { SPACING } from '../../styles/tokens';
+import { isDraftPreterm } from './babyDraft';
 import type { BabyForm } from './useBabyForm';
 
 export function GestationSection({ form: { draft, updateDraft, errors } }: { form: BabyForm }) {

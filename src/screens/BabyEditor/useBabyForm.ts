@@ -4,20 +4,15 @@ import { usePlausibilityCheck } from '../../components/measureFields/usePlausibi
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
-import { previewEntry } from '../../growth/entryPreview';
+import { previewMeasurement } from '../../growth/measurementPreview';
 import { buildSeries } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
 import { useRecords, useRecordStore } from '../../hooks/useRecords';
 import { saveBaby } from '../../records/babyChanges';
-import {
-  createBabyDraft,
-  validateBabyDraft,
-  type BabyDraft,
-  type BabyErrors,
-} from '../../records/babyDraft';
 import { saveMeasurement } from '../../records/measurementChanges';
 import { findBaby, getMeasurements } from '../../records/records';
 import { hasAnyValue } from '../../records/schemas';
+import { createBabyDraft, validateBabyDraft, type BabyDraft, type BabyErrors } from './babyDraft';
 
 /** The Baby Editor's input and its save. Without `babyId` it adds a baby. */
 export function useBabyForm(babyId: string | undefined) {
@@ -59,7 +54,7 @@ export function useBabyForm(babyId: string | undefined) {
       createdAt: storedBaby?.createdAt ?? now,
       updatedAt: now,
     };
-    const birthEntry = {
+    const birthMeasurement = {
       id: createId(),
       babyId: baby.id,
       date: baby.birthDate,
@@ -67,14 +62,14 @@ export function useBabyForm(babyId: string | undefined) {
       createdAt: now,
       updatedAt: now,
     };
-    const { points } = previewEntry(buildSeries(baby, [], 'auto'), birthEntry);
+    const { points } = previewMeasurement(buildSeries(baby, [], 'auto'), birthMeasurement);
     const birthValues = await confirmValues(points, birthFields, MEASURES);
     if (!birthValues) return undefined;
 
     await store.commitChange((records) => {
-      const recordsWithBaby = saveBaby(records, baby, draft.movedEntryIds);
-      return hasAnyValue(birthEntry)
-        ? saveMeasurement(recordsWithBaby, { ...birthEntry, ...birthValues })
+      const recordsWithBaby = saveBaby(records, baby, draft.movedMeasurementIds);
+      return hasAnyValue(birthMeasurement)
+        ? saveMeasurement(recordsWithBaby, { ...birthMeasurement, ...birthValues })
         : recordsWithBaby;
     });
     haptics.playFeedback('success');

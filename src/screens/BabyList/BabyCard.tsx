@@ -11,13 +11,13 @@ import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
-import { formatAge } from '../../growth/ageFormat';
-import { INDICATOR_LABELS } from '../../growth/labels';
-import { describeNewestDate, describeOlderDate } from '../../growth/latestValueText';
 import { MEASURES } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
+import { formatAge } from '../../text/ageText';
+import { INDICATOR_LABELS } from '../../text/labels';
+import { describeNewestDate, describeOlderDate } from '../../text/latestValueText';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 
 export function BabyCard({ baby }: { baby: Baby }) {

@@ -13,7 +13,7 @@ import type { Backup } from '../../records/backupFile';
 import type { Records } from '../../records/records';
 import { summarizeRecords } from '../../records/summary';
 import { SPACING } from '../../styles/tokens';
-import { describeRecords } from './backupText';
+import { describeRecords } from '../../text/recordsText';
 
 function RecordsSummaryRow({ title, records }: { title: string; records: Records }) {
   return (

@@ -10,7 +10,7 @@ import type { Snapshot } from '../../controllers/storage/snapshotFiles';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useObservable } from '../../hooks/useObservable';
 import { UserFacingError } from '../../records/errors';
-import { describeRecords } from './backupText';
+import { describeRecords } from '../../text/recordsText';
 import type { RequestRestore } from './useRestore';
 
 export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {

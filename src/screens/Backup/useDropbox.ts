@@ -1,18 +1,18 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useRecords } from '../../hooks/useRecords';
-import { createBackupName, parseBackup, serializeBackup } from '../../records/backupFile';
-import { getUserMessage } from '../../records/errors';
 import {
   computeContentHash,
   readBackupMeta,
   writeBackupMeta,
   type BackupMeta,
-} from '../../services/backupMeta';
+} from '../../controllers/backup/backupMeta';
+import { assertFileSize } from '../../controllers/incomingFile';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useRecords } from '../../hooks/useRecords';
+import { createBackupName, parseBackup, serializeBackup } from '../../records/backupFile';
+import { getUserMessage } from '../../records/errors';
 import type { BackupStore, RemoteBackup } from '../../services/backupStore';
-import { assertFileSize } from '../../services/files';
 import type { RequestRestore } from './useRestore';
 
 interface Connection {

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { readFileText } from '../../controllers/incomingFile';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { NOT_A_BACKUP_MESSAGE, parseBackup, type Backup } from '../../records/backupFile';
 import type { Records } from '../../records/records';
-import { readFileText } from '../../services/files';
 import { RestoreDialog } from './RestoreDialog';
 
 export type RequestRestore = (loadBackup: () => Promise<Backup>) => void;

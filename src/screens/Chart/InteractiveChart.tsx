@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { getInitialWindow } from '../../chart/ageWindow';
+import { describeChartPoint, summarizeChart } from '../../chart/description';
+import { computeChartGeometry, type Size } from '../../chart/geometry';
+import type { AgeWindow, ChartModel, ChartPoint } from '../../chart/model';
 import { ChartCanvas } from '../../components/ChartCanvas';
 import { IconButton } from '../../components/IconButton';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { getInitialWindow } from '../../reports/chart/ageWindow';
-import { describeChartPoint, summarizeChart } from '../../reports/chart/description';
-import { computeChartGeometry, type Size } from '../../reports/chart/geometry';
-import type { AgeWindow, ChartModel, ChartPoint } from '../../reports/chart/model';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 import { PointTooltip } from './PointTooltip';
 import { useChartGesture } from './useChartGesture';
@@ -28,7 +28,7 @@ export function InteractiveChart({ model, size, currentAgeDays }: InteractiveCha
   const [adjustedWindow, setAdjustedWindow] = useState<AgeWindow>();
   const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
 
-  // Another measure, standard or set of entries is framed afresh.
+  // Another measure, standard or set of measurements is framed afresh.
   const [renderedModel, setRenderedModel] = useState(model);
   if (renderedModel !== model) {
     setRenderedModel(model);
@@ -55,7 +55,7 @@ export function InteractiveChart({ model, size, currentAgeDays }: InteractiveCha
     setWindow: setAdjustedWindow,
     selectPoint: setSelectedPoint,
   });
-  const selectedPosition = geometry.childLine.find(
+  const selectedPosition = geometry.babyLine.find(
     ({ point, isVisible }) => isVisible && point === selectedPoint,
   );
   const description = selectedPoint && describeChartPoint(model, selectedPoint, formatter);
@@ -102,7 +102,7 @@ export function InteractiveChart({ model, size, currentAgeDays }: InteractiveCha
           position={selectedPosition}
           chartSize={size}
           description={description}
-          onEdit={() => openEditor(baby.id, selectedPosition.point.source.entry.id)}
+          onEdit={() => openEditor(baby.id, selectedPosition.point.source.measurement.id)}
         />
       )}
     </>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import type { Position, Size } from '../../chart/geometry';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { Position, Size } from '../../reports/chart/geometry';
 import { COLORS } from '../../styles/themes';
 import { RADII, RAISED_SHADOW, SPACING } from '../../styles/tokens';
 

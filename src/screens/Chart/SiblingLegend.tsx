@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   },
   item: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
-  solidSwatch: { width: 18, height: 3, backgroundColor: COLORS.childLine },
+  solidSwatch: { width: 18, height: 3, backgroundColor: COLORS.babyLine },
   dash: { width: 7, height: 2, backgroundColor: COLORS.siblingLine },
 });

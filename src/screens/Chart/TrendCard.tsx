@@ -8,8 +8,8 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
 import type { Assessment } from '../../growth/assessment';
-import { describeAssessment } from '../../growth/assessmentText';
 import { RADII, SPACING } from '../../styles/tokens';
+import { describeAssessment } from '../../text/assessmentText';
 
 const HEADLINE_COLORS = { onCurve: 'good', neutral: 'ink', review: 'notice' } as const;
 const CHANGE_ICONS = {

@@ -1,8 +1,8 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { panWindow, zoomWindow } from '../../reports/chart/ageWindow';
-import { findNearestPoint, type ChartGeometry } from '../../reports/chart/geometry';
-import type { AgeWindow, ChartPoint } from '../../reports/chart/model';
+import { panWindow, zoomWindow } from '../../chart/ageWindow';
+import { findNearestPoint, type ChartGeometry } from '../../chart/geometry';
+import type { AgeWindow, ChartPoint } from '../../chart/model';
 
 const PAN_ACTIVATION_DISTANCE = 8;
 const TAP_RADIUS = 32;

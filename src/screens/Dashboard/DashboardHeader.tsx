@@ -5,7 +5,7 @@ import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { SPACING } from '../../styles/tokens';
 import { SettingsButton } from '../Settings/SettingsButton';
-import { ChildPill } from './ChildPill';
+import { BabyPill } from './BabyPill';
 import { LatestValues } from './LatestValues';
 
 export const DashboardHeader = memo(function DashboardHeader() {
@@ -19,7 +19,7 @@ export const DashboardHeader = memo(function DashboardHeader() {
           variant="header"
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />
-        <ChildPill />
+        <BabyPill />
         <SettingsButton />
       </View>
       <LatestValues />

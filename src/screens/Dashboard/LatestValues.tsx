@@ -6,20 +6,20 @@ import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
-import { formatCorrectedAge } from '../../growth/ageFormat';
-import { INDICATOR_LABELS } from '../../growth/labels';
-import { describeNewestDate, describeOlderDate, isOutdated } from '../../growth/latestValueText';
 import type { GrowthSeries } from '../../growth/series';
 import { INDICATORS } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
+import { formatCorrectedAge } from '../../text/ageText';
+import { INDICATOR_LABELS } from '../../text/labels';
+import { describeNewestDate, describeOlderDate, isOutdated } from '../../text/latestValueText';
 
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
-  const latestDate = rows.at(-1)?.entry.date;
-  const latestAge = latestDate && formatCorrectedAge(context.child, latestDate, 'short');
+  const latestDate = rows.at(-1)?.measurement.date;
+  const latestAge = latestDate && formatCorrectedAge(context.baby, latestDate, 'short');
   if (latestAge) return `Last measured at ${latestAge}`;
   const correctedLabels = INDICATORS.filter(
     (indicator) => points[indicator].at(-1)?.age.isCorrected,
@@ -32,7 +32,7 @@ export function LatestValues() {
   const { hasLargeText } = useDisplay();
   const formatter = useFormatter();
   const today = useToday();
-  const newestDate = series.rows.at(-1)?.entry.date ?? today;
+  const newestDate = series.rows.at(-1)?.measurement.date ?? today;
   const footnotes = [
     isOutdated(newestDate, today) ? describeNewestDate(series, formatter, today) : undefined,
     describeCorrection(series),

@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { createCsv } from '../../records/csv/exportCsv';
+import { createCsv } from '../../csv/exportCsv';
 import { createHtmlBody, createPlainBody } from '../../reports/mailBody';
 import { createReportPage } from '../../reports/reportPage';
 import { createFileName, type ReportInput } from '../../reports/reportText';

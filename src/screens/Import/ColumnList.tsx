@@ -3,9 +3,9 @@ import { Button } from '../../components/Button';
 import type { Option } from '../../components/options';
 import { Section } from '../../components/Section';
 import { Select } from '../../components/Select';
-import { formatCount } from '../../growth/labels';
-import type { Table } from '../../records/csv/table';
-import type { ColumnRole } from '../../records/csv/vocabulary';
+import type { Table } from '../../csv/table';
+import type { ColumnRole } from '../../csv/vocabulary';
+import { formatCount } from '../../text/labels';
 
 const MAX_LABEL_LENGTH = 60;
 

@@ -7,20 +7,20 @@ import { useOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useToday } from '../../contexts/TodayContext';
-import { formatCount, formatEntryCount } from '../../growth/labels';
+import { detectColumnRoles, reassignColumn } from '../../csv/columns';
+import { hasOpenQuestion, planImport, type ImportPlan } from '../../csv/importPlan';
+import type { ImportAnswers } from '../../csv/readRows';
+import type { Table } from '../../csv/table';
+import type { ColumnRole } from '../../csv/vocabulary';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useRecordStore } from '../../hooks/useRecords';
 import { selectSeries } from '../../hooks/useSeries';
 import { useTryCommit } from '../../hooks/useTryCommit';
-import { detectColumnRoles, reassignColumn } from '../../records/csv/columns';
-import { hasOpenQuestion, planImport, type ImportPlan } from '../../records/csv/importPlan';
-import type { ImportAnswers } from '../../records/csv/readRows';
-import type { Table } from '../../records/csv/table';
-import type { ColumnRole } from '../../records/csv/vocabulary';
 import { MAX_MEASUREMENTS } from '../../records/limits';
 import { addMeasurements, deleteMeasurements } from '../../records/measurementChanges';
 import { countMeasurements, getMeasurements } from '../../records/records';
 import type { Baby } from '../../records/schemas';
+import { formatCount, formatMeasurementCount } from '../../text/labels';
 import { ColumnList } from './ColumnList';
 import { PlanPreview } from './PlanPreview';
 import { QuestionList } from './QuestionList';
@@ -31,7 +31,7 @@ function getButtonLabel(
 ): string {
   if (hasOpenQuestion(questions, answers)) return 'Answer to continue';
   if (entries.length === 0) return 'Nothing to import';
-  const label = `Import ${formatEntryCount(entries.length)}`;
+  const label = `Import ${formatMeasurementCount(entries.length)}`;
   return skippedRows.length > 0
     ? `${label}, skip ${formatCount(skippedRows.length, 'row')}`
     : label;
@@ -75,7 +75,7 @@ export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
     setRoles(reassignColumn(roles, columnIndex, role));
   }
 
-  async function importEntries() {
+  async function importMeasurements() {
     const now = new Date().toISOString();
     const measurements = plan.entries.map(({ date, weightKg, heightCm, headCm, note }) => {
       return {
@@ -98,7 +98,7 @@ export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
     const undoImport = () =>
       tryCommit((current) => deleteMeasurements(current, baby.id, importedIds));
     showToast({
-      message: `Imported ${formatEntryCount(importedIds.length)}`,
+      message: `Imported ${formatMeasurementCount(importedIds.length)}`,
       action: { label: 'Undo', onPress: undoImport },
     });
   }
@@ -111,7 +111,7 @@ export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
         label={getButtonLabel(plan, answers)}
         disabled={plan.entries.length === 0}
         isBusy={runningTaskName === 'import'}
-        onPress={() => runTask(importEntries, 'import')}
+        onPress={() => runTask(importMeasurements, 'import')}
       />
     </>
   );

@@ -5,13 +5,13 @@ import { PagedList } from '../../components/PagedList';
 import { PercentileBadge } from '../../components/PercentileBadge';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { INDICATOR_LABELS } from '../../growth/labels';
+import type { ImportPlan } from '../../csv/importPlan';
+import { previewImport, type PreviewedEntry } from '../../csv/importPreview';
+import type { SkippedRow } from '../../csv/readRows';
 import type { GrowthSeries } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
-import type { ImportPlan } from '../../records/csv/importPlan';
-import { previewImport, type PreviewedEntry } from '../../records/csv/importPreview';
-import type { SkippedRow } from '../../records/csv/readRows';
 import { SPACING } from '../../styles/tokens';
+import { INDICATOR_LABELS } from '../../text/labels';
 
 function PreviewRow({ planned, row, warnings }: PreviewedEntry) {
   const formatter = useFormatter().withOptions({ preciseWeights: true });
@@ -54,8 +54,8 @@ function PreviewRow({ planned, row, warnings }: PreviewedEntry) {
   );
 }
 
-function renderEntry(entry: PreviewedEntry) {
-  return <PreviewRow key={entry.planned.line} {...entry} />;
+function renderMeasurement(measurement: PreviewedEntry) {
+  return <PreviewRow key={measurement.planned.line} {...measurement} />;
 }
 
 function renderSkippedRow({ line, reason }: SkippedRow) {
@@ -82,7 +82,7 @@ export function PlanPreview({ plan, series }: { plan: ImportPlan; series: Growth
         ([label, items]) =>
           items.length > 0 && (
             <Section key={label} label={`${label} (${formatter.formatNumber(items.length)})`}>
-              <PagedList items={items} renderItem={renderEntry} />
+              <PagedList items={items} renderItem={renderMeasurement} />
             </Section>
           ),
       )}

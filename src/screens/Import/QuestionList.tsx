@@ -2,9 +2,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { createOptions, type Option } from '../../components/options';
 import { Segments } from '../../components/Segments';
-import { describeQuestion, QUESTION_TOPICS } from '../../records/csv/importPlan';
-import { WEIGHT_UNITS } from '../../records/csv/quantity';
-import type { ImportAnswers, ImportQuestions } from '../../records/csv/readRows';
+import { describeQuestion, QUESTION_TOPICS } from '../../csv/importPlan';
+import { WEIGHT_UNITS } from '../../csv/quantity';
+import type { ImportAnswers, ImportQuestions } from '../../csv/readRows';
 import { MAX_BABIES } from '../../records/limits';
 
 function listOptions(topic: keyof ImportAnswers, examples: string[]): Option<string>[] {

@@ -1,11 +1,11 @@
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
+import { readFileText } from '../../controllers/incomingFile';
+import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../../csv/table';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../../records/csv/table';
 import { getUserMessage } from '../../records/errors';
 import type { Baby } from '../../records/schemas';
-import { readFileText } from '../../services/files';
 import { ImportSheet } from './ImportSheet';
 
 /** Returns a function that lets the user pick a CSV file and opens its preview. */

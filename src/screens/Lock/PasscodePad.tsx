@@ -3,11 +3,11 @@ import { Animated, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useServices } from '../../contexts/ServicesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { formatCount } from '../../growth/labels';
+import { PASSCODE_LENGTH } from '../../controllers/lock/passcode';
 import { useAnimation } from '../../hooks/useAnimation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { PASSCODE_LENGTH } from '../../records/passcode';
 import { RADII, SPACING } from '../../styles/tokens';
+import { formatCount } from '../../text/labels';
 import { Keypad } from './Keypad';
 import { useLockoutSeconds } from './useLockoutSeconds';
 

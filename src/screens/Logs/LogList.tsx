@@ -1,26 +1,25 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/Section';
-import { useControllers } from '../../contexts/ControllersContext';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { HighlightedIdContext } from '../../contexts/HighlightContext';
 import type { CalendarDate } from '../../growth/calendarDate';
 import type { GrowthSeries } from '../../growth/series';
 import type { Indicator } from '../../growth/types';
-import { useObservable } from '../../hooks/useObservable';
 import type { Settings } from '../../records/schemas';
 import { SPACING, TAB_BUTTON_CLEARANCE } from '../../styles/tokens';
-import { EntryCard } from './EntryCard';
 import {
   DEFAULT_EXTENTS,
-  expandToEntry,
-  getItemEntryId,
+  expandToMeasurement,
   getItemKey,
+  getItemMeasurementId,
   listItemsByDate,
   listItemsByType,
   type LogItem,
   type SectionExtent,
 } from './logItems';
+import { MeasurementCard } from './MeasurementCard';
 import { SectionFooter, SectionHeader, SectionValue } from './SectionRows';
 
 /** Holding the scroll position, which is FlashList's default, would hide a new top row. */
@@ -47,15 +46,15 @@ interface LogListProps {
 }
 
 export const LogList = memo(function LogList({ babyId, series, grouping }: LogListProps) {
-  const highlightedEntryId = useObservable(useControllers().highlight.entryId);
+  const highlightedId = useContext(HighlightedIdContext);
   const listRef = useRef<FlashListRef<LogItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [extents, setExtents] = useState(DEFAULT_EXTENTS);
-  const [expandedEntryId, setExpandedEntryId] = useState<string>();
-  if (expandedEntryId !== highlightedEntryId) {
-    setExpandedEntryId(highlightedEntryId);
-    if (highlightedEntryId && grouping === 'type')
-      setExtents(expandToEntry(extents, series, highlightedEntryId));
+  const [expandedId, setExpandedId] = useState<string>();
+  if (expandedId !== highlightedId) {
+    setExpandedId(highlightedId);
+    if (highlightedId && grouping === 'type')
+      setExtents(expandToMeasurement(extents, series, highlightedId));
   }
 
   const items = useMemo(
@@ -63,11 +62,11 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
     [series, grouping, extents],
   );
 
-  // Another baby's log reuses the mounted rows, and starts from its newest entry.
+  // Another baby's log reuses the mounted rows, and starts from its newest measurement.
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [babyId]);
 
-  const highlightedIndex = highlightedEntryId
-    ? items.findIndex((item) => getItemEntryId(item) === highlightedEntryId)
+  const highlightedIndex = highlightedId
+    ? items.findIndex((item) => getItemMeasurementId(item) === highlightedId)
     : -1;
   useEffect(() => {
     if (!isLoaded || highlightedIndex < 0) return;
@@ -79,24 +78,30 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
         viewPosition: 0.5,
         animated: false,
       });
-  }, [isLoaded, highlightedEntryId, highlightedIndex]);
+  }, [isLoaded, highlightedId, highlightedIndex]);
 
-  const renderItem = useCallback(({ item }: { item: LogItem }) => {
-    const changeExtent = (indicator: Indicator, extent: SectionExtent) =>
-      setExtents((current) => ({ ...current, [indicator]: extent }));
-    switch (item.type) {
-      case 'month':
-        return <MonthHeading date={item.date} />;
-      case 'entry':
-        return <EntryCard row={item.row} />;
-      case 'sectionHeader':
-        return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
-      case 'value':
-        return <SectionValue point={item.point} isLast={item.isLast} />;
-      case 'sectionFooter':
-        return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
-    }
-  }, []);
+  const renderItem = useCallback(
+    ({ item }: { item: LogItem }) => {
+      const changeExtent = (indicator: Indicator, extent: SectionExtent) =>
+        setExtents((current) => ({ ...current, [indicator]: extent }));
+      const isHighlighted = getItemMeasurementId(item) === highlightedId;
+      switch (item.type) {
+        case 'month':
+          return <MonthHeading date={item.date} />;
+        case 'measurement':
+          return <MeasurementCard row={item.row} isHighlighted={isHighlighted} />;
+        case 'sectionHeader':
+          return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
+        case 'value':
+          return (
+            <SectionValue point={item.point} isLast={item.isLast} isHighlighted={isHighlighted} />
+          );
+        case 'sectionFooter':
+          return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
+      }
+    },
+    [highlightedId],
+  );
 
   return (
     <FlashList

@@ -10,14 +10,14 @@ import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import type { Measure } from '../../growth/types';
-import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useDeleteMeasurement } from '../../hooks/useDeleteMeasurement';
 import { useSeries } from '../../hooks/useSeries';
 import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
 import { ExportSheet } from '../Export/ExportSheet';
 import { useCsvImport } from '../Import/useCsvImport';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
-import { EntryActionsContext } from './EntryActionsContext';
 import { LogList } from './LogList';
+import { MeasurementActionsContext } from './MeasurementActionsContext';
 import { useLogGrouping } from './useLogGrouping';
 
 const GROUPING_OPTIONS = createOptions(['date', 'type'], { date: 'By date', type: 'By type' });
@@ -29,13 +29,14 @@ export function LogsScreen() {
   const openEditor = useMeasurementEditor();
   const openOverlay = useOpenOverlay();
   const importCsv = useCsvImport(baby);
-  const deleteEntry = useDeleteEntry();
-  const entryActions = useMemo(
+  const deleteMeasurement = useDeleteMeasurement();
+  const measurementActions = useMemo(
     () => ({
-      editEntry: (entryId: string) => openEditor(baby.id, entryId),
-      deleteEntry: (entryId: string, measure?: Measure) => deleteEntry(baby.id, entryId, measure),
+      editMeasurement: (measurementId: string) => openEditor(baby.id, measurementId),
+      deleteMeasurement: (measurementId: string, measure?: Measure) =>
+        deleteMeasurement(baby.id, measurementId, measure),
     }),
-    [baby.id, openEditor, deleteEntry],
+    [baby.id, openEditor, deleteMeasurement],
   );
 
   if (series.rows.length === 0) {
@@ -69,13 +70,13 @@ export function LogsScreen() {
           onPress={() => openOverlay(<ExportSheet baby={baby} />)}
         />
       </View>
-      <EntryActionsContext value={entryActions}>
+      <MeasurementActionsContext value={measurementActions}>
         {GROUPING_OPTIONS.map(({ value }) => (
           <Freeze key={value} freeze={value !== grouping}>
             <LogList babyId={baby.id} series={series} grouping={value} />
           </Freeze>
         ))}
-      </EntryActionsContext>
+      </MeasurementActionsContext>
     </View>
   );
 }

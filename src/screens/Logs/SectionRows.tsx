@@ -6,19 +6,19 @@ import { Icon, INDICATOR_ICONS } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { arePointsEqual, type SeriesPoint } from '../../growth/series';
+import type { Indicator } from '../../growth/types';
+import { COLORS } from '../../styles/themes';
+import { RADII, SPACING } from '../../styles/tokens';
 import {
   describeBirthWeightChange,
   describeChange,
   describeTotalChange,
   describeWeeklyGain,
-} from '../../growth/changeText';
-import { formatEntryCount, INDICATOR_LABELS } from '../../growth/labels';
-import { arePointsEqual, type SeriesPoint } from '../../growth/series';
-import type { Indicator } from '../../growth/types';
-import { COLORS } from '../../styles/themes';
-import { RADII, SPACING } from '../../styles/tokens';
-import { EntryTitle } from './EntryTitle';
+} from '../../text/changeText';
+import { formatMeasurementCount, INDICATOR_LABELS } from '../../text/labels';
 import type { LogSection, SectionExtent } from './logItems';
+import { MeasurementTitle } from './MeasurementTitle';
 import { SwipeRow } from './SwipeRow';
 import { ValueLine } from './ValueLine';
 
@@ -35,7 +35,7 @@ export function SectionHeader({
   const isEmpty = points.length === 0;
   const isExpanded = extent !== 'folded' && !isEmpty;
   const emptyText = indicator === 'bmi' ? 'Needs weight and height on one date' : 'No entries yet';
-  const summary = [formatEntryCount(points.length), describeTotalChange(points, formatter)]
+  const summary = [formatMeasurementCount(points.length), describeTotalChange(points, formatter)]
     .filter(Boolean)
     .join(' · ');
   const style = [styles.slice, styles.header, !isExpanded && styles.lastSlice];
@@ -63,16 +63,26 @@ export function SectionHeader({
   );
 }
 
-function SectionValueContent({ point, isLast }: { point: SeriesPoint; isLast: boolean }) {
+interface SectionValueProps {
+  point: SeriesPoint;
+  isLast: boolean;
+  isHighlighted: boolean;
+}
+
+function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps) {
   const formatter = useFormatter();
   const describePointChange = point.indicator === 'weight' ? describeWeeklyGain : describeChange;
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
     <View testID="log-row" style={[styles.slice, isLast && styles.lastSlice]}>
-      <SwipeRow entryId={point.entry.id} indicator={point.indicator}>
+      <SwipeRow
+        measurementId={point.measurement.id}
+        indicator={point.indicator}
+        isHighlighted={isHighlighted}
+      >
         <View style={styles.value}>
           <ValueLine point={point} changeText={describePointChange(point, formatter)}>
-            <EntryTitle entry={point.entry} indicator={point.indicator} />
+            <MeasurementTitle measurement={point.measurement} indicator={point.indicator} />
           </ValueLine>
           {birthWeightText !== undefined && (
             <AppText size="caption" color="softInk">
@@ -87,7 +97,10 @@ function SectionValueContent({ point, isLast }: { point: SeriesPoint; isLast: bo
 
 export const SectionValue = memo(
   SectionValueContent,
-  (previous, next) => previous.isLast === next.isLast && arePointsEqual(previous.point, next.point),
+  (previous, next) =>
+    previous.isLast === next.isLast &&
+    previous.isHighlighted === next.isHighlighted &&
+    arePointsEqual(previous.point, next.point),
 );
 
 export function SectionFooter({

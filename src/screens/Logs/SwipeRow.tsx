@@ -1,20 +1,14 @@
-import {
-  useLayoutEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-  type PropsWithChildren,
-} from 'react';
+import { useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useControllers } from '../../contexts/ControllersContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { Indicator } from '../../growth/types';
 import { useAnimation } from '../../hooks/useAnimation';
-import { useEntryActions } from './EntryActionsContext';
+import { useMeasurementActions } from './MeasurementActionsContext';
+import { RowHighlight } from './RowHighlight';
 import { useRowActions, type RowAction } from './useRowActions';
 
 const ACTION_WIDTH = 72;
@@ -55,26 +49,25 @@ function SwipeActions({ actions, onDone }: { actions: RowAction[]; onDone(): voi
 }
 
 interface SwipeRowProps extends PropsWithChildren {
-  entryId: string;
-  /** Set if the row shows only this value of the entry. */
+  measurementId: string;
+  /** Set if the row shows only this value of the measurement. */
   indicator?: Indicator;
+  isHighlighted: boolean;
 }
 
-/** A log row: a tap edits the entry, and a swipe to the left reveals Edit and Delete. */
-export function SwipeRow({ entryId, indicator, children }: SwipeRowProps) {
-  const actions = useRowActions(entryId, indicator);
+/** A log row: a tap edits the measurement, and a swipe to the left reveals Edit and Delete. */
+export function SwipeRow({ measurementId, indicator, isHighlighted, children }: SwipeRowProps) {
+  const actions = useRowActions(measurementId, indicator);
   const styles = useStyles();
-  const { editEntry } = useEntryActions();
-  const { subscribe, getValue } = useControllers().highlight.entryId;
-  const isHighlighted = useSyncExternalStore(subscribe, () => getValue() === entryId);
+  const { editMeasurement } = useMeasurementActions();
   const [translateX, animateTo] = useAnimation(0);
   const [isOpen, setIsOpen] = useState(false);
   const [hasActions, setHasActions] = useState(false);
 
-  // The list recycles this component for other entries, which must start closed.
-  const [renderedEntryId, setRenderedEntryId] = useState(entryId);
-  if (renderedEntryId !== entryId) {
-    setRenderedEntryId(entryId);
+  // The list recycles this component for other measurements, which must start closed.
+  const [renderedMeasurementId, setRenderedMeasurementId] = useState(measurementId);
+  if (renderedMeasurementId !== measurementId) {
+    setRenderedMeasurementId(measurementId);
     setIsOpen(false);
     setHasActions(false);
   }
@@ -117,13 +110,11 @@ export function SwipeRow({ entryId, indicator, children }: SwipeRowProps) {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={isOpen ? closeRow : () => editEntry(entryId)}
-            style={({ pressed }) =>
-              pressed || isHighlighted ? styles.markedContent : styles.content
-            }
+            onPress={isOpen ? closeRow : () => editMeasurement(measurementId)}
+            style={({ pressed }) => (pressed ? styles.pressedContent : styles.content)}
           >
+            {isHighlighted && <RowHighlight />}
             {children}
-            {isHighlighted && <View testID="saved-marker" style={styles.marker} />}
           </Pressable>
         </Animated.View>
       </GestureDetector>
@@ -133,15 +124,7 @@ export function SwipeRow({ entryId, indicator, children }: SwipeRowProps) {
 
 const useStyles = createThemedStyles((theme) => ({
   content: { backgroundColor: theme.card },
-  markedContent: { backgroundColor: theme.tint },
-  marker: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 4,
-    backgroundColor: theme.primary,
-  },
+  pressedContent: { backgroundColor: theme.tint },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
   edit: { backgroundColor: theme.softInk },

@@ -23,7 +23,7 @@ export interface LogSection {
 
 export type LogItem =
   | { type: 'month'; date: CalendarDate }
-  | { type: 'entry'; row: SeriesRow }
+  | { type: 'measurement'; row: SeriesRow }
   | { type: 'sectionHeader' | 'sectionFooter'; section: LogSection }
   | { type: 'value'; point: SeriesPoint; isLast: boolean };
 
@@ -33,18 +33,18 @@ export function getItemKey(item: LogItem): string {
   switch (item.type) {
     case 'month':
       return getMonth(item.date);
-    case 'entry':
-      return item.row.entry.id;
+    case 'measurement':
+      return item.row.measurement.id;
     case 'value':
-      return `${item.point.indicator}/${item.point.entry.id}`;
+      return `${item.point.indicator}/${item.point.measurement.id}`;
     default:
       return `${item.section.indicator}/${item.type}`;
   }
 }
 
-export function getItemEntryId(item: LogItem): string | undefined {
-  if (item.type === 'entry') return item.row.entry.id;
-  return item.type === 'value' ? item.point.entry.id : undefined;
+export function getItemMeasurementId(item: LogItem): string | undefined {
+  if (item.type === 'measurement') return item.row.measurement.id;
+  return item.type === 'value' ? item.point.measurement.id : undefined;
 }
 
 /** Newest first, with a heading before each month. */
@@ -52,12 +52,12 @@ export function listItemsByDate({ rows }: GrowthSeries): LogItem[] {
   const items: LogItem[] = [];
   let month: string | undefined;
   for (const row of [...rows].reverse()) {
-    const { date } = row.entry;
+    const { date } = row.measurement;
     if (month === undefined || !date.startsWith(month)) {
       month = getMonth(date);
       items.push({ type: 'month', date });
     }
-    items.push({ type: 'entry', row });
+    items.push({ type: 'measurement', row });
   }
   return items;
 }
@@ -83,13 +83,15 @@ export function listItemsByType({ points }: GrowthSeries, extents: SectionExtent
 }
 
 /** Opens the first section that has a value of `entryId` far enough to list that value. */
-export function expandToEntry(
+export function expandToMeasurement(
   extents: SectionExtents,
   { points }: GrowthSeries,
-  entryId: string,
+  measurementId: string,
 ): SectionExtents {
   for (const indicator of INDICATORS) {
-    const index = points[indicator].findLastIndex(({ entry }) => entry.id === entryId);
+    const index = points[indicator].findLastIndex(
+      ({ measurement }) => measurement.id === measurementId,
+    );
     if (index < 0) continue;
     const isRecent = index >= points[indicator].length - RECENT_COUNT;
     return extents[indicator] === 'all'

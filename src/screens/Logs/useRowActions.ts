@@ -1,5 +1,5 @@
 import type { Indicator } from '../../growth/types';
-import { useEntryActions } from './EntryActionsContext';
+import { useMeasurementActions } from './MeasurementActionsContext';
 
 export interface RowAction {
   name: 'edit' | 'delete';
@@ -8,15 +8,22 @@ export interface RowAction {
 }
 
 /**
- * The actions of a row that shows a whole entry, or only its value of `indicator`. A BMI is
+ * The actions of a row that shows a whole measurement, or only its value of `indicator`. A BMI is
  * derived, so it cannot be deleted.
  */
-export function useRowActions(entryId: string, indicator: Indicator | undefined): RowAction[] {
-  const { editEntry, deleteEntry } = useEntryActions();
-  const editAction: RowAction = { name: 'edit', label: 'Edit', onPress: () => editEntry(entryId) };
+export function useRowActions(
+  measurementId: string,
+  indicator: Indicator | undefined,
+): RowAction[] {
+  const { editMeasurement, deleteMeasurement } = useMeasurementActions();
+  const editAction: RowAction = {
+    name: 'edit',
+    label: 'Edit',
+    onPress: () => editMeasurement(measurementId),
+  };
   if (indicator === 'bmi') return [editAction];
   return [
     editAction,
-    { name: 'delete', label: 'Delete', onPress: () => deleteEntry(entryId, indicator) },
+    { name: 'delete', label: 'Delete', onPress: () => deleteMeasurement(measurementId, indicator) },
   ];
 }

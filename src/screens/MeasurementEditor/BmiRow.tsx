@@ -4,11 +4,11 @@ import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { Formatter } from '../../growth/formatter';
 import type { PointsByIndicator } from '../../growth/series';
 import { SPACING } from '../../styles/tokens';
+import { Formatter } from '../../text/formatter';
 
-/** Names the inputs of the date's BMI that come from another entry. */
+/** Names the inputs of the date's BMI that come from another measurement. */
 function describeOtherInputs({ bmi, weight, height }: PointsByIndicator, formatter: Formatter) {
   const values = Object.values(bmi?.inputs ?? {})
     .filter((input) => input !== weight && input !== height)

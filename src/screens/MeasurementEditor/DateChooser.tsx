@@ -9,12 +9,12 @@ import { useToday } from '../../contexts/TodayContext';
 import { DAYS_PER_WEEK } from '../../growth/age';
 import { addDays, addMonths, type CalendarDate } from '../../growth/calendarDate';
 import { SPACING } from '../../styles/tokens';
-import type { EntryForm } from './useEntryForm';
+import type { MeasurementForm } from './useMeasurementForm';
 
 const OTHER_DATE = 'other';
 
 interface DateChooserProps {
-  form: EntryForm;
+  form: MeasurementForm;
   /** Adds the "+1 week" and "+1 month" steps. */
   hasSteps: boolean;
   onDateChosen(): void;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
-import { describeBirthWeightChange, describeChangeWithInterval } from '../../growth/changeText';
 import type { SeriesPoint } from '../../growth/series';
+import { describeBirthWeightChange, describeChangeWithInterval } from '../../text/changeText';
 
 interface MeasureHintProps {
   point: SeriesPoint | undefined;

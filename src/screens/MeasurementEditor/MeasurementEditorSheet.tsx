@@ -9,69 +9,70 @@ import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
-import { formatCorrectedAge, formatEntryAge } from '../../growth/ageFormat';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useDeleteEntry } from '../../hooks/useDeleteEntry';
+import { useDeleteMeasurement } from '../../hooks/useDeleteMeasurement';
 import type { Baby, Measurement } from '../../records/schemas';
+import { listAges } from '../../text/ageText';
 import { BmiRow } from './BmiRow';
 import { DateChooser } from './DateChooser';
 import { MeasureHint } from './MeasureHint';
-import { MoveEntryButton } from './MoveEntryButton';
+import { MoveMeasurementButton } from './MoveMeasurementButton';
 import { NoteField } from './NoteField';
 import { SaveButtons } from './SaveButtons';
-import { useEntryForm } from './useEntryForm';
+import { useMeasurementForm } from './useMeasurementForm';
 import { usePrecisionOffer } from './usePrecisionOffer';
-import { useShowSavedEntry } from './useShowSavedEntry';
+import { useShowSavedMeasurement } from './useShowSavedMeasurement';
 
 interface MeasurementEditorSheetProps {
   initialBaby: Baby;
-  storedEntry?: Measurement;
+  storedMeasurement?: Measurement;
 }
 
-export function MeasurementEditorSheet({ initialBaby, storedEntry }: MeasurementEditorSheetProps) {
-  const showSavedEntry = useShowSavedEntry();
+export function MeasurementEditorSheet({
+  initialBaby,
+  storedMeasurement,
+}: MeasurementEditorSheetProps) {
+  const showSavedMeasurement = useShowSavedMeasurement();
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
   const offerPrecision = usePrecisionOffer();
-  const deleteEntry = useDeleteEntry();
+  const deleteMeasurement = useDeleteMeasurement();
   const { runTask, errorMessage } = useAsyncTask();
-  const form = useEntryForm(initialBaby, storedEntry);
-  const [lastAddedEntry, setLastAddedEntry] = useState<Measurement>();
+  const form = useMeasurementForm(initialBaby, storedMeasurement);
+  const [lastAddedMeasurement, setLastAddedMeasurement] = useState<Measurement>();
   const weightInputRef = useRef<TextInput>(null);
   const scrollRef = useRef<ScrollView>(null);
   const isClosingRef = useRef(false);
 
   const { baby, date, preview } = form;
-  const isBetweenEntries = lastAddedEntry !== undefined && !form.isDirty;
-  const savedTitle = isBetweenEntries
-    ? `Saved ${formatter.formatDate(lastAddedEntry.date)}`
+  const isBetweenMeasurements = lastAddedMeasurement !== undefined && !form.isDirty;
+  const savedTitle = isBetweenMeasurements
+    ? `Saved ${formatter.formatDate(lastAddedMeasurement.date)}`
     : undefined;
-  const ageTexts = form.dateError
-    ? []
-    : [formatEntryAge(baby.birthDate, date), formatCorrectedAge(baby, date)];
+  const ageTexts = form.dateError ? [] : listAges(baby, date, 'long');
   useAnnouncement(savedTitle);
 
-  function closeEditor(savedEntry = lastAddedEntry) {
+  function closeEditor(savedMeasurement = lastAddedMeasurement) {
     isClosingRef.current = true;
     closeOverlay();
-    if (savedEntry) showSavedEntry(savedEntry);
+    if (savedMeasurement) showSavedMeasurement(savedMeasurement);
   }
 
-  function submitEntry(onSaved: (entry: Measurement) => void) {
-    if (isClosingRef.current || isBetweenEntries) return;
+  function submitMeasurement(onSaved: (measurement: Measurement) => void) {
+    if (isClosingRef.current || isBetweenMeasurements) return;
     void runTask(async () => {
-      const entry = await form.saveEntry();
-      if (entry) onSaved(entry);
+      const measurement = await form.saveInput();
+      if (measurement) onSaved(measurement);
       else scrollRef.current?.scrollTo({ y: 0 });
     });
   }
 
-  function finishEditing(entry: Measurement) {
+  function finishEditing(measurement: Measurement) {
     AccessibilityInfo.announceForAccessibility('Saved');
-    closeEditor(entry);
-    offerPrecision(entry);
+    closeEditor(measurement);
+    offerPrecision(measurement);
   }
 
   function focusWeight() {
@@ -80,8 +81,8 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
     weightInputRef.current?.focus();
   }
 
-  function startNextEntry(entry: Measurement) {
-    setLastAddedEntry(entry);
+  function startNextMeasurement(measurement: Measurement) {
+    setLastAddedMeasurement(measurement);
     form.clearInput();
     focusWeight();
   }
@@ -92,11 +93,11 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
 
   function deleteAndClose({ id, babyId }: Measurement) {
     closeEditor();
-    void deleteEntry(babyId, id);
+    void deleteMeasurement(babyId, id);
   }
 
   function focusEmptyForm() {
-    if (!storedEntry && !form.isDirty) focusWeight();
+    if (!storedMeasurement && !form.isDirty) focusWeight();
   }
 
   const footer = (
@@ -106,9 +107,9 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
         <Banner tone="notice" message={`Save to move this entry to ${baby.name}.`} />
       )}
       <SaveButtons
-        isBetweenEntries={isBetweenEntries}
-        onSave={() => (isBetweenEntries ? closeEditor() : submitEntry(finishEditing))}
-        onSaveAndAdd={storedEntry ? undefined : () => submitEntry(startNextEntry)}
+        isBetweenMeasurements={isBetweenMeasurements}
+        onSave={() => (isBetweenMeasurements ? closeEditor() : submitMeasurement(finishEditing))}
+        onSaveAndAdd={storedMeasurement ? undefined : () => submitMeasurement(startNextMeasurement)}
       />
     </>
   );
@@ -116,15 +117,15 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
   return (
     <ThemeContext value={baby.theme}>
       <Sheet
-        title={savedTitle ?? (storedEntry ? 'Edit measurement' : 'New measurement')}
+        title={savedTitle ?? (storedMeasurement ? 'Edit measurement' : 'New measurement')}
         subtitle={[baby.name, ...ageTexts].filter(Boolean).join(' · ')}
         headerAction={
-          storedEntry && (
+          storedMeasurement && (
             <IconButton
               icon="trash-outline"
               label="Delete entry"
               variant="plain"
-              onPress={() => deleteAndClose(storedEntry)}
+              onPress={() => deleteAndClose(storedMeasurement)}
             />
           )
         }
@@ -134,13 +135,13 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
       >
         <DateChooser
           form={form}
-          hasSteps={lastAddedEntry !== undefined}
+          hasSteps={lastAddedMeasurement !== undefined}
           onDateChosen={focusEmptyForm}
         />
         <Card>
           <MeasureFields
             fields={form.fields}
-            autoFocus={!storedEntry}
+            autoFocus={!storedMeasurement}
             weightInputRef={weightInputRef}
             points={preview?.points}
             renderHint={(measure) => (
@@ -153,7 +154,7 @@ export function MeasurementEditorSheet({ initialBaby, storedEntry }: Measurement
           <BmiRow points={preview?.points} />
         </Card>
         <NoteField form={form} scrollRef={scrollRef} />
-        {storedEntry && <MoveEntryButton form={form} />}
+        {storedMeasurement && <MoveMeasurementButton form={form} />}
       </Sheet>
     </ThemeContext>
   );

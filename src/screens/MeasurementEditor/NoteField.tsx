@@ -3,10 +3,10 @@ import { Keyboard, StyleSheet, type ScrollView, type TextInput } from 'react-nat
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../records/limits';
 import { TEXT_SIZES } from '../../styles/tokens';
-import type { EntryForm } from './useEntryForm';
+import type { MeasurementForm } from './useMeasurementForm';
 
 interface NoteFieldProps {
-  form: EntryForm;
+  form: MeasurementForm;
   /** The scroll view at whose end the field lies. */
   scrollRef: RefObject<ScrollView | null>;
 }

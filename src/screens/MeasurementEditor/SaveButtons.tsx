@@ -8,24 +8,28 @@ const STACKED_MIN_HEIGHT = 700;
 
 interface SaveButtonsProps {
   /** True after "Save and add another", until something is typed. */
-  isBetweenEntries: boolean;
+  isBetweenMeasurements: boolean;
   onSave(): void;
-  /** Undefined when editing a stored entry. */
+  /** Undefined when editing a stored measurement. */
   onSaveAndAdd: (() => void) | undefined;
 }
 
-export function SaveButtons({ isBetweenEntries, onSave, onSaveAndAdd }: SaveButtonsProps) {
+export function SaveButtons({ isBetweenMeasurements, onSave, onSaveAndAdd }: SaveButtonsProps) {
   const { height } = useWindowDimensions();
   const isShort = useIsKeyboardVisible() || height < STACKED_MIN_HEIGHT;
   return (
     <View style={isShort ? styles.row : styles.column}>
-      <Button label={isBetweenEntries ? 'Done' : 'Save'} onPress={onSave} style={styles.save} />
+      <Button
+        label={isBetweenMeasurements ? 'Done' : 'Save'}
+        onPress={onSave}
+        style={styles.save}
+      />
       {onSaveAndAdd && (
         <Button
           label="Save and add another"
           variant={isShort ? 'secondary' : 'plain'}
           isCompact={isShort}
-          disabled={isBetweenEntries}
+          disabled={isBetweenMeasurements}
           onPress={onSaveAndAdd}
           style={styles.saveAndAdd}
         />

@@ -4,7 +4,7 @@ import { useRecordStore } from '../../hooks/useRecords';
 import { findBaby, findMeasurement } from '../../records/records';
 import { MeasurementEditorSheet } from './MeasurementEditorSheet';
 
-/** Returns a function that opens the editor on `measurementId`, or on a new entry without it. */
+/** Returns a function that opens the editor on `measurementId`, or on a new measurement without it. */
 export function useMeasurementEditor() {
   const store = useRecordStore();
   const openOverlay = useOpenOverlay();
@@ -13,9 +13,9 @@ export function useMeasurementEditor() {
       const records = store.getRecords();
       const baby = findBaby(records, babyId);
       if (!baby) return;
-      const storedEntry = findMeasurement(records, babyId, measurementId);
+      const storedMeasurement = findMeasurement(records, babyId, measurementId);
       openOverlay(
-        <MeasurementEditorSheet initialBaby={baby} storedEntry={storedEntry} />,
+        <MeasurementEditorSheet initialBaby={baby} storedMeasurement={storedMeasurement} />,
         baby.theme,
       );
     },

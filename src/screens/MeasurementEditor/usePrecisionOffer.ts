@@ -7,9 +7,9 @@ import { countMeasurements } from '../../records/records';
 import type { Measurement } from '../../records/schemas';
 
 /** The offer is made only to a new user. */
-const MAX_ENTRY_COUNT = 3;
+const MAX_MEASUREMENT_COUNT = 3;
 
-/** Returns a function that offers "Precise weights" if the log will round the grams of `entry`. */
+/** Returns a function that offers "Precise weights" if the log will round the grams of `measurement`. */
 export function usePrecisionOffer() {
   const store = useRecordStore();
   const formatter = useFormatter();
@@ -19,7 +19,10 @@ export function usePrecisionOffer() {
   return function offerPrecision({ weightKg }: Measurement) {
     const { units, preciseWeights } = formatter.options;
     if (units !== 'SI' || preciseWeights || weightKg === undefined) return;
-    if (countDecimals(weightKg) <= 1 || countMeasurements(store.getRecords()) > MAX_ENTRY_COUNT)
+    if (
+      countDecimals(weightKg) <= 1 ||
+      countMeasurements(store.getRecords()) > MAX_MEASUREMENT_COUNT
+    )
       return;
     showToast({
       message: `Saved. Shown as ${formatter.formatValue('weight', weightKg)}`,

@@ -12,13 +12,13 @@ import {
   findRecoverableRecords,
   type RecoverableRecords,
 } from '../../controllers/storage/recovery';
-import { Formatter } from '../../growth/formatter';
-import { formatEntryCount } from '../../growth/labels';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { EMPTY_RECORDS, type Records } from '../../records/records';
 import { summarizeRecords } from '../../records/summary';
 import type { BackupStore } from '../../services/backupStore';
-import { describeRecords } from '../Backup/backupText';
+import { Formatter } from '../../text/formatter';
+import { formatMeasurementCount } from '../../text/labels';
+import { describeRecords } from '../../text/recordsText';
 import { RemoteBackupList } from '../Backup/DropboxSection';
 import { useDropbox } from '../Backup/useDropbox';
 import { useRestore, type RequestRestore } from '../Backup/useRestore';
@@ -32,7 +32,7 @@ function describeRecoverable(
     const time = formatter.formatInstant(snapshotTakenAt);
     lines.push(`The snapshot of ${time}, plus every entry that can still be read.`);
   }
-  if (lostCount > 0) lines.push(`${formatEntryCount(lostCount)} can’t be recovered.`);
+  if (lostCount > 0) lines.push(`${formatMeasurementCount(lostCount)} can’t be recovered.`);
   return lines.join('\n');
 }
 

@@ -2,7 +2,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { OverlayHost } from '../../components/OverlayHost';
 import { Screen } from '../../components/Screen';
-import type { LoadStatus } from '../../services/startup';
+import type { LoadStatus } from '../../controllers/storage/openRecords';
 import { RecoveryOptions } from './RecoveryOptions';
 
 const TEXTS = {

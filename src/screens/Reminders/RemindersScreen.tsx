@@ -10,12 +10,12 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useNow, useToday } from '../../contexts/TodayContext';
-import { getRelativeDayName } from '../../growth/formatter';
+import { getNextReminderDate } from '../../controllers/reminders/reminderPlan';
 import { useRecords } from '../../hooks/useRecords';
 import { useTryCommit } from '../../hooks/useTryCommit';
 import { saveReminder } from '../../records/reminderChanges';
-import { getNextReminderDate } from '../../records/reminderPlan';
 import type { Reminder } from '../../records/schemas';
+import { getRelativeDayName } from '../../text/formatter';
 import { DeliveryBanner } from './DeliveryBanner';
 import { ReminderSheet } from './ReminderSheet';
 

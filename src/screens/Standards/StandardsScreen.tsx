@@ -7,9 +7,10 @@ import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getScoringAge, type ScoringAge } from '../../growth/age';
-import { describeCoverage, isAgeCovered, type TableKey } from '../../growth/reference';
+import { isAgeCovered, type TableKey } from '../../growth/reference';
 import { resolveStandard } from '../../growth/score';
 import { useSetting } from '../../hooks/useRecords';
+import { describeCoverage } from '../../text/standardText';
 import { StandardsTable } from './StandardsTable';
 
 function describeMarkedRow(

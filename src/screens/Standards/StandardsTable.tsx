@@ -6,7 +6,6 @@ import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import type { ValuePart } from '../../growth/formatter';
 import { REFERENCE_PERCENTILES, type TableKey } from '../../growth/reference';
 import {
   buildStandardsTable,
@@ -15,6 +14,7 @@ import {
 } from '../../growth/standardsTable';
 import { UNIT_SYMBOLS } from '../../growth/units';
 import { SPACING } from '../../styles/tokens';
+import type { ValuePart } from '../../text/formatter';
 
 const MIN_CELL_WIDTH = 39;
 const ROWS_ABOVE_MARKED_ROW = 2;

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
-import type { NotificationTrigger } from '../../records/reminderPlan';
-import type { ReminderScheduler } from '../reminderScheduler';
+import type { NotificationTrigger, ReminderScheduler } from '../reminderScheduler';
 
 const CHANNEL_ID = 'reminders';
 

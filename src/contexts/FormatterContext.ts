@@ -1,0 +1,5 @@
+import { Formatter } from '../text/formatter';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [FormatterContext, useFormatter] =
+  createRequiredContext<Formatter>('FormatterContext');

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { AddCard } from '../../components/AddCard';
+import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { BabyChooserSheet } from '../../components/BabyChooserSheet';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useOpenOverlay, useOverlay } from '../../contexts/OverlayContext';
+import { useToday } from '../../contexts/TodayContext';
+import { useRecords } from '../../hooks/useRecords';
+import { COLORS } from '../../styles/themes';
+import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
+import { formatAge } from '../../text/ageText';
+
+/** Of a longer name the pill shows the first word; the sheet that it opens shows all of it. */
+const MAX_PILL_NAME_LENGTH = 16;
+
+function BabySwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
+  const navigation = useNavigation();
+  const { closeOverlay } = useOverlay();
+  const babies = useRecords((records) => records.babies);
+
+  function openBabyEditor(babyId?: string) {
+    closeOverlay();
+    navigation.navigate('BabyEditor', { babyId });
+  }
+
+  return (
+    <BabyChooserSheet
+      title="Your babies"
+      babies={babies}
+      onSelect={({ id }) => navigation.navigate('Dashboard', { babyId: id })}
+      renderTrailing={({ id, name }) => (
+        <>
+          {id === currentBabyId && <Icon name="checkmark-circle" />}
+          <IconButton
+            icon="create-outline"
+            label={`Edit ${name}`}
+            onPress={() => openBabyEditor(id)}
+          />
+        </>
+      )}
+    >
+      <AddCard label="Add a baby" onPress={() => openBabyEditor()} />
+    </BabyChooserSheet>
+  );
+}
+
+export function BabyPill() {
+  const baby = useCurrentBaby();
+  const openOverlay = useOpenOverlay();
+  const { isNarrow } = useDisplay();
+  const age = formatAge(baby.birthDate, useToday());
+  return (
+    <Touchable
+      aria-label={`${baby.name}, ${age}. Switch or edit baby`}
+      onPress={() => openOverlay(<BabySwitcherSheet currentBabyId={baby.id} />)}
+      style={[styles.pill, isNarrow && styles.pillWithoutAvatar]}
+    >
+      {!isNarrow && <Avatar baby={baby} />}
+      <View style={styles.text}>
+        <AppText weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {baby.name.length > MAX_PILL_NAME_LENGTH ? baby.name.split(' ')[0] : baby.name}
+        </AppText>
+        <AppText size="caption" color="softInk" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {age}
+        </AppText>
+      </View>
+      <Icon name="chevron-down" size={18} color="ink" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    marginRight: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xs,
+    paddingRight: SPACING.md,
+    borderRadius: RADII.sheet,
+    backgroundColor: COLORS.card,
+  },
+  pillWithoutAvatar: { paddingLeft: SPACING.lg },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,112 @@
+import type { Assessment } from '../growth/assessment';
+import type { CalendarDate } from '../growth/calendarDate';
+import type { CoveredScore, PointComparison } from '../growth/comparison';
+import { MIN_INTERVAL_DAYS, type Trend } from '../growth/trend';
+import type { Sex } from '../growth/types';
+import { formatInterval } from './ageText';
+import { Formatter, isPercentileClamped } from './formatter';
+import { isOutdated } from './latestValueText';
+
+export interface AssessmentText {
+  headline: string;
+  sentences: string[];
+  /** The recent trend with its period: "Last 30 days: normal". */
+  chip: string | undefined;
+}
+
+/** Adds z where the percentile no longer moves: "P<0.1 (z -3.40)". */
+function formatScoreWithZ(score: CoveredScore, formatter: Formatter): string {
+  const text = formatter.formatScore(score);
+  if (!isPercentileClamped(score.percentile)) return text;
+  return `${text} (z\u00a0${formatter.formatSignedNumber(score.z, 2)})`;
+}
+
+function getHeadline({ trend, change, outlyingScore, isLowWeight }: Assessment, sex: Sex): string {
+  const hasLeadingChange = change?.needsReview || !isLowWeight;
+  if (change && hasLeadingChange) {
+    return {
+      fall: `Moving to a lower curve`,
+      rise: `Moving to a higher curve`,
+      unconfirmed: `Measure again`,
+    }[change.kind];
+  }
+  if (outlyingScore)
+    return outlyingScore.z < 0 ? `Below the lowest curve` : `Above the highest curve`;
+  if (trend.kind === 'unknown') return `No trend yet`;
+  return sex === 'female' ? 'Following her curve' : 'Following his curve';
+}
+
+function describeComparison(
+  { earlier, earlierScore, laterScore, standard, isCorrected }: PointComparison,
+  formatter: Formatter,
+  today: CalendarDate,
+): string {
+  const from = formatScoreWithZ(earlierScore, formatter);
+  const to = formatScoreWithZ(laterScore, formatter);
+  const date = formatter.formatShortDate(earlier.date, today);
+  return isCorrected
+    ? `From ${from} to ${to} since ${date} (${standard}, corrected age).`
+    : `From ${from} to ${to} since ${date} (${standard}).`;
+}
+
+function describeTrend(trend: Trend, formatter: Formatter, today: CalendarDate): string {
+  if (trend.kind !== 'unknown') return describeComparison(trend.comparison, formatter, today);
+  switch (trend.reason) {
+    case 'noPoints':
+      return `A trend needs two measurements at least ${MIN_INTERVAL_DAYS} days apart.`;
+    case 'notCovered':
+      return `A trend needs two measurements that one standard covers, and none covers the latest two.`;
+    default: {
+      const date = formatter.formatShortDate(trend.startDate, today);
+      return trend.reason === 'tooRecent'
+        ? `A trend needs ${MIN_INTERVAL_DAYS} days between measurements: add one from ${date} on.`
+        : `A trend needs two measurements ${MIN_INTERVAL_DAYS} days apart, from the due date (${date}) on.`;
+    }
+  }
+}
+
+function describeOutlyingScore(outlyingScore: CoveredScore, formatter: Formatter): string {
+  const score = formatScoreWithZ(outlyingScore, formatter);
+  const { standard } = outlyingScore;
+  return outlyingScore.z < 0
+    ? `The latest value, ${score}, is below the lowest ${standard} curve.`
+    : `The latest value, ${score}, is above the highest ${standard} curve.`;
+}
+
+function describeChip(trend: Trend, formatter: Formatter, today: CalendarDate) {
+  if (trend.kind === 'unknown') return undefined;
+  const { earlier, later } = trend.comparison;
+  const period = formatInterval(earlier.date, later.date);
+  const result = { normal: `normal`, slow: `slow`, fast: `fast` }[trend.kind];
+  if (!isOutdated(later.date, today)) return `Last ${period}: ${result}`;
+  const date = formatter.formatShortDate(later.date, today);
+  return `${period} to ${date}: ${result}`;
+}
+
+export function describeAssessment(
+  assessment: Assessment,
+  sex: Sex,
+  formatter: Formatter,
+  today: CalendarDate,
+): AssessmentText {
+  const { trend, change, outlyingScore, status } = assessment;
+  const sentences = [
+    change
+      ? describeComparison(change.comparison, formatter, today)
+      : describeTrend(trend, formatter, today),
+  ];
+  if (change?.kind === 'unconfirmed')
+    sentences.push(`A tape is easily off, so a change counts once repeated readings show it.`);
+  if (outlyingScore) sentences.push(describeOutlyingScore(outlyingScore, formatter));
+  if (status === 'review')
+    sentences.push(
+      sex === 'female'
+        ? 'Worth showing to her doctor or nurse.'
+        : 'Worth showing to his doctor or nurse.',
+    );
+  return {
+    headline: getHeadline(assessment, sex),
+    sentences,
+    chip: describeChip(trend, formatter, today),
+  };
+}

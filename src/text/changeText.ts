@@ -1,0 +1,66 @@
+import { DAYS_PER_WEEK } from '../growth/age';
+import { countDaysBetween } from '../growth/calendarDate';
+import type { SeriesPoint } from '../growth/series';
+import { roundToDecimals } from '../growth/units';
+import { formatInterval } from './ageText';
+import type { Formatter } from './formatter';
+
+const NEWBORN_PERIOD_DAYS = 28;
+
+/** The change from the previous value: "+190 g". */
+export function describeChange(point: SeriesPoint, formatter: Formatter): string | undefined {
+  const { indicator, value, previous } = point;
+  return previous && formatter.formatChange(indicator, value - previous.value);
+}
+
+/** The change with its interval: "-60 g in 1 day". */
+export function describeChangeWithInterval(point: SeriesPoint, formatter: Formatter) {
+  if (!point.previous) return undefined;
+  const change = describeChange(point, formatter);
+  const days = countDaysBetween(point.previous.date, point.date);
+  if (days === 0) return `${change} same day`;
+  const interval = formatInterval(point.previous.date, point.date);
+  const preposition = change?.endsWith(' in') ? 'over' : 'in';
+  return `${change} ${preposition} ${interval}`;
+}
+
+/** "+95 g a week" over 7 days or more; a shorter interval is stated and not extrapolated. */
+export function describeWeeklyGain(point: SeriesPoint, formatter: Formatter): string | undefined {
+  if (!point.previous) return undefined;
+  const days = countDaysBetween(point.previous.date, point.date);
+  if (days < DAYS_PER_WEEK) return describeChangeWithInterval(point, formatter);
+  const weeklyGain = ((point.value - point.previous.value) / days) * DAYS_PER_WEEK;
+  return `${formatter.formatChange(point.indicator, weeklyGain)} a week`;
+}
+
+/** For a weight after the birth weight, up to day 28: "7.4% below birth weight". */
+export function describeBirthWeightChange(point: SeriesPoint, formatter: Formatter) {
+  const { baby, birthWeightMeasurement } = point.context;
+  const birthWeightKg = birthWeightMeasurement?.weightKg;
+  if (point.indicator !== 'weight' || birthWeightKg === undefined) return undefined;
+  const ageDays = countDaysBetween(baby.birthDate, point.date);
+  if (point.measurement === birthWeightMeasurement || ageDays > NEWBORN_PERIOD_DAYS)
+    return undefined;
+
+  const percent = roundToDecimals((point.value / birthWeightKg - 1) * 100, 1);
+  if (percent === 0) return 'At birth weight';
+  const direction = percent < 0 ? 'below' : 'above';
+  return `${formatter.formatNumber(Math.abs(percent), 1)}% ${direction} birth weight`;
+}
+
+/** The change over all of `points`: "+4.3 kg since birth". Undefined if they share one date. */
+export function describeTotalChange(
+  points: readonly SeriesPoint[],
+  formatter: Formatter,
+): string | undefined {
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last || first.date === last.date) return undefined;
+  const total = last.value - first.value;
+  const change =
+    last.indicator === 'weight' && total >= 1
+      ? `+${formatter.formatValue('weight', total)}`
+      : formatter.formatChange(last.indicator, total);
+  const isSinceBirth = first.date === first.context.baby.birthDate;
+  return `${change} since ${isSinceBirth ? 'birth' : formatter.formatDate(first.date)}`;
+}

@@ -1,0 +1,18 @@
+import type { RecordsSummary } from '../records/summary';
+import type { Formatter } from './formatter';
+import { formatCount, formatMeasurementCount } from './labels';
+
+/** One line for each baby, with its measurement count and latest date, and one for the reminders. */
+export function describeRecords(
+  { babies, reminderCount }: RecordsSummary,
+  formatter: Formatter,
+): string {
+  const lines = babies.map(({ name, measurementCount, latestDate }) => {
+    const entries = formatMeasurementCount(measurementCount);
+    if (!latestDate) return `${name}: ${entries}`;
+    const date = formatter.formatDate(latestDate);
+    return `${name}: ${entries}, to ${date}`;
+  });
+  if (reminderCount > 0) lines.push(formatCount(reminderCount, 'reminder'));
+  return lines.join('\n') || 'No babies';
+}

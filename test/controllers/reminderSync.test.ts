@@ -1,0 +1,58 @@
+import { serializeRecords } from '../../dev/samples/serializeRecords';
+import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { ObservableValue } from '../../src/controllers/observableValue';
+import { ReminderSync } from '../../src/controllers/reminders/reminderSync';
+import { RecordStore } from '../../src/controllers/storage/recordStore';
+import { saveReminder } from '../../src/records/reminderChanges';
+import { createBaby, createRecords, createReminder } from '../support/builders';
+import { flushPromises } from '../support/faultyStorage';
+import { createTestScheduler } from '../support/testServices';
+
+const baby = createBaby();
+const reminder = createReminder(baby, { intervalDays: 3, startDate: '2026-02-01' });
+
+let store;
+let scheduler;
+let sync;
+
+beforeEach(async () => {
+  const records = createRecords([[baby, []]], { reminders: [reminder] });
+  store = new RecordStore(createMemoryStorage(await serializeRecords(records)), () =>
+    crypto.randomUUID(),
+  );
+  scheduler = createTestScheduler();
+  sync = new ReminderSync(scheduler, store, new ObservableValue(true));
+  await store.loadRecords();
+  await flushPromises();
+});
+
+test('an edit leaves no old notification', async () => {
+  await store.commitChange((records) => saveReminder(records, { ...reminder, intervalDays: 1 }));
+  await flushPromises();
+  expect([...scheduler.pending.keys()]).toEqual([`${reminder.id}:repeating`]);
+});
+
+test('a scheduling failure is reported', async () => {
+  scheduler.schedule.mockRejectedValueOnce(new Error('Alarm limit'));
+  await sync.syncNotifications();
+  expect(sync.status.getValue()).toBe('failed');
+});
+
+test('one failure does not stop the other notifications', async () => {
+  scheduler.schedule.mockRejectedValueOnce(new Error('Alarm limit'));
+  scheduler.pending.clear();
+  await sync.syncNotifications();
+  expect(scheduler.pending.size).toBe(59);
+});
+
+test('a failed rebuild keeps the notifications that are still planned', async () => {
+  scheduler.schedule.mockRejectedValue(new Error('Unavailable'));
+  await sync.syncNotifications();
+  expect(scheduler.pending.size).toBe(60);
+});
+
+test('notifications that the device already lists are scheduled again', async () => {
+  scheduler.schedule.mockClear();
+  await sync.syncNotifications();
+  expect(scheduler.schedule).toHaveBeenCalledTimes(60);
+});
