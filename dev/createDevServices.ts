@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toCalendarDate } from '../src/growth/calendarDate';
+import { copyToClipboard } from '../src/services/device/clipboard';
 import { deviceCrypto } from '../src/services/device/crypto';
 import type { KeyValueStorage } from '../src/services/keyValueStorage';
 import type { Services } from '../src/services/services';
@@ -25,7 +26,8 @@ async function createSampleStorage(): Promise<KeyValueStorage> {
 }
 
 async function assertFreeSpace(): Promise<void> {
-  if (conditions.getValue().storage === 'full') throw new Error('Simulated full disk');
+  if (conditions.getValue().storage === 'full')
+    throw new Error('database or disk is full (code 13 SQLITE_FULL)');
 }
 
 /** With `isSample`, everything lives in memory and the browser's stored data is left alone. */
@@ -49,6 +51,7 @@ export async function createDevServices(isSample: boolean): Promise<Services> {
     dateTimePicker: standInDateTimePicker,
     haptics: { playFeedback: () => undefined },
     ...deviceCrypto,
+    copyToClipboard,
     // The real capture works in a browser, through a large library that only the browser needs.
     captureView: async (viewRef) =>
       (await import('../src/services/device/viewCapture')).captureView(viewRef),

@@ -7,7 +7,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { readFileText } from '../src/controllers/incomingFile';
 import { detectColumnRoles } from '../src/csv/columns';
 import { describeQuestion, planImport } from '../src/csv/importPlan';
-import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../src/csv/table';
+import { parseTable } from '../src/csv/table';
 import { toCalendarDate } from '../src/growth/calendarDate';
 import { MAX_MEASUREMENTS } from '../src/records/limits';
 import { Formatter } from '../src/text/formatter';
@@ -19,7 +19,7 @@ async function previewFile(filePath: string | undefined): Promise<void> {
     size: (await stat(filePath)).size,
     readBytes: () => readFile(filePath),
   };
-  const table = parseTable(await readFileText(file, NOT_UTF8_CSV_MESSAGE));
+  const table = parseTable(await readFileText(file, 'notUtf8Csv'));
   const { problem, questions, entries, skippedRows } = planImport(
     table,
     detectColumnRoles(table),

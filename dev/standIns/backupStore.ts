@@ -1,4 +1,5 @@
-import { BackupError, type BackupStore } from '../../src/services/backupStore';
+import { AppError } from '../../src/records/errors';
+import type { BackupStore } from '../../src/services/backupStore';
 import type { DocumentStorage } from '../../src/services/documentStorage';
 import type { SecureStorage } from '../../src/services/secureStorage';
 import { conditions } from '../conditions';
@@ -15,20 +16,20 @@ export function createStandInBackupStore(
 
   async function simulateRequest() {
     const { dropbox } = conditions.getValue();
-    if (dropbox === 'offline' || !navigator.onLine) throw new BackupError('offline');
+    if (dropbox === 'offline' || !navigator.onLine) throw new AppError('offline');
     await new Promise((resolve) =>
       setTimeout(resolve, dropbox === 'slow' ? TIMEOUT_MS : LATENCY_MS),
     );
-    if (dropbox === 'slow') throw new BackupError('timeout');
+    if (dropbox === 'slow') throw new AppError('timeout');
     if (dropbox === '401') {
       await removeToken();
-      throw new BackupError('unauthorized');
+      throw new AppError('unauthorized');
     }
   }
 
   async function readBackup(name: string): Promise<string> {
     const json = await files.readDocument(name);
-    if (json === null) throw new BackupError('notFound');
+    if (json === null) throw new AppError('backupNotFound');
     return json;
   }
 

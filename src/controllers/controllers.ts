@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { ErrorLog } from './errorLog';
 import { PasscodeLock } from './lock/passcodeLock';
 import { ObservableValue } from './observableValue';
 import { ReminderSync } from './reminders/reminderSync';
@@ -7,16 +8,21 @@ import { Snapshots } from './storage/snapshots';
 
 /** Creates the stateful objects that live as long as the app and drive `services`. */
 export function createControllers(services: Services) {
-  const store = new RecordStore(services.storage, services.createId);
   const isForeground = new ObservableValue(true);
-  const lock = new PasscodeLock(services);
+  const errorLog: ErrorLog = new ErrorLog(services.documents, () =>
+    store.getRecords().babies.map(({ name }) => name),
+  );
+  const { logError } = errorLog;
+  const store = new RecordStore(services.storage, services.createId, logError);
+  const lock = new PasscodeLock(services, logError);
   isForeground.subscribe(() => lock.handleForegroundChange(isForeground.getValue()));
   return {
-    store,
     isForeground,
+    errorLog,
+    store,
     lock,
-    snapshots: new Snapshots(services.documents, store, isForeground),
-    reminderSync: new ReminderSync(services.reminderScheduler, store, isForeground),
+    snapshots: new Snapshots(services.documents, store, isForeground, logError),
+    reminderSync: new ReminderSync(services.reminderScheduler, store, isForeground, logError),
   };
 }
 

@@ -1,22 +1,18 @@
-import { UserFacingError } from '../records/errors';
-import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '../records/limits';
+import { AppError, type ErrorCode } from '../records/errors';
+import { MAX_FILE_BYTES } from '../records/limits';
 import type { IncomingFile } from '../services/files';
 
 export function assertFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_BYTES) {
-    throw new UserFacingError(
-      `This file is larger than ${MAX_FILE_MEGABYTES} MB, the most that Inchling reads.`,
-    );
-  }
+  if (byteCount > MAX_FILE_BYTES) throw new AppError('fileTooLarge');
 }
 
-/** Throws `UserFacingError` if `file` is too large, or with `notUtf8Message` if it is not UTF-8. */
-export async function readFileText(file: IncomingFile, notUtf8Message: string): Promise<string> {
+/** Throws `AppError` if `file` is too large, or with `notUtf8Code` if it is not UTF-8. */
+export async function readFileText(file: IncomingFile, notUtf8Code: ErrorCode): Promise<string> {
   assertFileSize(file.size);
   const bytes = await file.readBytes();
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new UserFacingError(notUtf8Message);
+  } catch (cause) {
+    throw new AppError(notUtf8Code, { cause });
   }
 }

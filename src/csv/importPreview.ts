@@ -1,4 +1,3 @@
-import { UNSAVED_MEASUREMENT } from '../growth/measurementPreview';
 import { checkPlausibility } from '../growth/plausibility';
 import { buildSeries, type GrowthSeries, type SeriesRow } from '../growth/series';
 import { MEASURES } from '../growth/types';
@@ -38,7 +37,6 @@ export function previewImport(
   const allEntries = [
     ...series.rows.map(({ measurement }) => measurement),
     ...[...plannedById].map(([id, measurement]) => ({
-      ...UNSAVED_MEASUREMENT,
       ...measurement,
       id,
     })),

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { UserFacingError } from '../records/errors';
+import { AppError } from '../records/errors';
+import { MAX_CSV_COLUMNS } from '../records/limits';
 import { isDateCell } from './dateCell';
 import { normalizeWords, ROLE_PATTERNS } from './vocabulary';
 
@@ -7,10 +8,6 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The delimiter and the header are sought within this many lines and characters. */
 const HEAD_ROW_COUNT = 50;
 const HEAD_LENGTH = 100_000;
-const MAX_COLUMN_COUNT = 200;
-
-export const NOT_UTF8_CSV_MESSAGE =
-  'This file isn’t UTF-8 text. Open it in your spreadsheet app, save as CSV UTF-8, and try again.';
 
 export interface TableRow {
   /** The line of the file on which the row starts, from 1. */
@@ -70,10 +67,7 @@ function assertSingleTable(headers: string[], bodyRows: TableRow[]): void {
   const headerRow =
     label &&
     bodyRows.find((row) => row.cells[columnIndex]?.toLowerCase() === label && !isDataRow(row));
-  if (headerRow)
-    throw new UserFacingError(
-      `Line ${headerRow.line} starts a second table. Save each table as its own file.`,
-    );
+  if (headerRow) throw new AppError('secondTable', { line: headerRow.line });
 }
 
 /** Splits CSV `text` into its header and data rows. Title rows and empty rows are dropped. */
@@ -85,15 +79,10 @@ export function parseTable(text: string): Table {
     const { rows } = parseRows(normalizedText.slice(0, HEAD_LENGTH), candidate);
     return rows.slice(0, HEAD_ROW_COUNT).filter(isDataRow).length;
   });
-  if (!delimiter) {
-    throw new UserFacingError(
-      'This doesn’t look like a CSV of measurements: no row has a date such as 2026-03-16 beside a value. In a spreadsheet, format the date column as dates.',
-    );
-  }
+  if (!delimiter) throw new AppError('notCsv');
 
   const { rows, errorLine } = parseRows(normalizedText, delimiter);
-  if (errorLine)
-    throw new UserFacingError(`Line ${errorLine} has a quotation mark that isn’t closed.`);
+  if (errorLine) throw new AppError('unclosedQuote', { line: errorLine });
 
   const headRows = rows.slice(0, HEAD_ROW_COUNT);
   const headerRow = findHighestScoring(
@@ -103,8 +92,7 @@ export function parseTable(text: string): Table {
   const headers =
     headerRow?.cells ??
     Array<string>(Math.max(...headRows.map(({ cells }) => cells.length))).fill('');
-  if (headers.length > MAX_COLUMN_COUNT)
-    throw new UserFacingError(`This file has more than ${MAX_COLUMN_COUNT} columns.`);
+  if (headers.length > MAX_CSV_COLUMNS) throw new AppError('tooManyColumns');
   const bodyRows = rows.filter(({ line }) => line > (headerRow?.line ?? 0));
   assertSingleTable(headers, bodyRows);
   return { headers, rows: bodyRows };

@@ -5,7 +5,7 @@ import { formatISO } from 'date-fns/formatISO';
 /** A calendar day as `YYYY-MM-DD`, with no time zone. String order equals date order. */
 export type CalendarDate = string;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const CALENDAR_DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
 
 export function isCalendarDate(text: string): boolean {

@@ -1,9 +1,6 @@
 import { buildSeries, type GrowthSeries, type PointsByIndicator } from './series';
 import { MEASURES, type GrowthMeasurement } from './types';
 
-/** The identity of a new draft: it sorts after every stored measurement of its date. */
-export const UNSAVED_MEASUREMENT = { id: 'unsaved', createdAt: '9999-12-31T00:00:00.000Z' };
-
 export interface MeasurementPreview {
   /** The points that the draft's values would become, and the BMI of its date. */
   points: PointsByIndicator;

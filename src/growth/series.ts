@@ -1,5 +1,6 @@
 import { getScoringAge, type ScoringAge } from './age';
 import type { CalendarDate } from './calendarDate';
+import { compareMeasurements } from './measurementOrder';
 import { scoreValue, type Score } from './score';
 import {
   MEASURE_KEYS,
@@ -70,12 +71,6 @@ export interface GrowthSeries {
 
 export function computeBmi(weightKg: number, heightCm: number): number {
   return weightKg / (heightCm / 100) ** 2;
-}
-
-export function compareMeasurements(first: GrowthMeasurement, second: GrowthMeasurement): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  if (first.createdAt !== second.createdAt) return first.createdAt < second.createdAt ? -1 : 1;
-  return 0;
 }
 
 /** Appends the BMI of the date of `dateRows`, which must be the latest rows of `series`. */

@@ -34,8 +34,8 @@ export interface GrowthMeasurement extends MeasureValues {
   id: string;
   date: CalendarDate;
   note?: string;
-  /** ISO 8601 UTC timestamp; orders the measurements of one date. */
-  createdAt: string;
+  /** ISO 8601 UTC timestamp; orders the measurements of one date. Absent until it is saved. */
+  createdAt?: string;
 }
 
 /** The properties of a baby that scoring depends on. */

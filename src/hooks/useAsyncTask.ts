@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
-import { getSaveErrorMessage } from '../records/errors';
+import type { Operation } from '../records/errors';
+import { useReportError } from './useReportError';
 
 /**
  * Runs one task at a time and keeps its failure as a user-facing message. A call made while a task
  * is running is ignored, so a double tap acts once.
  */
-export function useAsyncTask(getErrorMessage: (error: unknown) => string = getSaveErrorMessage) {
+export function useAsyncTask(operation: Operation) {
+  const reportError = useReportError();
   const isRunningRef = useRef(false);
   const [runningTaskName, setRunningTaskName] = useState<string>();
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -19,7 +21,7 @@ export function useAsyncTask(getErrorMessage: (error: unknown) => string = getSa
     try {
       await task();
     } catch (error) {
-      setErrorMessage(getErrorMessage(error));
+      setErrorMessage(reportError(operation, error));
     } finally {
       isRunningRef.current = false;
       setRunningTaskName(undefined);

@@ -1,37 +1,40 @@
 import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
-import type { Measure } from '../growth/types';
-import { deleteMeasurements, deleteValue, saveMeasurement } from '../records/measurementChanges';
-import { findMeasurement } from '../records/records';
-import { useRecordStore } from './useRecords';
+import { MEASURE_KEYS, type Measure } from '../growth/types';
+import { deleteMeasurements, editMeasurements } from '../records/measurementChanges';
+import { restoreDeletedItem } from '../records/restoreDeletedItem';
+import type { DeletedItem } from '../records/schemas';
 import { useTryCommit } from './useTryCommit';
+
+function describeDeletion({ fields }: DeletedItem): string {
+  if (fields?.includes('weightKg')) return 'Weight deleted';
+  if (fields?.includes('heightCm')) return 'Height deleted';
+  return fields ? 'Head size deleted' : 'Entry deleted';
+}
 
 /** Returns a function that deletes a measurement, or only its value of `measure`, and offers Undo. */
 export function useDeleteMeasurement() {
-  const store = useRecordStore();
   const tryCommit = useTryCommit();
   const showToast = useShowToast();
+
   return useCallback(
-    async (babyId: string, measurementId: string, measure?: Measure) => {
-      const measurement = findMeasurement(store.getRecords(), babyId, measurementId);
-      if (!measurement) return;
-      const isDeleted = await tryCommit((records) =>
+    async (id: string, measure?: Measure) => {
+      const changedRecords = await tryCommit((records, context) =>
         measure
-          ? deleteValue(records, measurement, measure)
-          : deleteMeasurements(records, babyId, [measurement.id]),
+          ? editMeasurements(records, [{ id, [MEASURE_KEYS[measure]]: undefined }], context)
+          : deleteMeasurements(records, [id], context),
       );
-      if (!isDeleted) return;
-      const isMeasurementKept =
-        findMeasurement(store.getRecords(), babyId, measurementId) !== undefined;
-      const valueMessages = {
-        weight: 'Weight deleted',
-        height: 'Height deleted',
-        head: 'Head size deleted',
-      };
-      const message = measure && isMeasurementKept ? valueMessages[measure] : 'Entry deleted';
-      const undoDelete = () => tryCommit((records) => saveMeasurement(records, measurement));
-      showToast({ message, action: { label: 'Undo', onPress: undoDelete } });
+      const item = changedRecords?.recentlyDeleted.findLast(
+        ({ measurement }) => measurement.id === id,
+      );
+      if (!item) return;
+      const undoDelete = () =>
+        tryCommit((records, context) => restoreDeletedItem(records, item.id, context));
+      showToast({
+        message: describeDeletion(item),
+        action: { label: 'Undo', onPress: undoDelete },
+      });
     },
-    [store, tryCommit, showToast],
+    [tryCommit, showToast],
   );
 }

@@ -1,24 +1,24 @@
 import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
 import { useRecordStore } from '../hooks/useRecords';
-import { getSaveErrorMessage } from '../records/errors';
-import type { RecordsChange } from '../records/records';
+import type { Records, RecordsChange } from '../records/records';
+import { useReportError } from './useReportError';
 
-/** Returns a function that commits a change, reports a failure in a toast and resolves to success. */
+/** Returns a function that commits a change. It resolves to the result, or reports a failure in a toast. */
 export function useTryCommit() {
   const store = useRecordStore();
   const showToast = useShowToast();
+  const reportError = useReportError();
   return useCallback(
-    async function tryCommit(change: RecordsChange): Promise<boolean> {
+    async function tryCommit(change: RecordsChange): Promise<Records | undefined> {
       try {
-        await store.commitChange(change);
-        return true;
+        return await store.commitChange(change);
       } catch (error) {
         const action = { label: 'Retry', onPress: () => tryCommit(change) };
-        showToast({ message: getSaveErrorMessage(error), isError: true, action });
-        return false;
+        showToast({ message: reportError('save', error), isError: true, action });
+        return undefined;
       }
     },
-    [store, showToast],
+    [store, showToast, reportError],
   );
 }

@@ -15,7 +15,8 @@ import { RootNavigator } from './RootNavigator';
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
 export function AppRoot() {
   const { hideSplashScreen, setAppSwitcherPrivacy } = useServices();
-  const { store, snapshots, lock, isForeground } = useControllers();
+  const controllers = useControllers();
+  const { lock, isForeground, errorLog } = controllers;
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
   const themeName = useSetting('theme');
   const areFontsReady = useAppFonts();
@@ -23,8 +24,8 @@ export function AppRoot() {
   const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
 
   const loadRecords = useCallback(() => {
-    void openRecords(store, snapshots).then(setLoadStatus);
-  }, [store, snapshots]);
+    void openRecords(controllers).then(setLoadStatus);
+  }, [controllers]);
 
   useEffect(() => {
     void lock.loadPasscode();
@@ -51,7 +52,7 @@ export function AppRoot() {
   return (
     <ThemeContext value={themeName}>
       <LockGate>
-        <ErrorBoundary>
+        <ErrorBoundary onError={(error) => errorLog.logError('render', error)}>
           {loadStatus === 'ready' ? (
             <RootNavigator />
           ) : (

@@ -1,89 +1,61 @@
-import { toCalendarDate, type CalendarDate } from '../growth/calendarDate';
-import { compareMeasurements } from '../growth/series';
-import { UserFacingError } from './errors';
-import { MAX_BABIES } from './limits';
-import { findBaby, getMeasurements, upsertById, type Records } from './records';
-import type { Baby, Measurement } from './schemas';
+import type { MeasureValues } from '../growth/types';
+import { listMovedIds } from './birthDate';
+import { AppError } from './errors';
+import { addMeasurements, editMeasurements } from './measurementChanges';
+import { findBaby, getMeasurements, upsertById, type ChangeContext, type Records } from './records';
+import { BABY_FIELDS, hasAnyValue, type Baby, type BabyInput } from './schemas';
+import { stampChanges } from './stamps';
 
-/**
- * Splits the measurements of the birth date. The first one is the birth measurement if it was saved with the
- * baby or backdated. One that was logged for "today" on that date may be a later visit.
- */
-export function splitBirthDateMeasurements(baby: Baby, measurements: readonly Measurement[]) {
-  const entries = measurements
-    .filter(({ date }) => date === baby.birthDate)
-    .sort(compareMeasurements);
-  const [first] = entries;
-  const hasBirthMeasurement =
-    first !== undefined &&
-    (first.createdAt === baby.createdAt ||
-      toCalendarDate(new Date(first.createdAt)) !== first.date);
-  return hasBirthMeasurement
-    ? { birthMeasurement: first, otherMeasurements: entries.slice(1) }
-    : { birthMeasurement: undefined, otherMeasurements: entries };
-}
-
-/** Returns the ids of the birth measurement and of the birth date's other measurements in `chosenIds`. */
-function listMovedIds(
-  baby: Baby,
-  measurements: readonly Measurement[],
-  chosenIds: readonly string[],
-) {
-  const { birthMeasurement } = splitBirthDateMeasurements(baby, measurements);
-  return new Set(birthMeasurement ? [birthMeasurement.id, ...chosenIds] : chosenIds);
-}
-
-/** Returns the earliest date of a measurement that would stay behind, before `newBirthDate`. */
-export function findBirthDateConflict(
-  storedBaby: Baby,
-  measurements: readonly Measurement[],
-  newBirthDate: CalendarDate,
-  chosenIds: readonly string[],
-): CalendarDate | undefined {
-  const movedIds = listMovedIds(storedBaby, measurements, chosenIds);
-  return measurements
-    .filter(({ id, date }) => !movedIds.has(id) && date < newBirthDate)
-    .map(({ date }) => date)
-    .sort()[0];
-}
-
-function moveBirthMeasurements(
-  storedBaby: Baby,
-  measurements: readonly Measurement[],
-  { birthDate, updatedAt }: Baby,
-  chosenIds: readonly string[],
-): readonly Measurement[] {
-  if (birthDate === storedBaby.birthDate) return measurements;
-  const conflictDate = findBirthDateConflict(storedBaby, measurements, birthDate, chosenIds);
-  if (conflictDate) {
-    throw new RangeError(`birthDate ${birthDate} is after a measurement dated ${conflictDate}`);
-  }
-  const movedIds = listMovedIds(storedBaby, measurements, chosenIds);
-  return measurements.map((measurement) =>
-    movedIds.has(measurement.id) ? { ...measurement, date: birthDate, updatedAt } : measurement,
+/** Appends a baby, with `birthValues` as its first measurement if there are any. */
+export function addBaby(
+  records: Records,
+  input: BabyInput,
+  birthValues: MeasureValues,
+  context: ChangeContext,
+): Records {
+  const baby: Baby = {
+    id: context.createId(),
+    ...input,
+    createdAt: context.now,
+    updatedAt: context.now,
+  };
+  const recordsWithBaby = {
+    ...records,
+    babies: [...records.babies, baby],
+    measurementsByBaby: { ...records.measurementsByBaby, [baby.id]: [] },
+  };
+  if (!hasAnyValue(birthValues)) return recordsWithBaby;
+  return addMeasurements(
+    recordsWithBaby,
+    [{ babyId: baby.id, date: baby.birthDate, ...birthValues }],
+    context,
   );
 }
 
-/** Inserts or replaces `baby`. A new birth date takes the birth measurement and `chosenIds` along. */
-export function saveBaby(records: Records, baby: Baby, chosenIds: readonly string[] = []): Records {
-  const storedBaby = findBaby(records, baby.id);
-  if (!storedBaby && records.babies.length >= MAX_BABIES) {
-    throw new UserFacingError(
-      `Inchling holds up to ${MAX_BABIES} babies. Delete one to add another.`,
-    );
-  }
-  const measurements = storedBaby
-    ? moveBirthMeasurements(storedBaby, getMeasurements(records, baby.id), baby, chosenIds)
-    : [];
-  return {
-    ...records,
-    babies: upsertById(records.babies, baby),
-    measurementsByBaby: { ...records.measurementsByBaby, [baby.id]: measurements },
-  };
+/** A new birth date takes the birth measurement and those in `chosenIds` along. */
+export function editBaby(
+  records: Records,
+  { id, ...changes }: Partial<BabyInput> & { id: string },
+  chosenIds: readonly string[],
+  context: ChangeContext,
+): Records {
+  const storedBaby = findBaby(records, id);
+  if (!storedBaby) throw new AppError('missingBaby');
+  const baby = stampChanges(storedBaby, BABY_FIELDS, changes, context.now);
+  const recordsWithBaby = { ...records, babies: upsertById(records.babies, [baby]) };
+  if (baby.birthDate === storedBaby.birthDate) return recordsWithBaby;
+
+  const edits = listMovedIds(storedBaby, getMeasurements(records, id), chosenIds).map(
+    (movedId) => ({
+      id: movedId,
+      date: baby.birthDate,
+    }),
+  );
+  return editMeasurements(recordsWithBaby, edits, context);
 }
 
-/** Deletes the baby together with its measurements and reminders. */
-export function deleteBaby(records: Records, babyId: string): Records {
+/** Removes the baby with its measurements, deleted items and reminders, and records no deletion. */
+export function removeBaby(records: Records, babyId: string): Records {
   const measurementsByBaby = { ...records.measurementsByBaby };
   delete measurementsByBaby[babyId];
   return {
@@ -91,5 +63,15 @@ export function deleteBaby(records: Records, babyId: string): Records {
     babies: records.babies.filter(({ id }) => id !== babyId),
     measurementsByBaby,
     reminders: records.reminders.filter((reminder) => reminder.babyId !== babyId),
+    recentlyDeleted: records.recentlyDeleted.filter(
+      ({ measurement }) => measurement.babyId !== babyId,
+    ),
+  };
+}
+
+export function deleteBaby(records: Records, babyId: string, { now }: ChangeContext): Records {
+  return {
+    ...removeBaby(records, babyId),
+    babyTombstones: upsertById(records.babyTombstones, [{ id: babyId, deletedAt: now }]),
   };
 }

@@ -1,57 +1,62 @@
 import { formatISO } from 'date-fns/formatISO';
 import * as v from 'valibot';
-import { UserFacingError } from './errors';
-import { MAX_BABIES, MAX_MEASUREMENTS, MAX_REMINDERS } from './limits';
-import { getMeasurements, type Records } from './records';
+import { AppError } from './errors';
+import { assertWithinLimits } from './integrity';
+import { parseChecked } from './json';
+import { FORMAT_VERSION, FormatVersionSchema, migrateRecords } from './migrations';
+import { flattenRecords, type Records } from './records';
 import {
+  BabyLinkSchema,
   BabySchema,
+  DeletedItemSchema,
+  IdSchema,
   MeasurementSchema,
   ReminderSchema,
   SettingsSchema,
   TimestampSchema,
-  type Measurement,
+  TombstoneSchema,
 } from './schemas';
-import { parseChecked, VersionSchema } from './storageFormat';
+import { VersionSchema } from './storageFormat';
 
-const BACKUP_VERSION = 1;
+/** What every version of the format has, and other JSON is unlikely to. */
+const EnvelopeSchema = v.looseObject({
+  ...VersionSchema.entries,
+  exportedAt: v.string(),
+  babies: v.unknown(),
+});
 
-export const NOT_A_BACKUP_MESSAGE =
-  'This file isn’t an Inchling backup, or it was cut short. Nothing was changed.';
-
+/** The optional fields are absent from version 1. */
 const BackupFileSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
-  exportedAt: v.pipe(
-    TimestampSchema,
-    v.check((text) => !Number.isNaN(Date.parse(text))),
-  ),
+  version: FormatVersionSchema,
+  exportedAt: TimestampSchema,
+  phoneId: v.optional(IdSchema),
+  isPartial: v.optional(v.boolean()),
   babies: v.array(BabySchema),
   measurements: v.array(MeasurementSchema),
   reminders: v.array(ReminderSchema),
   settings: SettingsSchema,
+  recentlyDeleted: v.optional(v.array(DeletedItemSchema), []),
+  measurementTombstones: v.optional(v.array(TombstoneSchema), []),
+  babyTombstones: v.optional(v.array(TombstoneSchema), []),
+  babyLinks: v.optional(v.array(BabyLinkSchema), []),
 });
-type BackupFile = v.InferOutput<typeof BackupFileSchema>;
-
-const LIST_LIMITS = [
-  ['babies', MAX_BABIES],
-  ['measurements', MAX_MEASUREMENTS],
-  ['reminders', MAX_REMINDERS],
-] as const;
 
 export interface Backup {
   exportedAt: Date;
+  /** The phone that wrote the file. */
+  phoneId?: string;
+  /** True if the file holds only some of that phone's babies, and so can only be merged. */
+  isPartial?: boolean;
   records: Records;
 }
 
-export function serializeBackup({ exportedAt, records }: Backup): string {
-  const { babies, reminders, settings } = records;
-  const measurements = babies.flatMap(({ id }) => getMeasurements(records, id));
+/** The last import can be undone only on the phone that made it, so it is left out. */
+export function serializeBackup({ records, ...header }: Backup): string {
   return JSON.stringify({
-    version: BACKUP_VERSION,
-    exportedAt,
-    babies,
-    measurements,
-    reminders,
-    settings,
+    version: FORMAT_VERSION,
+    ...header,
+    ...flattenRecords(records),
+    lastImport: undefined,
   });
 }
 
@@ -64,53 +69,23 @@ export function createBackupName(exportedAt: Date): string {
   return `inchling-backup-${formatFileTimestamp(exportedAt)}.json`;
 }
 
-function createRefusal(cause: string): UserFacingError {
-  return new UserFacingError(`This backup can’t be restored: ${cause}. Nothing was changed.`);
-}
+const countItems = (list: unknown) => (Array.isArray(list) ? list.length : 0);
 
-function validateFile(json: string): BackupFile {
-  const data = parseChecked(v.looseObject(VersionSchema.entries), json);
-  if (!data) throw new UserFacingError(NOT_A_BACKUP_MESSAGE);
-  if (data.version > BACKUP_VERSION)
-    throw createRefusal('it was made by a newer Inchling, so update the app first');
-  for (const [name, limit] of LIST_LIMITS) {
-    const list = data[name];
-    if (Array.isArray(list) && list.length > limit)
-      throw createRefusal(`it has more than ${limit} ${name}`);
-  }
+/** Throws `AppError` unless `json` is a complete and consistent backup of a known version. */
+export function parseBackup(json: string): Backup {
+  const data = parseChecked(EnvelopeSchema, json);
+  if (!data) throw new AppError('notBackup');
+  if (data.version > FORMAT_VERSION) throw new AppError('newerBackup');
+  assertWithinLimits(
+    countItems(data.babies),
+    countItems(data.measurements),
+    countItems(data.reminders),
+  );
+
   const result = v.safeParse(BackupFileSchema, data, { abortEarly: true });
   if (!result.success)
-    throw createRefusal(`“${v.getDotPath(result.issues[0])}” is missing, invalid or out of range`);
-
-  for (const [name] of LIST_LIMITS) {
-    const ids = result.output[name].map(({ id }) => id);
-    if (new Set(ids).size !== ids.length) throw createRefusal(`two ${name} have the same id`);
-  }
-  return result.output;
-}
-
-/**
- * Throws `UserFacingError`, naming the cause, unless `json` is a complete and consistent backup.
- * Dates are not compared with today, which depends on the time zone.
- */
-export function parseBackup(json: string): Backup {
-  const { exportedAt, babies, measurements, reminders, settings } = validateFile(json);
-  const birthDates = new Map(babies.map(({ id, birthDate }) => [id, birthDate]));
-  if (reminders.some(({ babyId }) => !birthDates.has(babyId)))
-    throw createRefusal('a reminder belongs to no baby');
-
-  const measurementsByBaby: Record<string, Measurement[]> = Object.fromEntries(
-    babies.map(({ id }) => [id, []]),
-  );
-  for (const measurement of measurements) {
-    const birthDate = birthDates.get(measurement.babyId);
-    if (!birthDate) throw createRefusal('a measurement belongs to no baby');
-    if (measurement.date < birthDate)
-      throw createRefusal(`the measurement of ${measurement.date} is dated before birth`);
-    measurementsByBaby[measurement.babyId]?.push(measurement);
-  }
-  return {
-    exportedAt: new Date(exportedAt),
-    records: { babies, measurementsByBaby, reminders, settings },
-  };
+    throw new AppError('invalidBackup', { cause: new v.ValiError(result.issues) });
+  const { version, exportedAt, phoneId, isPartial, ...lists } = result.output;
+  const records = migrateRecords({ ...lists, lastImport: [] }, version);
+  return { exportedAt: new Date(exportedAt), phoneId, isPartial, records };
 }

@@ -6,6 +6,10 @@ export const MAX_MEASUREMENTS = 20_000;
 export const MAX_REMINDERS = 60;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_CSV_COLUMNS = 200;
+/** Past this count the oldest are dropped, so that backups do not grow without end. */
+export const MAX_TOMBSTONES = 2 * MAX_MEASUREMENTS;
+export const RECENTLY_DELETED_DAYS = 30;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 200;
 

@@ -1,16 +1,16 @@
-import { UserFacingError } from './errors';
-import { MAX_REMINDERS } from './limits';
-import { upsertById, type Records } from './records';
+import { upsertById, type ChangeContext, type Records } from './records';
 import type { Reminder } from './schemas';
 
-export function saveReminder(records: Records, reminder: Reminder): Records {
-  const reminders = upsertById(records.reminders, reminder);
-  if (reminders.length > MAX_REMINDERS) {
-    throw new UserFacingError(
-      `Inchling holds up to ${MAX_REMINDERS} reminders. Delete one to add another.`,
-    );
-  }
-  return { ...records, reminders };
+/** A reminder without an id is new. */
+export type ReminderInput = Omit<Reminder, 'id'> & { id?: string };
+
+export function saveReminder(
+  records: Records,
+  input: ReminderInput,
+  { createId }: ChangeContext,
+): Records {
+  const reminder = { ...input, id: input.id ?? createId() };
+  return { ...records, reminders: upsertById(records.reminders, [reminder]) };
 }
 
 export function deleteReminder(records: Records, reminderId: string): Records {

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
-import type { Records } from './records';
-import type { Baby, Measurement, Reminder, Settings } from './schemas';
-import { parseChecked } from './storageFormat';
+import { parseChecked } from './json';
+import { indexById, listAllMeasurements, upsertById, type Records } from './records';
+import type { Baby, Measurement, Reminder, Settings, Tombstone } from './schemas';
+import { isDeletedBy } from './stamps';
 
 /** The valid records in damaged storage. They need not be consistent with each other. */
 export interface ReadableRecords {
   babies: Baby[];
   measurements: Measurement[];
   reminders: Reminder[];
+  tombstones: Tombstone[];
   settings: Settings | undefined;
   /** The number of measurements that the index lists, if it is readable. */
   expectedCount: number | undefined;
@@ -29,27 +31,35 @@ export function extractRecords<Schema extends v.GenericSchema>(
     .filter((record) => record !== undefined);
 }
 
-/** For an id in both lists, the item of `newerItems` wins. */
-function unionById<Item extends { id: string }>(
-  olderItems: readonly Item[],
-  newerItems: readonly Item[],
-) {
-  return [...new Map([...olderItems, ...newerItems].map((item) => [item.id, item])).values()];
+/** Keeps the latest version of each measurement, unless a tombstone outranks it. */
+function selectLiveMeasurements(versions: Measurement[], tombstones: readonly Tombstone[]) {
+  const tombstonesById = indexById(tombstones);
+  const latestById = new Map<string, Measurement>();
+  for (const version of versions) {
+    const isLatest = version.updatedAt >= (latestById.get(version.id)?.updatedAt ?? '');
+    if (isLatest && !isDeletedBy(version, tombstonesById.get(version.id)))
+      latestById.set(version.id, version);
+  }
+  return [...latestById.values()];
 }
 
 /** Adds `readable` to `snapshot`, leaving out only what belongs to no baby or precedes a birth. */
 export function combineWithSnapshot(readable: ReadableRecords, snapshot: Records): Records {
-  const babies = unionById(snapshot.babies, readable.babies);
-  const measurements = unionById(
-    Object.values(snapshot.measurementsByBaby).flat(),
-    readable.measurements,
+  const babies = upsertById(snapshot.babies, readable.babies);
+  const tombstones = upsertById(snapshot.measurementTombstones, readable.tombstones);
+  const measurements = selectLiveMeasurements(
+    [...listAllMeasurements(snapshot), ...readable.measurements],
+    tombstones,
   );
+  const liveIds = new Set(measurements.map(({ id }) => id));
   const listMeasurements = ({ id, birthDate }: Baby) =>
     measurements.filter(({ babyId, date }) => babyId === id && date >= birthDate);
   return {
+    ...snapshot,
+    measurementTombstones: tombstones.filter(({ id }) => !liveIds.has(id)),
     babies,
     measurementsByBaby: Object.fromEntries(babies.map((baby) => [baby.id, listMeasurements(baby)])),
-    reminders: unionById(snapshot.reminders, readable.reminders).filter(({ babyId }) =>
+    reminders: upsertById(snapshot.reminders, readable.reminders).filter(({ babyId }) =>
       babies.some(({ id }) => id === babyId),
     ),
     settings: readable.settings ?? snapshot.settings,

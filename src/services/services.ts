@@ -28,6 +28,7 @@ export interface Services {
   computeSha256(text: string): Promise<string>;
   /** Returns a base64 PNG of a laid-out view. */
   captureView(viewRef: RefObject<View | null>): Promise<string>;
+  copyToClipboard(text: string): Promise<void>;
   /** Hides or shows the app's content in the system's list of recent apps. */
   setAppSwitcherPrivacy(isPrivate: boolean): Promise<void>;
   hideSplashScreen(): void;

@@ -32,3 +32,5 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatMeasurementCount(count: number): string {
   return formatCount(count, 'entry', 'entries');
 }
+
+export const APP_NAME = 'Inchling';

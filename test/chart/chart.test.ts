@@ -8,7 +8,8 @@ import { sampleCurves } from '../../src/chart/sampling';
 import { listChartShapes } from '../../src/chart/shapes';
 import { convertToSi } from '../../src/growth/units';
 import { THEMES } from '../../src/styles/themes';
-import { createSeries, PROPERTY_OPTIONS, SI_FORMATTER } from '../support/builders';
+import { createSeries, PROPERTY_OPTIONS } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 
 const SIZE = { width: 286, height: 240 };
 const BOUNDS = { start: 0, end: 1000 };

@@ -7,7 +7,8 @@ import {
 } from '../../src/components/measureFields/fieldDraft';
 import { describeEquivalent, parseField } from '../../src/components/measureFields/fieldParsing';
 import { parseNumber } from '../../src/growth/parseNumber';
-import { PROPERTY_OPTIONS, SI_FORMATTER, US_FORMATTER } from '../support/builders';
+import { PROPERTY_OPTIONS } from '../support/builders';
+import { SI_FORMATTER, US_FORMATTER } from '../support/formatters';
 
 const createDraft = (measure, units, text, ouncesText = '') => ({
   measure,

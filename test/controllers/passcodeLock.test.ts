@@ -8,7 +8,7 @@ const HOUR_MS = 3_600_000;
 let services;
 
 async function launchLock() {
-  const lock = new PasscodeLock(services);
+  const lock = new PasscodeLock(services, jest.fn());
   await lock.loadPasscode();
   return lock;
 }

@@ -2,15 +2,17 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { RecordStore } from '../../src/controllers/storage/recordStore';
-import { deleteBaby } from '../../src/records/babyChanges';
-import { deleteMeasurements, saveMeasurement } from '../../src/records/measurementChanges';
+import { MILLISECONDS_PER_DAY } from '../../src/growth/calendarDate';
+import { addBaby, deleteBaby } from '../../src/records/babyChanges';
+import { deleteMeasurements, editMeasurements } from '../../src/records/measurementChanges';
 import { countMeasurements, EMPTY_RECORDS, getMeasurements } from '../../src/records/records';
 import { ROOT_KEY } from '../../src/records/storageFormat';
 import {
   createBaby,
-  createMeasurement,
+  createChangeContext,
   createRecords,
   createReminder,
+  createWeighingChange,
   createWeighings,
   PROPERTY_OPTIONS,
 } from '../support/builders';
@@ -18,6 +20,8 @@ import { createFaultyStorage, FAULT_KINDS, flushPromises } from '../support/faul
 
 const MEGABYTE = 1024 * 1024;
 const baby = createBaby();
+const context = createChangeContext();
+const newId = randomUUID();
 const family = createRecords(
   [
     [baby, createWeighings(260)],
@@ -26,19 +30,19 @@ const family = createRecords(
   { reminders: [createReminder(baby)] },
 );
 const otherFamily = createRecords([[createBaby(), createWeighings(270)]]);
-const newMeasurement = createMeasurement(baby, { weightKg: 5 });
-const addWeighing = (records) => saveMeasurement(records, newMeasurement);
+const addWeighing = (records) =>
+  createWeighingChange(baby)(records, { ...context, createId: () => newId });
 
 async function openStore(values) {
   const faults = createFaultyStorage(values);
-  const store = new RecordStore(faults.storage, randomUUID);
+  const store = new RecordStore(faults.storage, randomUUID, jest.fn());
   return { store, state: await store.loadRecords(), ...faults };
 }
 
 describe.each([
   ['the first save', undefined, () => family],
   ['adding an entry', family, addWeighing],
-  ['a cascade delete', family, (records) => deleteBaby(records, baby.id)],
+  ['a cascade delete', family, (records) => deleteBaby(records, baby.id, context)],
   ['a restore', family, () => otherFamily],
 ])('%s', (_name, storedRecords, change) => {
   test.each(FAULT_KINDS)(
@@ -94,11 +98,8 @@ test('an earlier change’s cleanup spares the data of a root write that may hav
 test('concurrent changes are all kept', async () => {
   const values = await serializeRecords(family);
   const { store } = await openStore(values);
-  const measurements = createWeighings(5).map((spec) => createMeasurement(baby, spec));
   await Promise.all(
-    measurements.map((measurement) =>
-      store.commitChange((records) => saveMeasurement(records, measurement)),
-    ),
+    Array.from({ length: 5 }, () => store.commitChange(createWeighingChange(baby))),
   );
   expect(countMeasurements((await openStore(values)).store.getRecords())).toBe(268);
 });
@@ -113,14 +114,11 @@ test('any sequence of edits and deletions reopens unchanged', async () => {
       const values = await serializeRecords(family);
       const { store } = await openStore(values);
       for (const [operation, index] of steps) {
-        await store.commitChange((records) => {
-          const measurement = getMeasurements(records, baby.id)[index];
-          if (operation === 'delete') return deleteMeasurements(records, baby.id, [measurement.id]);
-          return saveMeasurement(records, {
-            ...measurement,
-            id: operation === 'add' ? randomUUID() : measurement.id,
-            headCm: 40,
-          });
+        await store.commitChange((records, changeContext) => {
+          const { id } = getMeasurements(records, baby.id)[index];
+          if (operation === 'delete') return deleteMeasurements(records, [id], changeContext);
+          if (operation === 'add') return createWeighingChange(baby)(records, changeContext);
+          return editMeasurements(records, [{ id, headCm: 40 }], changeContext);
         });
       }
       await flushPromises();
@@ -139,18 +137,20 @@ test('a save writes one chunk and the index, whatever the length of the log', as
   expect(multiSet.mock.calls[0][0]).toHaveLength(2);
 });
 
-test('a deleted baby leaves nothing in storage', async () => {
+test('a deleted baby leaves only its id in storage', async () => {
   const values = await serializeRecords(family);
-  await (await openStore(values)).store.commitChange((records) => deleteBaby(records, baby.id));
+  await (
+    await openStore(values)
+  ).store.commitChange((records) => deleteBaby(records, baby.id, context));
   await flushPromises();
-  expect([...values.values()].join()).not.toContain(baby.id);
+  expect([...values.values()].join().match(new RegExp(`${baby.id}[^}]*`, 'g'))).toEqual([
+    `${baby.id}","deletedAt":"${context.now}"`,
+  ]);
 });
 
 test('a value that a load would reject is never written', async () => {
   const { store } = await openStore(await serializeRecords(family));
-  await expect(
-    store.commitChange((records) => saveMeasurement(records, { ...newMeasurement, weightKg: NaN })),
-  ).rejects.toThrow();
+  await expect(store.commitChange(createWeighingChange(baby, NaN))).rejects.toThrow();
 });
 
 test('20,000 entries with full CJK notes fit Android’s limits twice over', async () => {
@@ -160,6 +160,46 @@ test('20,000 entries with full CJK notes fit Android’s limits twice over', asy
   const sizes = [...values.values()].map((value) => Buffer.byteLength(value));
   expect(Math.max(...sizes)).toBeLessThan(2 * MEGABYTE);
   expect(2 * sizes.reduce((sum, size) => sum + size)).toBeLessThan(64 * MEGABYTE);
+});
+
+test.each([
+  ['missingBaby', family, createWeighingChange(createBaby())],
+  ['dateBeforeBirth', family, createWeighingChange({ ...baby, birthDate: '2020-01-01' })],
+  ['tooManyMeasurements', createRecords([[baby, createWeighings(20_000)]]), addWeighing],
+  [
+    'tooManyBabies',
+    createRecords(Array.from({ length: 50 }, () => [createBaby(), []])),
+    (records) => addBaby(records, baby, {}, context),
+  ],
+])('a change is rejected with %s', async (code, storedRecords, change) => {
+  const { store } = await openStore(await serializeRecords(storedRecords));
+  await expect(store.commitChange(change)).rejects.toMatchObject({ code });
+});
+
+test('the phone keeps its id across a restore and a relaunch', async () => {
+  const values = await serializeRecords(family);
+  const { store } = await openStore(values);
+  const phoneId = store.getPhoneId();
+  await store.commitChange(() => otherFamily);
+  expect((await openStore(values)).store.getPhoneId()).toBe(phoneId);
+});
+
+test('a launch 30 days after a deletion leaves only its id and time', async () => {
+  const records = createRecords([[baby, [{ weightKg: 3.333 }]]]);
+  const [{ id }] = getMeasurements(records, baby.id);
+  const values = await serializeRecords(records);
+  await (
+    await openStore(values)
+  ).store.commitChange((current, changeContext) =>
+    deleteMeasurements(current, [id], changeContext),
+  );
+
+  jest.useFakeTimers({ now: Date.now() + 30 * MILLISECONDS_PER_DAY, doNotFake: ['setImmediate'] });
+  await openStore(values);
+  await flushPromises();
+  jest.useRealTimers();
+  const storedText = [...values.values()].join();
+  expect([storedText.includes(id), storedText.includes('weightKg')]).toEqual([true, false]);
 });
 
 describe('unreadable storage', () => {
@@ -183,7 +223,7 @@ describe('unreadable storage', () => {
   });
 
   test('from a newer version is told apart from damage', async () => {
-    expect((await openStore(new Map([[ROOT_KEY, '{"version":2}']]))).state.status).toBe(
+    expect((await openStore(new Map([[ROOT_KEY, '{"version":3}']]))).state.status).toBe(
       'newerVersion',
     );
   });

@@ -1,12 +1,9 @@
 import { serializeRecords } from '../../dev/samples/serializeRecords';
-import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
-import { ObservableValue } from '../../src/controllers/observableValue';
-import { ReminderSync } from '../../src/controllers/reminders/reminderSync';
-import { RecordStore } from '../../src/controllers/storage/recordStore';
+import { createControllers } from '../../src/controllers/controllers';
 import { saveReminder } from '../../src/records/reminderChanges';
 import { createBaby, createRecords, createReminder } from '../support/builders';
 import { flushPromises } from '../support/faultyStorage';
-import { createTestScheduler } from '../support/testServices';
+import { createTestServices } from '../support/testServices';
 
 const baby = createBaby();
 const reminder = createReminder(baby, { intervalDays: 3, startDate: '2026-02-01' });
@@ -15,19 +12,22 @@ let store;
 let scheduler;
 let sync;
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
   const records = createRecords([[baby, []]], { reminders: [reminder] });
-  store = new RecordStore(createMemoryStorage(await serializeRecords(records)), () =>
-    crypto.randomUUID(),
-  );
-  scheduler = createTestScheduler();
-  sync = new ReminderSync(scheduler, store, new ObservableValue(true));
+  const services = createTestServices(await serializeRecords(records));
+  scheduler = services.reminderScheduler;
+  ({ store, reminderSync: sync } = createControllers(services));
   await store.loadRecords();
   await flushPromises();
 });
 
 test('an edit leaves no old notification', async () => {
-  await store.commitChange((records) => saveReminder(records, { ...reminder, intervalDays: 1 }));
+  await store.commitChange((records, context) =>
+    saveReminder(records, { ...reminder, intervalDays: 1 }, context),
+  );
   await flushPromises();
   expect([...scheduler.pending.keys()]).toEqual([`${reminder.id}:repeating`]);
 });

@@ -3,10 +3,14 @@ import { createControllers } from '../../src/controllers/controllers';
 import { openRecords } from '../../src/controllers/storage/openRecords';
 import { findRecoverableRecords } from '../../src/controllers/storage/recovery';
 import { parseBackup } from '../../src/records/backupFile';
-import { saveMeasurement } from '../../src/records/measurementChanges';
 import { countMeasurements, findBaby, updateSettings } from '../../src/records/records';
 import backupV1 from '../fixtures/backup-v1.json';
-import { createBaby, createMeasurement, createRecords, createWeighings } from '../support/builders';
+import {
+  createBaby,
+  createRecords,
+  createWeighingChange,
+  createWeighings,
+} from '../support/builders';
 import { createFaultyStorage, FAULT_KINDS, flushPromises } from '../support/faultyStorage';
 import { createTestServices } from '../support/testServices';
 
@@ -23,10 +27,10 @@ let values, texts, app;
 async function launchApp() {
   const faults = createFaultyStorage(values, texts);
   const { storage, documents } = faults;
-  const { store, snapshots } = createControllers({ ...createTestServices(), storage, documents });
-  const loadStatus = await openRecords(store, snapshots);
+  const controllers = createControllers({ ...createTestServices(), storage, documents });
+  const loadStatus = await openRecords(controllers);
   await flushPromises();
-  app = { ...faults, store, snapshots, loadStatus };
+  app = { ...faults, ...controllers, loadStatus };
 }
 
 async function resetPhone() {
@@ -36,10 +40,7 @@ async function resetPhone() {
   await launchApp();
 }
 
-const addWeighing = () =>
-  app.store.commitChange((records) =>
-    saveMeasurement(records, createMeasurement(maya, { weightKg: 5 })),
-  );
+const addWeighing = () => app.store.commitChange(createWeighingChange(maya));
 
 async function addWeighingAndWait() {
   await addWeighing();
@@ -214,11 +215,11 @@ describe('after storage has reset itself', () => {
     expect((await readSnapshots('beforeRestore'))[0]).toEqual(lostRecords);
   });
 
-  test('erasing everything leaves no file', async () => {
+  test('erasing everything leaves only the error log', async () => {
     texts.set('before-restore.json', '{}');
     await app.snapshots.eraseEverything();
     await jest.advanceTimersByTimeAsync(3000);
-    expect([...texts.keys()]).toEqual([]);
+    expect([...texts.keys()]).toEqual(['errors.json']);
   });
 });
 

@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { previewImport } from '../../src/csv/importPreview';
 import { parseTable } from '../../src/csv/table';
-import { createBaby, createMeasurement, createSeries, SI_FORMATTER } from '../support/builders';
+import { createBaby, createMeasurement, createSeries } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 import { planCsv } from '../support/planCsv';
 
 const SAMPLE_NAMES = [
@@ -210,10 +211,10 @@ describe('preview warnings', () => {
 
 describe('refused files', () => {
   test.each([
-    ['{"babies": []}', 'doesn’t look like a CSV'],
-    ['Date,Height\n2026-03-04,55\nDate,Head\n2026-03-04,38', 'Line 3 starts a second table'],
-    ['', 'doesn’t look like a CSV'],
-    ['Date,Weight,Note\n2026-03-04,5,"open\n2026-03-05,6,', 'Line 2 has a quotation mark'],
+    ['{"babies": []}', 'notCsv'],
+    ['Date,Height\n2026-03-04,55\nDate,Head\n2026-03-04,38', 'secondTable'],
+    ['', 'notCsv'],
+    ['Date,Weight,Note\n2026-03-04,5,"open\n2026-03-05,6,', 'unclosedQuote'],
   ])('%j names its cause', (text, expectedMessage) => {
     expect(() => parseTable(text)).toThrow(expectedMessage);
   });

@@ -64,7 +64,7 @@ test('the token request sends the verifier of the challenge', async () => {
 
 test('a redirect with another state is refused', async () => {
   await expect(connectWithRedirect(() => 'code=the-code&state=other')).rejects.toMatchObject({
-    kind: 'signInFailed',
+    code: 'signInFailed',
   });
 });
 
@@ -78,7 +78,7 @@ test('check 12: a phone without a network sends no request', async () => {
   const { secureStorage } = createTestServices();
   await secureStorage.writeSecret('dropboxRefreshToken', 'refresh');
   await expect(createDeviceBackupStore(secureStorage).upload('a.json', '{}')).rejects.toMatchObject(
-    { kind: 'offline' },
+    { code: 'offline' },
   );
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -4,7 +4,8 @@ import { computeValueAtZScore, convertPercentileToZScore } from '../../src/growt
 import { getLms } from '../../src/growth/reference';
 import { MEASURE_KEYS } from '../../src/growth/types';
 import { describeAssessment } from '../../src/text/assessmentText';
-import { createSeries, PROPERTY_OPTIONS, SI_FORMATTER } from '../support/builders';
+import { createSeries, PROPERTY_OPTIONS } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 
 /** A girl measured every 30 days from day 30, at each of `zScores` on WHO's curves. */
 function createMonthlySpecs(indicator, zScores) {

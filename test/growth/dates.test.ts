@@ -7,7 +7,8 @@ import {
   toLocalNoon,
 } from '../../src/growth/calendarDate';
 import { formatAge, formatCorrectedAge } from '../../src/text/ageText';
-import { createBaby, PROPERTY_OPTIONS, SI_FORMATTER, TIME_ZONES } from '../support/builders';
+import { createBaby, PROPERTY_OPTIONS, TIME_ZONES } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 
 test('21:00 in Los Angeles is still the local date', () => {
   setTimeZone('America/Los_Angeles');

@@ -5,7 +5,8 @@ import { countDaysBetween } from '../../src/growth/calendarDate';
 import { computeZScore } from '../../src/growth/lms';
 import { resolveStandard, scoreValue } from '../../src/growth/score';
 import { explainPoint } from '../../src/text/percentileText';
-import { createBaby, createSeries, SI_FORMATTER } from '../support/builders';
+import { createBaby, createSeries } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 
 const BOY = { sex: 'male' } as const;
 const PRETERM_BOY = { ...BOY, gestationWeeks: 31 };

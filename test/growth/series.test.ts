@@ -1,4 +1,4 @@
-import { previewMeasurement, UNSAVED_MEASUREMENT } from '../../src/growth/measurementPreview';
+import { previewMeasurement } from '../../src/growth/measurementPreview';
 import { selectDailyPoints } from '../../src/growth/series';
 import { convertToSi } from '../../src/growth/units';
 import {
@@ -6,7 +6,8 @@ import {
   describeChange,
   describeWeeklyGain,
 } from '../../src/text/changeText';
-import { createSeries, SI_FORMATTER, US_FORMATTER } from '../support/builders';
+import { createSeries } from '../support/builders';
+import { SI_FORMATTER, US_FORMATTER } from '../support/formatters';
 
 const getValues = (points) => points.map((point) => point.value);
 const getLastWeight = (specs) => createSeries(specs).points.weight.at(-1);
@@ -52,7 +53,7 @@ describe('previewEntry', () => {
 
   test('finds the previous value in date order for a backdated entry', () => {
     const { previousPoints } = previewMeasurement(series, {
-      ...UNSAVED_MEASUREMENT,
+      id: 'draft',
       date: '2026-01-20',
     });
     expect(previousPoints.weight.value).toBe(3);
@@ -74,7 +75,7 @@ describe('previewEntry', () => {
 
   test('pairs a typed weight with a stored height of the same date', () => {
     const { points } = previewMeasurement(series, {
-      ...UNSAVED_MEASUREMENT,
+      id: 'draft',
       date: '2026-01-25',
       weightKg: 4,
     });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { createBackupName, parseBackup, serializeBackup } from '../../src/records/backupFile';
-import { UserFacingError } from '../../src/records/errors';
+import { AppError } from '../../src/records/errors';
 import { MAX_FILE_BYTES } from '../../src/records/limits';
 import { measurementSpecsArbitrary } from '../support/arbitraries';
 import {
@@ -69,22 +69,27 @@ test('20,000 entries of the largest size make the round trip within the file lim
 });
 
 test.each([
-  ['newer Inchling', (file) => (file.version = 2)],
-  ['isn’t an Inchling backup', (file) => delete file.version],
-  ['“settings” is missing', (file) => delete file.settings],
-  ['“measurements.1.weightKg”', (file) => (file.measurements[1].weightKg = 151)],
-  ['“babies.0.birthDate”', (file) => (file.babies[0].birthDate = '2026-02-30')],
-  ['two measurements have the same id', (file) => file.measurements.push(file.measurements[0])],
-  ['a measurement belongs to no baby', (file) => (file.measurements[0].babyId = randomUUID())],
-  ['a reminder belongs to no baby', (file) => (file.reminders[0].babyId = randomUUID())],
+  ['newerBackup', 'a newer version', (file) => (file.version = 3)],
+  ['notBackup', 'no version', (file) => delete file.version],
+  ['invalidBackup', 'no settings', (file) => delete file.settings],
+  ['invalidBackup', 'a weight out of range', (file) => (file.measurements[1].weightKg = 151)],
+  ['invalidBackup', 'February 30', (file) => (file.babies[0].birthDate = '2026-02-30')],
   [
-    '“measurements.0.createdAt”',
+    'invalidBackup',
+    'a local timestamp',
     (file) => (file.measurements[0].createdAt = '2026-01-01T05:30:00+05:30'),
   ],
-  ['dated before birth', (file) => (file.measurements[0].date = '2020-01-01')],
-  ['more than 50 babies', (file) => (file.babies = Array(51).fill(baby))],
-])('a bad file is refused with "%s"', (expectedMessage, editFile) => {
-  expect(() => parseEditedBackup(editFile)).toThrow(expectedMessage);
+  ['duplicateId', 'a repeated id', (file) => file.measurements.push(file.measurements[0])],
+  ['missingBaby', 'an orphan measurement', (file) => (file.measurements[0].babyId = randomUUID())],
+  ['missingBaby', 'an orphan reminder', (file) => (file.reminders[0].babyId = randomUUID())],
+  ['dateBeforeBirth', 'an early date', (file) => (file.measurements[0].date = '2020-01-01')],
+  ['tooManyBabies', '51 babies', (file) => (file.babies = Array(51).fill(baby))],
+])('a file is refused with %s for %s', (expectedCode, _fault, editFile) => {
+  expect(() => parseEditedBackup(editFile)).toThrow(expectedCode);
+});
+
+test('other JSON with a version is not taken for a newer backup', () => {
+  expect(() => parseBackup('{"version":3,"sources":[]}')).toThrow('notBackup');
 });
 
 test('notification ids and passcode fields in a file are ignored', () => {
@@ -107,7 +112,7 @@ test('a damaged file is either refused with a message or still valid in full', a
         intactJson.slice(0, index) + insertedText + intactJson.slice(index + removedCount);
       const restoreFile = async () => serializeRecords(parseBackup(json).records);
       const outcome = await restoreFile().catch((error) => error);
-      expect([Map, UserFacingError]).toContain(outcome.constructor);
+      expect([Map, AppError]).toContain(outcome.constructor);
     }),
     { ...PROPERTY_OPTIONS, numRuns: 1000 },
   );

@@ -1,7 +1,8 @@
 import { createHtmlBody, createPlainBody } from '../../src/reports/mailBody';
 import { createReportPage } from '../../src/reports/reportPage';
 import { createFileName } from '../../src/reports/reportText';
-import { createSeries, createWeighings, SI_FORMATTER } from '../support/builders';
+import { createSeries, createWeighings } from '../support/builders';
+import { SI_FORMATTER } from '../support/formatters';
 
 function createInput(specs, babyOverrides = {}) {
   const series = createSeries(specs, babyOverrides);

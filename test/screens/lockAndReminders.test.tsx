@@ -30,7 +30,7 @@ beforeEach(async () => {
 
 describe('with a passcode', () => {
   beforeEach(async () => {
-    await new PasscodeLock(services).setPasscode('1234');
+    await new PasscodeLock(services, jest.fn()).setPasscode('1234');
     await renderApp(services);
   });
 

@@ -35,7 +35,9 @@ test('the recovery screen writes nothing by itself', async () => {
 });
 
 test('the readable entries can be kept when one chunk is lost', async () => {
-  await services.storage.multiRemove([(await readStoredRecords(services.storage)).chunks[1].key]);
+  await services.storage.multiRemove([
+    (await readStoredRecords(services.storage)).layout.chunks[1].key,
+  ]);
   await renderApp(services);
   await pressControl(/^Recover my records.*1 entry can’t be recovered/s);
   expect(await readStoredMeasurements(services)).toHaveLength(250);
@@ -56,7 +58,7 @@ test('a backup in a connected Dropbox can be restored', async () => {
 });
 
 test('records from a newer version cannot be erased', async () => {
-  await services.storage.setItem(ROOT_KEY, '{"version":2}');
+  await services.storage.setItem(ROOT_KEY, '{"version":3}');
   await renderApp(services);
   expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
 });
@@ -82,5 +84,17 @@ test('a build without a Dropbox key says so and still saves a file', async () =>
   expect(screen.getByText('Dropbox isn’t set up in this build')).toBeOnTheScreen();
   expect(services.files.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ mimeType: 'application/json' }),
+  );
+});
+
+test('About copies a failed save for a bug report', async () => {
+  await renderApp(services);
+  jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('database is locked'));
+  await pressControl('Settings');
+  await pressControl('Pink', 'radio');
+  await pressControl('About');
+  await pressControl(/^Copy details/);
+  expect(services.copyToClipboard).toHaveBeenCalledWith(
+    expect.stringMatching(/^Inchling.*save: Error: database is locked$/s),
   );
 });

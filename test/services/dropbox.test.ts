@@ -52,7 +52,7 @@ describe('connecting', () => {
     const store = createStore({
       signIn: async () => ({ ...server.authorizeApp(), codeVerifier: 'wrong' }),
     });
-    await expect(store.connect()).rejects.toMatchObject({ kind: 'signInFailed' });
+    await expect(store.connect()).rejects.toMatchObject({ code: 'signInFailed' });
   });
 
   test('can be cancelled', async () => {
@@ -107,7 +107,7 @@ describe('files', () => {
 
   test('that are gone are reported as such', async () => {
     await expect((await createConnectedStore()).download('gone.json')).rejects.toMatchObject({
-      kind: 'notFound',
+      code: 'backupNotFound',
     });
   });
 });
@@ -131,7 +131,7 @@ describe('tokens', () => {
     const store = kind === 'access' ? connectedStore : createStore();
     server.accessTokens.clear();
     server.refreshTokens.clear();
-    await expect(store.list()).rejects.toMatchObject({ kind: 'unauthorized' });
+    await expect(store.list()).rejects.toMatchObject({ code: 'unauthorized' });
     expect(await store.isConnected()).toBe(false);
   });
 });
@@ -146,32 +146,32 @@ describe('failures that keep the connection', () => {
 
   test.each([
     [
-      'full',
+      'dropboxFull',
       '409',
       UPLOAD_PATH,
       replyWith(409, createApiError('path', { reason: { '.tag': 'insufficient_space' } })),
     ],
     [
-      'busy',
+      'dropboxBusy',
       '429',
       UPLOAD_PATH,
       replyWith(429, { error: { reason: { '.tag': 'too_many_requests' }, retry_after: 300 } }),
     ],
-    ['busy', '503', UPLOAD_PATH, replyWith(503, '<html>Unavailable</html>')],
-    ['busy', '500 on refresh', TOKEN_PATH, replyWith(500, '')],
-    ['unexpected', 'a plain-text 400 on refresh', TOKEN_PATH, replyWith(400, 'Bad request')],
+    ['dropboxBusy', '503', UPLOAD_PATH, replyWith(503, '<html>Unavailable</html>')],
+    ['dropboxBusy', '500 on refresh', TOKEN_PATH, replyWith(500, '')],
+    ['dropboxRefused', 'a plain-text 400 on refresh', TOKEN_PATH, replyWith(400, 'Bad request')],
     [
-      'unexpected',
+      'dropboxRefused',
       'a 401 that is not Dropbox’s',
       UPLOAD_PATH,
       replyWith(401, 'Proxy sign-in required'),
     ],
     ['interrupted', 'a body cut short', UPLOAD_PATH, cutBodyShort],
-  ])('"%s" for %s', async (kind, _cause, path, handleRequest) => {
+  ])('"%s" for %s', async (code, _cause, path, handleRequest) => {
     await createConnectedStore();
     const store = createStore();
     server.interceptors.push({ path, handleRequest });
-    await expect(store.upload('a.json', '{}')).rejects.toMatchObject({ kind });
+    await expect(store.upload('a.json', '{}')).rejects.toMatchObject({ code });
     expect(await store.isConnected()).toBe(true);
   });
 
@@ -182,7 +182,7 @@ describe('failures that keep the connection', () => {
     await createConnectedStore();
     const store = createStore({ timeoutMs: 100 });
     server.interceptors.push({ path: TOKEN_PATH, handleRequest });
-    await expect(store.list()).rejects.toMatchObject({ kind: 'timeout' });
+    await expect(store.list()).rejects.toMatchObject({ code: 'timeout' });
     expect(await store.isConnected()).toBe(true);
   });
 
@@ -192,7 +192,7 @@ describe('failures that keep the connection', () => {
       await createConnectedStore();
       await expect(
         createStore({ isOffline: async () => true })[method]('a.json', '{}'),
-      ).rejects.toMatchObject({ kind: 'offline' });
+      ).rejects.toMatchObject({ code: 'offline' });
       expect(server.requestedPaths).toEqual([]);
     },
   );

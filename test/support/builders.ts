@@ -3,14 +3,11 @@ import { addDays } from '../../src/growth/calendarDate';
 import { getLms } from '../../src/growth/reference';
 import { buildSeries } from '../../src/growth/series';
 import type { Indicator, Sex, Standard, StandardChoice } from '../../src/growth/types';
-import { EMPTY_RECORDS, type Records } from '../../src/records/records';
+import { addMeasurements } from '../../src/records/measurementChanges';
+import { EMPTY_RECORDS, type Records, type RecordsChange } from '../../src/records/records';
 import type { Baby, Measurement, Reminder, Settings } from '../../src/records/schemas';
-import { Formatter } from '../../src/text/formatter';
 
 const TIMESTAMP = '2026-01-01T00:00:00.000Z';
-
-export const SI_FORMATTER = new Formatter({ locale: 'en-US', units: 'SI', preciseWeights: false });
-export const US_FORMATTER = SI_FORMATTER.withOptions({ units: 'US' });
 
 /** Includes both date-line extremes, a half-hour shift and a clock change at midnight. */
 export const TIME_ZONES = [
@@ -38,6 +35,12 @@ export function createBaby(overrides: Partial<Baby> = {}): Baby {
   };
 }
 
+/** Whatever `now` is, each stamp must come out later than what it replaces. */
+export const createChangeContext = (now = '2027-01-08T15:00:00.000Z') => ({
+  now,
+  createId: () => randomUUID(),
+});
+
 /** `day` is the age in days; `date` takes precedence over it. */
 export type MeasurementSpec = Partial<Measurement> & { day?: number };
 
@@ -53,6 +56,14 @@ export function createMeasurement(
     updatedAt: TIMESTAMP,
     ...overrides,
   };
+}
+
+/** Each is created a millisecond after the one before it. */
+function createMeasurements(baby: Baby, specs: MeasurementSpec[]): Measurement[] {
+  return specs.map((spec, index) => {
+    const createdAt = spec.createdAt ?? new Date(Date.parse(TIMESTAMP) + index).toISOString();
+    return createMeasurement(baby, { createdAt, updatedAt: createdAt, ...spec });
+  });
 }
 
 export function createReminder(baby: Baby, overrides: Partial<Reminder> = {}): Reminder {
@@ -72,9 +83,10 @@ export function createRecords(
   { reminders = [], ...settings }: Partial<Settings> & { reminders?: Reminder[] } = {},
 ): Records {
   return {
+    ...EMPTY_RECORDS,
     babies: logs.map(([baby]) => baby),
     measurementsByBaby: Object.fromEntries(
-      logs.map(([baby, specs]) => [baby.id, specs.map((spec) => createMeasurement(baby, spec))]),
+      logs.map(([baby, specs]) => [baby.id, createMeasurements(baby, specs)]),
     ),
     reminders,
     settings: { ...EMPTY_RECORDS.settings, ...settings },
@@ -87,11 +99,13 @@ export function createSeries(
   standardChoice: StandardChoice = 'auto',
 ) {
   const baby = createBaby(babyOverrides);
-  return buildSeries(
-    baby,
-    specs.map((spec) => createMeasurement(baby, spec)),
-    standardChoice,
-  );
+  return buildSeries(baby, createMeasurements(baby, specs), standardChoice);
+}
+
+/** A change that adds a weighing on the birth date of `baby`. */
+export function createWeighingChange(baby: Baby, weightKg = 5): RecordsChange {
+  return (records, context) =>
+    addMeasurements(records, [{ babyId: baby.id, date: baby.birthDate, weightKg }], context);
 }
 
 export function createWeighings(count: number, note?: string): MeasurementSpec[] {

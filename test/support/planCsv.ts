@@ -1,7 +1,8 @@
 import { detectColumnRoles } from '../../src/csv/columns';
 import { planImport } from '../../src/csv/importPlan';
 import { parseTable } from '../../src/csv/table';
-import { createBaby, SI_FORMATTER } from './builders';
+import { createBaby } from './builders';
+import { SI_FORMATTER } from './formatters';
 
 export function planCsv(text: string, { roles = undefined, answers = {}, ...target } = {}) {
   const table = parseTable(text);

@@ -45,6 +45,7 @@ export function createTestServices(values = new Map<string, string>()) {
     createId: () => randomUUID(),
     computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
     captureView: async () => '',
+    copyToClipboard: createAsyncMock(),
     setAppSwitcherPrivacy: createAsyncMock(),
     hideSplashScreen: jest.fn(),
   } satisfies Services;

@@ -1,4 +1,4 @@
-import { SI_FORMATTER, US_FORMATTER } from '../support/builders';
+import { SI_FORMATTER, US_FORMATTER } from '../support/formatters';
 
 test.each([
   ['weight', 8, '8.0 kg', '17 lb 10 oz'],

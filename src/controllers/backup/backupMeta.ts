@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { serializeBackup } from '../../records/backupFile';
+import { parseChecked } from '../../records/json';
 import { updateSettings, type Records } from '../../records/records';
 import { TimestampSchema } from '../../records/schemas';
-import { parseChecked } from '../../records/storageFormat';
 import type { Services } from '../../services/services';
 
 const BACKUP_META_KEY = 'inchling/last-backup';

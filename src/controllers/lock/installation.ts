@@ -1,6 +1,7 @@
 import { DATA_KEY_PREFIX, ROOT_KEY } from '../../records/storageFormat';
 import { SECRET_NAMES } from '../../services/secureStorage';
 import type { Services } from '../../services/services';
+import { parseSnapshotName } from '../storage/snapshotNames';
 
 const INSTALL_MARKER = 'installed';
 
@@ -17,7 +18,7 @@ export async function removeSecretsOfEarlierInstall({
   if (documentNames.includes(INSTALL_MARKER)) return;
 
   const hasData =
-    documentNames.length > 0 ||
+    documentNames.some(parseSnapshotName) ||
     (await storage.getAllKeys()).some((key) => key === ROOT_KEY || key.startsWith(DATA_KEY_PREFIX));
   if (!hasData) await Promise.all(SECRET_NAMES.map((name) => secureStorage.deleteSecret(name)));
   // Without the marker, the next launch repeats this check and reaches the same result.

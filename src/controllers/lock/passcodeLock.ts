@@ -1,5 +1,6 @@
-import { parseChecked } from '../../records/storageFormat';
+import { parseChecked } from '../../records/json';
 import type { Services } from '../../services/services';
+import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
 import { TaskQueue } from '../taskQueue';
 import { removeSecretsOfEarlierInstall } from './installation';
@@ -32,7 +33,10 @@ export class PasscodeLock {
   private record: PasscodeRecord | undefined;
   private leftForegroundAt: ClockReading | undefined;
 
-  constructor(private readonly services: Services) {}
+  constructor(
+    private readonly services: Services,
+    private readonly logError: LogError,
+  ) {}
 
   /** Never rejects: if the passcode cannot be read, the app stays locked. */
   async loadPasscode(): Promise<void> {
@@ -47,7 +51,8 @@ export class PasscodeLock {
           lockoutEndsAt: this.getLockoutEnd(),
         });
       else this.updateState({ status: json === null ? 'unlocked' : 'unreadable' });
-    } catch {
+    } catch (error) {
+      this.logError('secureStorage', error);
       this.updateState({ status: 'unreadable' });
     }
   }
@@ -118,7 +123,7 @@ export class PasscodeLock {
   /** If secure storage cannot be written, the count holds in memory until the app is closed. */
   private async setFailedAttempts(record: PasscodeRecord, failedAttempts: number): Promise<void> {
     this.record = { ...record, failedAttempts };
-    await this.writeRecord(this.record).catch(() => undefined);
+    await this.writeRecord(this.record).catch((error) => this.logError('secureStorage', error));
   }
 
   private async writeRecord(record: PasscodeRecord): Promise<void> {

@@ -1,5 +1,6 @@
 import type { Records } from '../../records/records';
 import type { NotificationPermission, ReminderScheduler } from '../../services/reminderScheduler';
+import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
 import { RecordStore } from '../storage/recordStore';
 import { TaskQueue } from '../taskQueue';
@@ -8,8 +9,8 @@ import { planNotifications } from './reminderPlan';
 export type SyncStatus = NotificationPermission | 'failed' | 'pending';
 
 /** Waits for every promise, so that one failure neither skips the others nor lets them run late. */
-async function haveAllSucceeded(promises: Promise<void>[]): Promise<boolean> {
-  return (await Promise.allSettled(promises)).every(({ status }) => status === 'fulfilled');
+async function findRejection(promises: Promise<void>[]) {
+  return (await Promise.allSettled(promises)).find((result) => result.status === 'rejected');
 }
 
 /**
@@ -27,6 +28,7 @@ export class ReminderSync {
     private readonly scheduler: ReminderScheduler,
     store: RecordStore,
     isForeground: ObservableValue<boolean>,
+    private readonly logError: LogError,
   ) {
     store.subscribe(() => {
       const previous = this.records;
@@ -46,7 +48,8 @@ export class ReminderSync {
       try {
         if (shouldRequestPermission) await this.scheduler.requestPermission();
         this.status.setValue(await this.rebuildNotifications(this.records));
-      } catch {
+      } catch (error) {
+        this.logError('reminders', error);
         this.status.setValue('failed');
       }
     });
@@ -59,11 +62,13 @@ export class ReminderSync {
     const plan = planNotifications(records, new Date());
     const plannedIds = new Set(plan.map(({ id }) => id));
     const staleIds = (await scheduler.listScheduledIds()).filter((id) => !plannedIds.has(id));
-    const areCancelled = await haveAllSucceeded(staleIds.map((id) => scheduler.cancel(id)));
+    const cancelRejection = await findRejection(staleIds.map((id) => scheduler.cancel(id)));
     // Scheduling is tried without permission too, in case it is granted while the app is closed.
-    const areScheduled = await haveAllSucceeded(
+    const scheduleRejection = await findRejection(
       plan.map((notification) => scheduler.schedule(notification)),
     );
-    return permission === 'granted' && !(areCancelled && areScheduled) ? 'failed' : permission;
+    const rejection = cancelRejection ?? scheduleRejection;
+    if (rejection && permission === 'granted') throw rejection.reason;
+    return permission;
   }
 }

@@ -1,4 +1,4 @@
-import { deleteBaby } from '../../records/babyChanges';
+import { removeBaby } from '../../records/babyChanges';
 import { findBaby, type Records } from '../../records/records';
 import type { DocumentStorage } from '../../services/documentStorage';
 import { SnapshotFiles } from './snapshotFiles';
@@ -22,7 +22,7 @@ async function eraseFromSnapshots(files: SnapshotFiles, babyId: string): Promise
     if (backup && backup.records.babies.length > 1) {
       await files.writeSnapshot(
         { ...snapshot, generation: snapshot.generation + 1 },
-        { ...backup, records: deleteBaby(backup.records, babyId) },
+        { ...backup, records: removeBaby(backup.records, babyId) },
       );
     }
     await files.deleteSnapshot(snapshot.name);

@@ -1,18 +1,24 @@
-import type { RecordStore } from './recordStore';
-import { Snapshots } from './snapshots';
+import type { Controllers } from '../controllers';
 
 export type LoadStatus = 'ready' | 'damaged' | 'newerVersion';
 
 /** Loads the records. Never rejects. */
-export async function openRecords(store: RecordStore, snapshots: Snapshots): Promise<LoadStatus> {
+export async function openRecords({
+  store,
+  snapshots,
+  errorLog,
+}: Controllers): Promise<LoadStatus> {
   try {
-    const { status } = await store.loadRecords();
+    const state = await store.loadRecords();
+    if (state.status === 'damaged') throw state.cause;
+    if (state.status === 'newerVersion') return state.status;
     // AsyncStorage can reset itself, and then reads exactly like a new installation.
-    if (status === 'empty') return (await snapshots.hasFiles()) ? 'damaged' : 'ready';
-    if (status !== 'loaded') return status;
+    if (state.status === 'empty' && (await snapshots.hasFiles()))
+      throw new Error('Storage is empty, but snapshots exist');
     void snapshots.resumeErasures();
     return 'ready';
-  } catch {
+  } catch (error) {
+    errorLog.logError('load', error);
     return 'damaged';
   }
 }

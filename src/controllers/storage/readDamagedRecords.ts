@@ -1,17 +1,19 @@
 import * as v from 'valibot';
+import { parseChecked } from '../../records/json';
 import { extractRecords, type ReadableRecords } from '../../records/salvage';
 import {
   BabySchema,
   MeasurementSchema,
   ReminderSchema,
   SettingsSchema,
+  TombstoneSchema,
 } from '../../records/schemas';
-import { DATA_KEY_PREFIX, parseChecked, ROOT_KEY, RootSchema } from '../../records/storageFormat';
+import { DATA_KEY_PREFIX, IndexSchema, ROOT_KEY, RootSchema } from '../../records/storageFormat';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 
 const PartialIndexSchema = v.object({
   settings: v.fallback(v.optional(SettingsSchema), undefined),
-  chunks: v.array(v.object({ key: v.string(), count: v.number() })),
+  chunks: IndexSchema.entries.chunks,
 });
 
 /** Collects every valid record. Without a readable index, it searches all data keys. */
@@ -37,7 +39,10 @@ export async function readDamagedRecords(storage: KeyValueStorage): Promise<Read
     babies: values.flatMap((json) => extractRecords(BabySchema, json)),
     measurements: values.flatMap((json) => extractRecords(MeasurementSchema, json)),
     reminders: values.flatMap((json) => extractRecords(ReminderSchema, json)),
+    tombstones: values.flatMap((json) => extractRecords(TombstoneSchema, json)),
     settings: index?.settings,
-    expectedCount: index?.chunks.reduce((sum, { count }) => sum + count, 0),
+    expectedCount: index?.chunks
+      .filter(({ list }) => list === 'measurements')
+      .reduce((sum, { count }) => sum + count, 0),
   };
 }

@@ -1,75 +1,79 @@
 import type { Chunk } from '../../records/chunking';
-import type { Records } from '../../records/records';
+import { parseJson } from '../../records/json';
+import { FORMAT_VERSION, migrateRecords } from '../../records/migrations';
+import type { FlatRecords, Records } from '../../records/records';
 import {
-  ChunkSchema,
+  CHUNK_SCHEMAS,
   DATA_KEY_PREFIX,
   IndexSchema,
-  parseChecked,
   ROOT_KEY,
   RootSchema,
-  STORAGE_VERSION,
   VersionSchema,
-  type StorageIndex,
+  type ChunkedList,
+  type StorageRoot,
 } from '../../records/storageFormat';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
 
+/** The committed root and the chunks that it refers to. */
+export interface StoredLayout {
+  root: StorageRoot;
+  chunks: Chunk[];
+}
+
 export type StoredState =
   | { status: 'empty' }
-  | { status: 'loaded'; records: Records; indexKey: string; chunks: Chunk[] }
-  | { status: 'damaged' | 'newerVersion' };
+  | { status: 'newerVersion' }
+  | { status: 'damaged'; cause: unknown }
+  | { status: 'loaded'; records: Records; phoneId: string | undefined; layout: StoredLayout };
 
-/** Resolves to undefined unless every chunk that `index` lists is complete and valid. */
-async function readChunks(storage: KeyValueStorage, index: StorageIndex) {
-  const chunks: Chunk[] = [];
-  if (index.chunks.length === 0) return chunks;
-
-  const jsonByKey = new Map(await storage.multiGet(index.chunks.map(({ key }) => key)));
-  for (const { key, babyId, count } of index.chunks) {
-    const measurements = parseChecked(ChunkSchema, jsonByKey.get(key));
-    if (
-      measurements?.length !== count ||
-      measurements.some((measurement) => measurement.babyId !== babyId)
-    )
-      return undefined;
-    chunks.push({ key, babyId, measurements });
-  }
-  return chunks;
-}
-
-function assembleRecords({ babies, reminders, settings }: StorageIndex, chunks: Chunk[]): Records {
-  const collectMeasurements = (babyId: string) =>
-    chunks.filter((chunk) => chunk.babyId === babyId).flatMap((chunk) => chunk.measurements);
-  const measurementsByBaby = Object.fromEntries(
-    babies.map(({ id }) => [id, collectMeasurements(id)]),
-  );
-  return { babies, measurementsByBaby, reminders, settings };
-}
-
-/** Reads and validates the committed records. Writes nothing; rejects if a storage call fails. */
-export async function readStoredRecords(storage: KeyValueStorage): Promise<StoredState> {
+async function readCommittedState(storage: KeyValueStorage): Promise<StoredState> {
   const rootJson = await storage.getItem(ROOT_KEY);
   if (rootJson === null) {
-    // A root is written before the first data key, so data without a root means the root was lost.
-    const hasData = (await storage.getAllKeys()).some((key) => key.startsWith(DATA_KEY_PREFIX));
-    return { status: hasData ? 'damaged' : 'empty' };
+    // A root is written before the first data key.
+    if ((await storage.getAllKeys()).some((key) => key.startsWith(DATA_KEY_PREFIX)))
+      throw new Error('Data keys exist without a root');
+    return { status: 'empty' };
   }
-
-  const root = parseChecked(RootSchema, rootJson);
-  if (!root) {
-    const version = parseChecked(VersionSchema, rootJson)?.version ?? 0;
-    return { status: version > STORAGE_VERSION ? 'newerVersion' : 'damaged' };
-  }
+  if (parseJson(VersionSchema, rootJson).version > FORMAT_VERSION)
+    return { status: 'newerVersion' };
+  const root = parseJson(RootSchema, rootJson);
   if (root.indexKey === null) return { status: 'empty' };
 
-  const index = parseChecked(IndexSchema, await storage.getItem(root.indexKey));
-  if (!index) return { status: 'damaged' };
+  const {
+    chunks: headers,
+    phoneId,
+    ...index
+  } = parseJson(IndexSchema, await storage.getItem(root.indexKey));
+  const jsonByKey = new Map(
+    headers.length > 0 ? await storage.multiGet(headers.map(({ key }) => key)) : [],
+  );
+  const chunks = headers.map(({ key, list, count }): Chunk => {
+    const items = parseJson(CHUNK_SCHEMAS[list], jsonByKey.get(key));
+    if (items.length !== count)
+      throw new Error(`A chunk of ${list} has ${items.length} items, not ${count}`);
+    return { key, list, items };
+  });
 
-  const chunks = await readChunks(storage, index);
-  if (!chunks) return { status: 'damaged' };
+  const collectList = <List extends ChunkedList>(list: List) =>
+    chunks.flatMap((chunk) =>
+      chunk.list === list ? chunk.items : [],
+    ) as FlatRecords[List][number][];
+  const flatRecords = {
+    ...index,
+    measurements: collectList('measurements'),
+    recentlyDeleted: collectList('recentlyDeleted'),
+    measurementTombstones: collectList('measurementTombstones'),
+    lastImport: collectList('lastImport'),
+  };
   return {
     status: 'loaded',
-    records: assembleRecords(index, chunks),
-    indexKey: root.indexKey,
-    chunks,
+    records: migrateRecords(flatRecords, root.version),
+    phoneId,
+    layout: { root, chunks },
   };
+}
+
+/** Reads, validates and migrates the committed records. Writes nothing and never rejects. */
+export function readStoredRecords(storage: KeyValueStorage): Promise<StoredState> {
+  return readCommittedState(storage).catch((cause: unknown) => ({ status: 'damaged', cause }));
 }

@@ -1,27 +1,25 @@
-import { partitionIntoChunks, type Chunk } from '../../records/chunking';
-import { EMPTY_RECORDS, getMeasurements, type Records } from '../../records/records';
+import { assertIntegrity } from '../../records/integrity';
+import { FORMAT_VERSION } from '../../records/migrations';
+import { purgeDeletions } from '../../records/recentlyDeleted';
+import { EMPTY_RECORDS, type ChangeContext, type Records } from '../../records/records';
 import {
-  ChunkSchema,
   DATA_KEY_PREFIX,
-  IndexSchema,
+  planWrite,
   ROOT_KEY,
-  serializeChecked,
-  serializeRoot,
+  type StorageRoot,
 } from '../../records/storageFormat';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
+import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
 import { TaskQueue } from '../taskQueue';
-import { readStoredRecords, type StoredState } from './readStoredRecords';
-
-/** The keys that the committed root refers to. */
-interface StoredLayout {
-  indexKey: string | null;
-  chunks: Chunk[];
-}
+import { readStoredRecords, type StoredLayout, type StoredState } from './readStoredRecords';
 
 type CommitListener = (previous: Records, next: Records) => void;
 
-const EMPTY_LAYOUT: StoredLayout = { indexKey: null, chunks: [] };
+const EMPTY_LAYOUT: StoredLayout = {
+  root: { version: FORMAT_VERSION, indexKey: null },
+  chunks: [],
+};
 
 /**
  * Holds the records in memory and persists each change atomically: new chunks and a new index go
@@ -33,16 +31,18 @@ export class RecordStore {
   private readonly commitListeners: CommitListener[] = [];
   /** Undefined until storage has been read successfully. */
   private layout: StoredLayout | undefined;
+  private phoneId: string | undefined;
   /** True from a failed root write until the next successful one. */
   private isRootUncertain = false;
 
   readonly getRecords = this.records.getValue;
-  /** Listeners run after a change has been written. */
+  /** Listeners run after a load, and after a change has been written. */
   readonly subscribe = this.records.subscribe;
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly createId: () => string,
+    private readonly logError: LogError,
   ) {}
 
   /** Unlike `subscribe`, this does not report the records that a load brings. */
@@ -52,82 +52,82 @@ export class RecordStore {
 
   /** Identifies the committed state; every commit gives a new value. */
   getRevision(): string | undefined {
-    return this.layout?.indexKey?.slice(DATA_KEY_PREFIX.length);
+    return this.layout?.root.indexKey?.slice(DATA_KEY_PREFIX.length);
+  }
+
+  /** Identifies this installation. A restore leaves it as it is. */
+  getPhoneId(): string {
+    return (this.phoneId ??= this.createId());
   }
 
   loadRecords(): Promise<StoredState> {
     return this.queue.enqueue(async () => {
       const state = await readStoredRecords(this.storage);
       if (state.status === 'empty') this.layout = EMPTY_LAYOUT;
-      if (state.status === 'loaded') {
-        this.layout = { indexKey: state.indexKey, chunks: state.chunks };
-        this.records.setValue(state.records);
-      }
+      if (state.status !== 'loaded') return state;
+
+      this.layout = state.layout;
+      this.phoneId = state.phoneId;
+      const records = purgeDeletions(state.records, new Date().toISOString());
+      // If this write fails, the records still open, and the next commit includes it.
+      if (state.layout.root.version < FORMAT_VERSION || records !== state.records)
+        await this.writeRecords(records).catch((error) => this.logError('load', error));
+      this.records.setValue(records);
       return state;
     });
   }
 
-  /** Applies `change` to the latest records. Resolves once written; on rejection nothing changed. */
-  commitChange(change: (records: Records) => Records | Promise<Records>): Promise<void> {
+  /** Applies `change` to the latest records, and resolves to the result once it is written. */
+  commitChange(
+    change: (records: Records, context: ChangeContext) => Records | Promise<Records>,
+  ): Promise<Records> {
     return this.queue.enqueue(async () => {
       if (!this.layout) throw new Error('commitChange requires a successful loadRecords');
-      if (this.layout.indexKey === null) await this.writeRoot(null);
-      await this.writeRecords(await change(this.getRecords()));
+      if (this.layout.root.indexKey === null) await this.writeRoot(this.layout.root);
+      const context = { now: new Date().toISOString(), createId: this.createId };
+      return this.commitRecords(
+        purgeDeletions(await change(this.getRecords(), context), context.now),
+      );
     });
   }
 
   /** Overwrites storage that could not be loaded. Call only at the user's explicit request. */
-  replaceUnreadableRecords(records: Records): Promise<void> {
-    return this.queue.enqueue(() => this.writeRecords(records));
+  replaceUnreadableRecords(records: Records): Promise<Records> {
+    return this.queue.enqueue(() => this.commitRecords(records));
   }
 
-  private planWrite(records: Records) {
-    const storedChunks = this.layout?.chunks ?? [];
-    const createKey = () => DATA_KEY_PREFIX + this.createId();
-    const chunks = records.babies.flatMap(({ id }) => {
-      const babyChunks = storedChunks.filter((chunk) => chunk.babyId === id);
-      return partitionIntoChunks(getMeasurements(records, id), babyChunks, createKey);
-    });
-    const index = {
-      babies: records.babies,
-      reminders: records.reminders,
-      settings: records.settings,
-      chunks: chunks.map(({ key, babyId, measurements }) => ({
-        key,
-        babyId,
-        count: measurements.length,
-      })),
-    };
-    const indexKey = createKey();
-    const entries = chunks
-      .filter((chunk) => !storedChunks.includes(chunk))
-      .map((chunk): [string, string] => [
-        chunk.key,
-        serializeChecked(ChunkSchema, chunk.measurements),
-      ]);
-    entries.push([indexKey, serializeChecked(IndexSchema, index)]);
-    return { entries, layout: { indexKey, chunks } };
+  private async commitRecords(records: Records): Promise<Records> {
+    const previousRecords = this.getRecords();
+    await this.writeRecords(records);
+    this.records.setValue(records);
+    this.commitListeners.forEach((listener) => listener(previousRecords, records));
+    return records;
   }
 
   private async writeRecords(records: Records): Promise<void> {
-    const { entries, layout } = this.planWrite(records);
+    assertIntegrity(records);
+    const createKey = () => DATA_KEY_PREFIX + this.createId();
+    const { entries, indexKey, chunks } = planWrite(
+      records,
+      this.getPhoneId(),
+      this.layout?.chunks ?? [],
+      createKey,
+    );
+    const root: StorageRoot = { version: FORMAT_VERSION, indexKey };
     try {
       await this.storage.multiSet(entries);
-      await this.writeRoot(layout.indexKey);
+      await this.writeRoot(root);
     } catch (error) {
       await this.rollBackRoot();
       throw error;
     }
-    const previousRecords = this.getRecords();
-    this.layout = layout;
-    this.records.setValue(records);
-    this.commitListeners.forEach((listener) => listener(previousRecords, records));
+    this.layout = { root, chunks };
     this.scheduleCleanup();
   }
 
-  private async writeRoot(indexKey: string | null): Promise<void> {
+  private async writeRoot(root: StorageRoot): Promise<void> {
     this.isRootUncertain = true;
-    await this.storage.setItem(ROOT_KEY, serializeRoot(indexKey));
+    await this.storage.setItem(ROOT_KEY, JSON.stringify(root));
     this.isRootUncertain = false;
   }
 
@@ -137,19 +137,21 @@ export class RecordStore {
    */
   private async rollBackRoot(): Promise<void> {
     if (!this.layout) return;
-    await this.writeRoot(this.layout.indexKey);
+    await this.writeRoot(this.layout.root);
     this.scheduleCleanup();
   }
 
   private scheduleCleanup(): void {
     // Keys left by a failed cleanup are unreferenced, and the next cleanup removes them.
-    this.queue.enqueue(() => this.removeUnreferencedKeys()).catch(() => undefined);
+    this.queue
+      .enqueue(() => this.removeUnreferencedKeys())
+      .catch((error) => this.logError('save', error));
   }
 
   private async removeUnreferencedKeys(): Promise<void> {
     if (!this.layout || this.isRootUncertain) return;
     const referencedKeys = new Set([
-      this.layout.indexKey,
+      this.layout.root.indexKey,
       ...this.layout.chunks.map(({ key }) => key),
     ]);
     const unreferencedKeys = (await this.storage.getAllKeys()).filter(

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { parseBackup, serializeBackup, type Backup } from '../../records/backupFile';
-import { UserFacingError } from '../../records/errors';
+import { AppError } from '../../records/errors';
+import { parseChecked } from '../../records/json';
 import { TimestampSchema } from '../../records/schemas';
-import { parseChecked } from '../../records/storageFormat';
 import { RecordsSummarySchema, summarizeRecords } from '../../records/summary';
 import type { DocumentStorage } from '../../services/documentStorage';
+import type { LogError } from '../errorLog';
 import {
   createSnapshotName,
   parseSnapshotName,
@@ -35,7 +36,10 @@ function createManifest({ exportedAt, records }: Backup): Manifest {
  * proves that the write finished, and spares a listing from parsing the whole file.
  */
 export class SnapshotFiles {
-  constructor(private readonly documents: DocumentStorage) {}
+  constructor(
+    private readonly documents: DocumentStorage,
+    private readonly logError: LogError,
+  ) {}
 
   /** Every snapshot file, intact or not, newest first. */
   async listFiles(): Promise<(SnapshotIdentity & { name: string })[]> {
@@ -63,7 +67,8 @@ export class SnapshotFiles {
         const manifest = isSuperseded ? undefined : await this.readManifest(file.name);
         if (manifest) snapshots.push({ ...file, ...manifest });
         else obsoleteNames.push(file.name);
-      } catch {
+      } catch (error) {
+        this.logError('snapshot', error);
         hasReadFailure = true;
       }
     }
@@ -78,7 +83,7 @@ export class SnapshotFiles {
     try {
       return parseBackup(json ?? '');
     } catch (error) {
-      if (error instanceof UserFacingError) return undefined;
+      if (error instanceof AppError) return undefined;
       throw error;
     }
   }

@@ -2,6 +2,7 @@ import { deleteBaby } from '../../records/babyChanges';
 import type { Backup } from '../../records/backupFile';
 import { differOnlyInSettings, EMPTY_RECORDS, type Records } from '../../records/records';
 import type { DocumentStorage } from '../../services/documentStorage';
+import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
 import { TaskQueue } from '../taskQueue';
 import { completeErasures, requestErasure } from './babyErasure';
@@ -26,8 +27,9 @@ export class Snapshots {
     private readonly documents: DocumentStorage,
     private readonly store: RecordStore,
     isForeground: ObservableValue<boolean>,
+    private readonly logError: LogError,
   ) {
-    this.files = new SnapshotFiles(documents);
+    this.files = new SnapshotFiles(documents, logError);
     store.subscribeToCommits((previous, next) => {
       if (differOnlyInSettings(previous, next)) return;
       this.isSnapshotDue = true;
@@ -70,7 +72,7 @@ export class Snapshots {
       await this.takeSnapshot('automatic', records);
       this.isSnapshotDue = !differOnlyInSettings(records, this.store.getRecords());
       await this.pruneSnapshots();
-    }).catch(() => undefined);
+    }).catch((error) => this.logError('snapshot', error));
   }
 
   /** Replaces all records after taking a snapshot of them. If that fails, nothing is replaced. */
@@ -107,7 +109,7 @@ export class Snapshots {
   async eraseBaby(babyId: string): Promise<void> {
     await this.queue.enqueue(async () => {
       await requestErasure(this.documents, babyId);
-      await this.store.commitChange((records) => deleteBaby(records, babyId));
+      await this.store.commitChange((records, context) => deleteBaby(records, babyId, context));
     });
     void this.resumeErasures();
   }
@@ -116,7 +118,7 @@ export class Snapshots {
   resumeErasures(): Promise<void> {
     return this.enqueueChange(() =>
       completeErasures(this.documents, this.files, this.store.getRecords()),
-    ).catch(() => undefined);
+    ).catch((error) => this.logError('snapshot', error));
   }
 
   private enqueueChange(task: () => Promise<void>): Promise<void> {

@@ -5,28 +5,49 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { APP_NAME } from '../../text/labels';
+import { listStandardCredits } from '../../text/standardText';
+import { ErrorReportSection } from './ErrorReportSection';
 
-const TOPICS = {
-  'Not medical advice':
-    'Percentiles describe; they don’t diagnose. Ask your child’s doctor about anything that worries you.',
-  Privacy:
-    'Your records stay on this phone: Inchling has no account, no server and no analytics. They leave it only when you export them or make a backup.',
-  Credits:
-    'WHO Child Growth Standards, World Health Organization, 2006. CDC Growth Charts, 2000, in the public domain and free on CDC’s website. Neither organization endorses Inchling.\n\nMontserrat typeface, SIL Open Font License. Ionicons, MIT License.',
-};
+function Topic({ label, paragraphs }: { label: string; paragraphs: string[] }) {
+  return (
+    <Section label={label}>
+      <Card isPadded tabIndex={0}>
+        {paragraphs.map((paragraph) => (
+          <AppText key={paragraph}>{paragraph}</AppText>
+        ))}
+      </Card>
+    </Section>
+  );
+}
 
 export function AboutScreen() {
   const navigation = useNavigation();
+  const version = Constants.expoConfig?.version ?? '';
+
   return (
     <Screen title="About" onBack={navigation.goBack}>
-      <EmptyState title="Inchling" message={`Version ${Constants.expoConfig?.version}`} />
-      {Object.entries(TOPICS).map(([label, text]) => (
-        <Section key={label} label={label}>
-          <Card isPadded tabIndex={0}>
-            <AppText>{text}</AppText>
-          </Card>
-        </Section>
-      ))}
+      <EmptyState title={APP_NAME} message={`Version ${version}`} />
+      <Topic
+        label="Not medical advice"
+        paragraphs={[
+          'Percentiles describe; they don’t diagnose. Ask your child’s doctor about anything that worries you.',
+        ]}
+      />
+      <Topic
+        label="Privacy"
+        paragraphs={[
+          'Your records stay on this phone: Inchling has no account, no server and no analytics. They leave it only when you export them or make a backup.',
+        ]}
+      />
+      <Topic
+        label="Credits"
+        paragraphs={[
+          ...listStandardCredits(),
+          'Montserrat typeface, SIL Open Font License. Ionicons, MIT License.',
+        ]}
+      />
+      <ErrorReportSection version={version} />
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   const { snapshots } = useControllers();
   const requestConfirmation = useConfirm();
   const appTheme = useSetting('theme');
-  const { runTask, errorMessage } = useAsyncTask();
+  const { runTask, errorMessage } = useAsyncTask('save');
   const form = useBabyForm(route.params.babyId);
   const scrollRef = useRef<ScrollView>(null);
   const isFinishedRef = useRef(false);

@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Toggle } from '../../components/Toggle';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { splitBirthDateMeasurements } from '../../records/babyChanges';
+import { splitBirthDateMeasurements } from '../../records/birthDate';
 import type { Measurement } from '../../records/schemas';
 import type { BabyForm } from './useBabyForm';
 

@@ -3,9 +3,9 @@ import { isPreterm } from '../../growth/age';
 import type { CalendarDate } from '../../growth/calendarDate';
 import { parseNumber } from '../../growth/parseNumber';
 import type { Sex } from '../../growth/types';
-import { findBirthDateConflict } from '../../records/babyChanges';
+import { findBirthDateConflict } from '../../records/birthDate';
 import { GESTATION_DAYS_RANGE, GESTATION_WEEKS_RANGE, MAX_NAME_LENGTH } from '../../records/limits';
-import { BabySchema, type Baby, type Measurement } from '../../records/schemas';
+import { BabySchema, type Baby, type BabyInput, type Measurement } from '../../records/schemas';
 import type { ThemeName } from '../../styles/themes';
 import type { Formatter } from '../../text/formatter';
 
@@ -23,9 +23,8 @@ export interface BabyDraft {
   movedMeasurementIds: string[];
 }
 
-const BabyDetailsSchema = v.omit(BabySchema, ['id', 'createdAt', 'updatedAt']);
-export type BabyDetails = v.InferOutput<typeof BabyDetailsSchema>;
-export type BabyErrors = Partial<Record<keyof BabyDetails, string>>;
+const BabyInputSchema = v.omit(BabySchema, ['id', 'createdAt', 'updatedAt', 'stamps']);
+export type BabyErrors = Partial<Record<keyof BabyInput, string>>;
 
 interface ValidationContext {
   today: CalendarDate;
@@ -95,10 +94,10 @@ function getBirthDateError(
 export function validateBabyDraft(
   draft: BabyDraft,
   context: ValidationContext,
-): { details?: BabyDetails; errors: BabyErrors } {
+): { details?: BabyInput; errors: BabyErrors } {
   const gestationWeeks = parseOptionalNumber(draft.gestationWeeksText);
   const gestationDays = parseOptionalNumber(draft.gestationDaysText);
-  const result = v.safeParse(BabyDetailsSchema, {
+  const result = v.safeParse(BabyInputSchema, {
     ...draft,
     theme: getDraftTheme(draft),
     gestationWeeks,

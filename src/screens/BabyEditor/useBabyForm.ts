@@ -8,16 +8,14 @@ import { previewMeasurement } from '../../growth/measurementPreview';
 import { buildSeries } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
 import { useRecords, useRecordStore } from '../../hooks/useRecords';
-import { saveBaby } from '../../records/babyChanges';
-import { saveMeasurement } from '../../records/measurementChanges';
+import { addBaby, editBaby } from '../../records/babyChanges';
 import { findBaby, getMeasurements } from '../../records/records';
-import { hasAnyValue } from '../../records/schemas';
 import { createBabyDraft, validateBabyDraft, type BabyDraft, type BabyErrors } from './babyDraft';
 
 /** The Baby Editor's input and its save. Without `babyId` it adds a baby. */
 export function useBabyForm(babyId: string | undefined) {
   const store = useRecordStore();
-  const { createId, haptics } = useServices();
+  const { haptics } = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const confirmValues = usePlausibilityCheck();
@@ -47,33 +45,18 @@ export function useBabyForm(babyId: string | undefined) {
       return undefined;
     }
 
-    const now = new Date().toISOString();
-    const baby = {
-      ...details,
-      id: storedBaby?.id ?? createId(),
-      createdAt: storedBaby?.createdAt ?? now,
-      updatedAt: now,
-    };
-    const birthMeasurement = {
-      id: createId(),
-      babyId: baby.id,
-      date: baby.birthDate,
-      ...birthFields.values,
-      createdAt: now,
-      updatedAt: now,
-    };
-    const { points } = previewMeasurement(buildSeries(baby, [], 'auto'), birthMeasurement);
+    const birthDraft = { id: '', date: details.birthDate, ...birthFields.values };
+    const { points } = previewMeasurement(buildSeries(details, [], 'auto'), birthDraft);
     const birthValues = await confirmValues(points, birthFields, MEASURES);
     if (!birthValues) return undefined;
 
-    await store.commitChange((records) => {
-      const recordsWithBaby = saveBaby(records, baby, draft.movedMeasurementIds);
-      return hasAnyValue(birthMeasurement)
-        ? saveMeasurement(recordsWithBaby, { ...birthMeasurement, ...birthValues })
-        : recordsWithBaby;
-    });
+    const { babies } = await store.commitChange((records, context) =>
+      babyId === undefined
+        ? addBaby(records, details, birthValues, context)
+        : editBaby(records, { ...details, id: babyId }, draft.movedMeasurementIds, context),
+    );
     haptics.playFeedback('success');
-    return baby.id;
+    return babyId ?? babies.at(-1)?.id;
   }
 
   return {

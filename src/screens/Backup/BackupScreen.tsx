@@ -18,7 +18,7 @@ export function BackupScreen() {
   const { backupStore, files, haptics } = useServices();
   const { store, snapshots } = useControllers();
   const showToast = useShowToast();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('export');
 
   const restore = useRestore(store.getRecords, async (records) => {
     await snapshots.restoreRecords(records);

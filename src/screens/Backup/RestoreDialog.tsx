@@ -42,7 +42,7 @@ export function RestoreDialog({
 }: RestoreDialogProps) {
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('restore');
   const [backup, setBackup] = useState<Backup>();
   const isRestoring = runningTaskName === 'restore';
 

@@ -9,7 +9,7 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import type { Snapshot } from '../../controllers/storage/snapshotFiles';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useObservable } from '../../hooks/useObservable';
-import { UserFacingError } from '../../records/errors';
+import { AppError } from '../../records/errors';
 import { describeRecords } from '../../text/recordsText';
 import type { RequestRestore } from './useRestore';
 
@@ -18,7 +18,7 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
   const changeCount = useObservable(snapshots.changeCount);
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
-  const { runTask, errorMessage } = useAsyncTask();
+  const { runTask, errorMessage } = useAsyncTask('snapshot');
   const [list, setList] = useState<Snapshot[]>([]);
 
   useEffect(() => {
@@ -27,8 +27,7 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
 
   async function loadSnapshot(snapshot: Snapshot) {
     const backup = await snapshots.readSnapshot(snapshot);
-    if (!backup)
-      throw new UserFacingError('This snapshot can no longer be read. Nothing was changed.');
+    if (!backup) throw new AppError('unreadableSnapshot');
     return backup;
   }
 

@@ -10,8 +10,8 @@ import {
 import { assertFileSize } from '../../controllers/incomingFile';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useRecords } from '../../hooks/useRecords';
+import { useReportError } from '../../hooks/useReportError';
 import { createBackupName, parseBackup, serializeBackup } from '../../records/backupFile';
-import { getUserMessage } from '../../records/errors';
 import type { BackupStore, RemoteBackup } from '../../services/backupStore';
 import type { RequestRestore } from './useRestore';
 
@@ -25,7 +25,10 @@ interface Connection {
 /** An unreadable token counts as no connection; connecting again overwrites it. */
 const checkConnection = (backupStore: BackupStore) => backupStore.isConnected().catch(() => false);
 
-async function listBackups(backupStore: BackupStore): Promise<Connection> {
+async function listBackups(
+  backupStore: BackupStore,
+  reportError: ReturnType<typeof useReportError>,
+): Promise<Connection> {
   try {
     const backups = await backupStore.list();
     return {
@@ -37,7 +40,7 @@ async function listBackups(backupStore: BackupStore): Promise<Connection> {
   } catch (error) {
     return {
       isConnected: await checkConnection(backupStore),
-      listError: getUserMessage(error, 'The backups couldn’t be listed.'),
+      listError: reportError('dropbox', error),
     };
   }
 }
@@ -47,7 +50,8 @@ export function useDropbox(backupStore: BackupStore, requestRestore: RequestRest
   const services = useServices();
   const records = useRecords((current) => current);
   const showToast = useShowToast();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('dropbox');
+  const reportError = useReportError();
   const [connection, setConnection] = useState<Connection>();
   const [meta, setMeta] = useState<BackupMeta>();
   const [contentHash, setContentHash] = useState<string>();
@@ -64,14 +68,14 @@ export function useDropbox(backupStore: BackupStore, requestRestore: RequestRest
           backups: isConnected ? previous?.backups : undefined,
         }));
       if (!isConnected) return;
-      const listedConnection = await listBackups(backupStore);
+      const listedConnection = await listBackups(backupStore, reportError);
       if (isCurrent) setConnection(listedConnection);
     }
     void loadConnection();
     return () => {
       isCurrent = false;
     };
-  }, [backupStore, refreshCount]);
+  }, [backupStore, reportError, refreshCount]);
 
   useEffect(() => {
     readBackupMeta(services).then(setMeta, () => setMeta(undefined));

@@ -3,7 +3,7 @@ import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { readFileText } from '../../controllers/incomingFile';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { NOT_A_BACKUP_MESSAGE, parseBackup, type Backup } from '../../records/backupFile';
+import { parseBackup, type Backup } from '../../records/backupFile';
 import type { Records } from '../../records/records';
 import { RestoreDialog } from './RestoreDialog';
 
@@ -16,7 +16,7 @@ export function useRestore(
 ) {
   const { files } = useServices();
   const openOverlay = useOpenOverlay();
-  const { runTask, errorMessage } = useAsyncTask();
+  const { runTask, errorMessage } = useAsyncTask('openFile');
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function useRestore(
     const file = await files.pickFile();
     // Android copies a cloud file after its picker has closed, and the user may have moved on.
     if (!file || !isMountedRef.current) return;
-    await showDialog(async () => parseBackup(await readFileText(file, NOT_A_BACKUP_MESSAGE)));
+    await showDialog(async () => parseBackup(await readFileText(file, 'notBackup')));
   }
 
   const requestRestore: RequestRestore = (loadBackup) => runTask(() => showDialog(loadBackup));

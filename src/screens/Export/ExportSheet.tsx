@@ -38,9 +38,6 @@ const FILE_CHOICES = [
   },
 ] as const;
 
-const getErrorMessage = () =>
-  'The export didn’t work. Check that the phone has free space, then try again.';
-
 export function ExportSheet({ baby }: { baby: Baby }) {
   const { mailer } = useServices();
   const series = useSeries(baby);
@@ -49,7 +46,7 @@ export function ExportSheet({ baby }: { baby: Baby }) {
   const chartRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const actions = useExportActions(input, chartRef);
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask(getErrorMessage);
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('export');
   const [indicator, setIndicator] = useState(
     () => INDICATORS.find((candidate) => series.points[candidate].length > 0) ?? 'weight',
   );

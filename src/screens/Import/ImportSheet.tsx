@@ -45,13 +45,13 @@ interface ImportSheetProps {
 
 export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
   const store = useRecordStore();
-  const { createId, haptics } = useServices();
+  const { haptics } = useServices();
   const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
   const today = useToday();
   const showToast = useShowToast();
   const tryCommit = useTryCommit();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('save');
   const [roles, setRoles] = useState(() => detectColumnRoles(table));
   const [answers, setAnswers] = useState<ImportAnswers>({});
   // A snapshot, so that the import's own commit does not plan the whole file again.
@@ -76,27 +76,17 @@ export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
   }
 
   async function importMeasurements() {
-    const now = new Date().toISOString();
-    const measurements = plan.entries.map(({ date, weightKg, heightCm, headCm, note }) => {
-      return {
-        id: createId(),
-        babyId: baby.id,
-        date,
-        weightKg,
-        heightCm,
-        headCm,
-        note,
-        createdAt: now,
-        updatedAt: now,
-      };
-    });
-    await store.commitChange((current) => addMeasurements(current, baby.id, measurements));
+    const inputs = plan.entries.map((planned) => ({ ...planned, babyId: baby.id }));
+    const savedRecords = await store.commitChange((current, context) =>
+      addMeasurements(current, inputs, context),
+    );
+    const measurements = getMeasurements(savedRecords, baby.id).slice(-inputs.length);
     haptics.playFeedback('success');
     closeOverlay();
 
     const importedIds = measurements.map(({ id }) => id);
     const undoImport = () =>
-      tryCommit((current) => deleteMeasurements(current, baby.id, importedIds));
+      tryCommit((current, context) => deleteMeasurements(current, importedIds, context));
     showToast({
       message: `Imported ${formatMeasurementCount(importedIds.length)}`,
       action: { label: 'Undo', onPress: undoImport },

@@ -2,9 +2,9 @@ import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { readFileText } from '../../controllers/incomingFile';
-import { NOT_UTF8_CSV_MESSAGE, parseTable } from '../../csv/table';
+import { parseTable } from '../../csv/table';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { getUserMessage } from '../../records/errors';
+import { useReportError } from '../../hooks/useReportError';
 import type { Baby } from '../../records/schemas';
 import { ImportSheet } from './ImportSheet';
 
@@ -13,16 +13,17 @@ export function useCsvImport(baby: Baby) {
   const { files } = useServices();
   const openOverlay = useOpenOverlay();
   const showToast = useShowToast();
-  const { runTask } = useAsyncTask();
+  const { runTask } = useAsyncTask('openFile');
+  const reportError = useReportError();
 
   async function pickAndPreview() {
     try {
       const file = await files.pickFile();
       if (!file) return;
-      const table = parseTable(await readFileText(file, NOT_UTF8_CSV_MESSAGE));
+      const table = parseTable(await readFileText(file, 'notUtf8Csv'));
       openOverlay(<ImportSheet baby={baby} fileName={file.name} table={table} />);
     } catch (error) {
-      showToast({ message: getUserMessage(error, 'That file couldn’t be opened.'), isError: true });
+      showToast({ message: reportError('openFile', error), isError: true });
     }
   }
   return () => runTask(pickAndPreview);

@@ -6,13 +6,13 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { PASSCODE_LENGTH } from '../../controllers/lock/passcode';
 import { useAnimation } from '../../hooks/useAnimation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useReportError } from '../../hooks/useReportError';
 import { RADII, SPACING } from '../../styles/tokens';
 import { formatCount } from '../../text/labels';
 import { Keypad } from './Keypad';
 import { useLockoutSeconds } from './useLockoutSeconds';
 
 export const WRONG_PASSCODE_MESSAGE = 'Wrong passcode. Try again.';
-const STORAGE_FAILURE_MESSAGE = 'The phone’s secure storage didn’t respond. Try again.';
 
 const SHAKE_DURATION_MS = 600;
 const SHAKE_KEYFRAMES = {
@@ -30,6 +30,7 @@ interface PasscodePadProps {
 export function PasscodePad({ prompt, isOnGradient, onSubmit }: PasscodePadProps) {
   const styles = useStyles();
   const { haptics } = useServices();
+  const reportError = useReportError();
   const lockoutSeconds = useLockoutSeconds();
   const [digits, setDigits] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -50,7 +51,7 @@ export function PasscodePad({ prompt, isOnGradient, onSubmit }: PasscodePadProps
     setDigits(passcode);
     setErrorMessage(undefined);
     if (passcode.length < PASSCODE_LENGTH) return;
-    setErrorMessage(await onSubmit(passcode).catch(() => STORAGE_FAILURE_MESSAGE));
+    setErrorMessage(await onSubmit(passcode).catch((error) => reportError('secureStorage', error)));
     setDigits('');
   }
 

@@ -9,7 +9,6 @@ import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import type { Measure } from '../../growth/types';
 import { useDeleteMeasurement } from '../../hooks/useDeleteMeasurement';
 import { useSeries } from '../../hooks/useSeries';
 import { CONTENT_COLUMN, SPACING } from '../../styles/tokens';
@@ -33,8 +32,7 @@ export function LogsScreen() {
   const measurementActions = useMemo(
     () => ({
       editMeasurement: (measurementId: string) => openEditor(baby.id, measurementId),
-      deleteMeasurement: (measurementId: string, measure?: Measure) =>
-        deleteMeasurement(baby.id, measurementId, measure),
+      deleteMeasurement,
     }),
     [baby.id, openEditor, deleteMeasurement],
   );

@@ -39,7 +39,7 @@ export function MeasurementEditorSheet({
   const requestConfirmation = useConfirm();
   const offerPrecision = usePrecisionOffer();
   const deleteMeasurement = useDeleteMeasurement();
-  const { runTask, errorMessage } = useAsyncTask();
+  const { runTask, errorMessage } = useAsyncTask('save');
   const form = useMeasurementForm(initialBaby, storedMeasurement);
   const [lastAddedMeasurement, setLastAddedMeasurement] = useState<Measurement>();
   const weightInputRef = useRef<TextInput>(null);
@@ -91,9 +91,9 @@ export function MeasurementEditorSheet({
     if (!form.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeEditor();
   }
 
-  function deleteAndClose({ id, babyId }: Measurement) {
+  function deleteAndClose({ id }: Measurement) {
     closeEditor();
-    void deleteMeasurement(babyId, id);
+    void deleteMeasurement(id);
   }
 
   function focusEmptyForm() {

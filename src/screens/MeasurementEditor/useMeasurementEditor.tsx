@@ -13,7 +13,7 @@ export function useMeasurementEditor() {
       const records = store.getRecords();
       const baby = findBaby(records, babyId);
       if (!baby) return;
-      const storedMeasurement = findMeasurement(records, babyId, measurementId);
+      const storedMeasurement = findMeasurement(records, measurementId);
       openOverlay(
         <MeasurementEditorSheet initialBaby={baby} storedMeasurement={storedMeasurement} />,
         baby.theme,

@@ -5,19 +5,20 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
 import type { CalendarDate } from '../../growth/calendarDate';
-import { previewMeasurement, UNSAVED_MEASUREMENT } from '../../growth/measurementPreview';
+import { previewMeasurement } from '../../growth/measurementPreview';
 import { MEASURES } from '../../growth/types';
 import { useRecordStore } from '../../hooks/useRecords';
 import { selectSeries } from '../../hooks/useSeries';
-import { saveMeasurement } from '../../records/measurementChanges';
+import { addMeasurements, editMeasurements } from '../../records/measurementChanges';
 import { normalizeNote } from '../../records/note';
+import { findMeasurement, getMeasurements } from '../../records/records';
 import { hasAnyValue, type Baby, type Measurement } from '../../records/schemas';
 import { getMeasurementDateError } from '../../text/validationText';
 
 /** The Measurement Editor's input, its live preview and its save. */
 export function useMeasurementForm(initialBaby: Baby, storedMeasurement: Measurement | undefined) {
   const store = useRecordStore();
-  const { createId, haptics } = useServices();
+  const { haptics } = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const confirmValues = usePlausibilityCheck();
@@ -41,7 +42,7 @@ export function useMeasurementForm(initialBaby: Baby, storedMeasurement: Measure
   // Read on each render but not subscribed, so that a save does not render the closing sheet.
   const series = selectSeries(store.getRecords(), baby);
   const preview = previewMeasurement(series, {
-    ...UNSAVED_MEASUREMENT,
+    id: '',
     ...storedMeasurement,
     ...fields.values,
     date,
@@ -59,21 +60,16 @@ export function useMeasurementForm(initialBaby: Baby, storedMeasurement: Measure
     const values = await confirmValues(preview.points, fields, checkedMeasures);
     if (!values) return undefined;
 
-    const now = new Date().toISOString();
-    const measurement: Measurement = {
-      id: storedMeasurement?.id ?? createId(),
-      babyId: baby.id,
-      date,
-      ...values,
-      note: normalizeNote(note),
-      createdAt: storedMeasurement?.createdAt ?? now,
-      updatedAt: now,
-    };
-    await store.commitChange((records) =>
-      saveMeasurement(records, measurement, storedMeasurement?.babyId),
+    const input = { babyId: baby.id, date, ...values, note: normalizeNote(note) };
+    const savedRecords = await store.commitChange((records, context) =>
+      storedMeasurement
+        ? editMeasurements(records, [{ ...input, id: storedMeasurement.id }], context)
+        : addMeasurements(records, [input], context),
     );
     haptics.playFeedback('success');
-    return measurement;
+    return storedMeasurement
+      ? findMeasurement(savedRecords, storedMeasurement.id)
+      : getMeasurements(savedRecords, baby.id).at(-1);
   }
 
   function clearInput() {

@@ -3,12 +3,20 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onError(error: Error): void;
+}
+
 /** Replaces a subtree that threw while rendering. Leaving the fallback remounts that subtree. */
-export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.onError(error);
   }
 
   override render() {

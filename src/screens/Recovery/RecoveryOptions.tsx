@@ -57,7 +57,7 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
   const { storage, backupStore } = useServices();
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask();
+  const { runTask, runningTaskName, errorMessage } = useAsyncTask('restore');
   const [recoverable, setRecoverable] = useState<RecoverableRecords>();
   const recoverableRecords = recoverable?.records ?? EMPTY_RECORDS;
 

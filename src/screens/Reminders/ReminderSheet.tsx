@@ -19,8 +19,8 @@ import { parseNumber } from '../../growth/parseNumber';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useTryCommit } from '../../hooks/useTryCommit';
 import { REMINDER_INTERVAL_RANGE } from '../../records/limits';
-import { deleteReminder, saveReminder } from '../../records/reminderChanges';
-import { ReminderSchema, type Reminder } from '../../records/schemas';
+import { deleteReminder, saveReminder, type ReminderInput } from '../../records/reminderChanges';
+import { ReminderSchema } from '../../records/schemas';
 
 const CUSTOM_INTERVAL = 'custom';
 const INTERVAL_OPTIONS = [
@@ -30,13 +30,14 @@ const INTERVAL_OPTIONS = [
 ];
 const INTERVAL_ERROR = `Enter whole days from ${REMINDER_INTERVAL_RANGE.min} to ${REMINDER_INTERVAL_RANGE.max}.`;
 
-function createDraft({ intervalDays, time, startDate }: Reminder) {
+function createDraft({ intervalDays, time, startDate }: ReminderInput) {
   const daysText = String(intervalDays);
   const isPreset = INTERVAL_OPTIONS.some(({ value }) => value === daysText);
   return { interval: isPreset ? daysText : CUSTOM_INTERVAL, daysText, time, startDate };
 }
 
-export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?: boolean }) {
+export function ReminderSheet({ reminder }: { reminder: ReminderInput }) {
+  const { id } = reminder;
   const { store, reminderSync } = useControllers();
   const { haptics } = useServices();
   const { closeOverlay } = useOverlay();
@@ -45,7 +46,7 @@ export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?:
   const showToast = useShowToast();
   const tryCommit = useTryCommit();
   const { pickDate, pickTime } = useDateTimePicker();
-  const { runTask, errorMessage } = useAsyncTask();
+  const { runTask, errorMessage } = useAsyncTask('save');
   const [draft, setDraft] = useState(() => createDraft(reminder));
   const updateDraft = (changes: Partial<typeof draft>) =>
     setDraft((current) => ({ ...current, ...changes }));
@@ -54,21 +55,23 @@ export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?:
   const intervalDays = parseNumber(
     draft.interval === CUSTOM_INTERVAL ? draft.daysText : draft.interval,
   );
-  const result = v.safeParse(ReminderSchema, { ...reminder, intervalDays, time, startDate });
+  const result = v.safeParse(ReminderSchema.entries.intervalDays, intervalDays);
 
   async function saveAndClose() {
     if (!result.success) return haptics.playFeedback('error');
-    await store.commitChange((records) => saveReminder(records, result.output));
+    const input = { ...reminder, intervalDays: result.output, time, startDate };
+    await store.commitChange((records, context) => saveReminder(records, input, context));
     haptics.playFeedback('success');
     closeOverlay();
     showToast({ message: 'Reminder saved' });
     await reminderSync.syncNotifications({ shouldRequestPermission: true });
   }
 
-  async function deleteAndClose() {
-    await store.commitChange((records) => deleteReminder(records, reminder.id));
+  async function deleteAndClose(reminderId: string) {
+    await store.commitChange((records) => deleteReminder(records, reminderId));
     closeOverlay();
-    const undoDelete = () => tryCommit((records) => saveReminder(records, reminder));
+    const undoDelete = () =>
+      tryCommit((records, context) => saveReminder(records, reminder, context));
     showToast({ message: 'Reminder deleted', action: { label: 'Undo', onPress: undoDelete } });
   }
 
@@ -79,14 +82,14 @@ export function ReminderSheet({ reminder, isNew }: { reminder: Reminder; isNew?:
 
   return (
     <Sheet
-      title={isNew ? 'New reminder' : 'Edit reminder'}
+      title={id === undefined ? 'New reminder' : 'Edit reminder'}
       headerAction={
-        !isNew && (
+        id !== undefined && (
           <IconButton
             icon="trash-outline"
             label="Delete reminder"
             variant="plain"
-            onPress={() => runTask(deleteAndClose)}
+            onPress={() => runTask(() => deleteAndClose(id))}
           />
         )
       }

@@ -8,7 +8,6 @@ import { Toggle } from '../../components/Toggle';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
-import { useServices } from '../../contexts/ServicesContext';
 import { useNow, useToday } from '../../contexts/TodayContext';
 import { getNextReminderDate } from '../../controllers/reminders/reminderPlan';
 import { useRecords } from '../../hooks/useRecords';
@@ -33,7 +32,7 @@ function ReminderCard({ reminder }: { reminder: Reminder }) {
     getRelativeDayName(nextDate, today) ??
     formatter.formatShortDate(nextDate, today, 'weekdayMonthDay');
   const setEnabled = (enabled: boolean) =>
-    tryCommit((records) => saveReminder(records, { ...reminder, enabled }));
+    tryCommit((records, context) => saveReminder(records, { ...reminder, enabled }, context));
   return (
     <Card>
       <ListRow
@@ -49,7 +48,6 @@ function ReminderCard({ reminder }: { reminder: Reminder }) {
 
 export function RemindersScreen() {
   const baby = useCurrentBaby();
-  const { createId } = useServices();
   const today = useToday();
   const openOverlay = useOpenOverlay();
   const reminders = useRecords((records) => records.reminders).filter(
@@ -58,14 +56,13 @@ export function RemindersScreen() {
 
   function addReminder() {
     const reminder = {
-      id: createId(),
       babyId: baby.id,
       intervalDays: 7,
       time: '09:00',
       startDate: today,
       enabled: true,
     };
-    openOverlay(<ReminderSheet reminder={reminder} isNew />);
+    openOverlay(<ReminderSheet reminder={reminder} />);
   }
 
   return (

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '../services';
 import { setAppSwitcherPrivacy } from './appSwitcher';
+import { copyToClipboard } from './clipboard';
 import { deviceCrypto } from './crypto';
 import { deviceDateTimePicker } from './dateTimePicker';
 import { deviceDocuments } from './documentStorage';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     ...deviceCrypto,
     captureView,
+    copyToClipboard,
     setAppSwitcherPrivacy,
     hideSplashScreen: SplashScreen.hide,
   };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { AppError } from '../../../records/errors';
 import { TimestampSchema } from '../../../records/schemas';
-import { BackupError, type BackupStore, type RemoteBackup } from '../../backupStore';
+import type { BackupStore, RemoteBackup } from '../../backupStore';
 import type { SecureStorage } from '../../secureStorage';
 import {
   assertOnline,
@@ -95,7 +96,7 @@ export function createDropboxBackupStore(
 
     async list() {
       const entries = (await listEntries()) ?? (await listEntries());
-      if (!entries) throw new BackupError('busy');
+      if (!entries) throw new AppError('dropboxBusy');
       return entries
         .filter((entry) => v.is(BackupEntrySchema, entry))
         .map((entry): RemoteBackup => ({

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { parseChecked } from '../../../records/storageFormat';
-import { BackupError } from '../../backupStore';
+import { AppError } from '../../../records/errors';
+import { parseChecked } from '../../../records/json';
 
 const DEFAULT_RETRY_DELAY_SECONDS = 1;
 const MAX_RETRY_DELAY_SECONDS = 5;
@@ -43,7 +43,7 @@ export function getErrorTag({ status, text }: HttpResponse): string | undefined 
 }
 
 export async function assertOnline(config: DropboxConfig): Promise<void> {
-  if (await config.isOffline()) throw new BackupError('offline');
+  if (await config.isOffline()) throw new AppError('offline');
 }
 
 async function sendOnce(
@@ -60,9 +60,9 @@ async function sendOnce(
       text: await response.text(),
       retryAfterHeader: response.headers.get('Retry-After'),
     };
-  } catch {
+  } catch (cause) {
     // Expo's fetch throws the same error for an abort and for a network failure.
-    throw new BackupError(controller.signal.aborted ? 'timeout' : 'interrupted');
+    throw new AppError(controller.signal.aborted ? 'timeout' : 'interrupted', { cause });
   } finally {
     clearTimeout(timer);
   }
@@ -88,10 +88,11 @@ export async function sendRequest(
 export function assertSuccess(response: HttpResponse): void {
   if (response.status === 200) return;
   const tag = getErrorTag(response);
+  const cause = new Error(`Dropbox answered with the tag ${tag}`);
   if (response.status === 429 || response.status >= 500 || tag === 'too_many_write_operations')
-    throw new BackupError('busy');
-  if (tag === 'insufficient_space') throw new BackupError('full');
-  throw new BackupError(tag === 'not_found' ? 'notFound' : 'unexpected');
+    throw new AppError('dropboxBusy');
+  if (tag === 'insufficient_space') throw new AppError('dropboxFull');
+  throw new AppError(tag === 'not_found' ? 'backupNotFound' : 'dropboxRefused', { cause });
 }
 
 export function parseResponse<Schema extends v.GenericSchema>(
@@ -100,6 +101,6 @@ export function parseResponse<Schema extends v.GenericSchema>(
 ): v.InferOutput<Schema> {
   assertSuccess(response);
   const output = parseChecked(schema, response.text);
-  if (output === undefined) throw new BackupError('unexpected');
+  if (output === undefined) throw new AppError('dropboxRefused');
   return output;
 }

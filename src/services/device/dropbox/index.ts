@@ -1,7 +1,8 @@
 import { configure, refresh } from '@react-native-community/netinfo';
 import { AuthRequest } from 'expo-auth-session';
 import Constants from 'expo-constants';
-import { BackupError, type BackupStore } from '../../backupStore';
+import { AppError } from '../../../records/errors';
+import type { BackupStore } from '../../backupStore';
 import type { SecureStorage } from '../../secureStorage';
 import { createDropboxBackupStore } from './backupStore';
 import type { Authorization } from './session';
@@ -18,15 +19,19 @@ async function signIn(appKey: string): Promise<Authorization | undefined> {
     // Dropbox issues a refresh token only for offline access.
     extraParams: { token_access_type: 'offline' },
   });
-  const result = await request.promptAsync({
-    authorizationEndpoint: 'https://www.dropbox.com/oauth2/authorize',
-  });
+  const result = await request
+    .promptAsync({
+      authorizationEndpoint: 'https://www.dropbox.com/oauth2/authorize',
+    })
+    .catch((cause: unknown) => {
+      throw new AppError('signInFailed', { cause });
+    });
   if (result.type === 'error' && result.params.error !== 'access_denied')
-    throw new BackupError('signInFailed');
+    throw new AppError('signInFailed');
   if (result.type !== 'success') return undefined;
 
   const { code } = result.params;
-  if (!code || !request.codeVerifier) throw new BackupError('signInFailed');
+  if (!code || !request.codeVerifier) throw new AppError('signInFailed');
   return { code, codeVerifier: request.codeVerifier, redirectUri: REDIRECT_URI };
 }
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { parseChecked } from '../../../records/storageFormat';
-import { BackupError } from '../../backupStore';
+import { AppError } from '../../../records/errors';
+import { parseChecked } from '../../../records/json';
 import type { SecureStorage } from '../../secureStorage';
 import {
   getErrorTag,
@@ -45,7 +45,7 @@ export class DropboxSession {
       code_verifier: codeVerifier,
       redirect_uri: redirectUri,
     });
-    if (response.status === 400) throw new BackupError('signInFailed');
+    if (response.status === 400) throw new AppError('signInFailed');
     const grant = parseResponse(GrantSchema, response);
     await this.secureStorage.writeSecret('dropboxRefreshToken', grant.refresh_token);
     this.cacheAccessToken(grant);
@@ -75,7 +75,7 @@ export class DropboxSession {
   private async getAccessToken(): Promise<string> {
     if (this.accessToken && Date.now() < this.accessToken.expiresAt) return this.accessToken.value;
     const refreshToken = await this.readRefreshToken();
-    if (refreshToken === null) throw new BackupError('unauthorized');
+    if (refreshToken === null) throw new AppError('unauthorized');
     const response = await this.requestToken({
       grant_type: 'refresh_token',
       refresh_token: refreshToken,
@@ -103,6 +103,6 @@ export class DropboxSession {
 
   private async endRefusedSession(): Promise<never> {
     await this.clearTokens();
-    throw new BackupError('unauthorized');
+    throw new AppError('unauthorized');
   }
 }

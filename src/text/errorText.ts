@@ -1,0 +1,97 @@
+import { AppError, isDiskFull, type Operation } from '../records/errors';
+import {
+  MAX_BABIES,
+  MAX_CSV_COLUMNS,
+  MAX_FILE_MEGABYTES,
+  MAX_MEASUREMENTS,
+  MAX_REMINDERS,
+} from '../records/limits';
+import type { Formatter } from './formatter';
+
+function describeAppError({ code, details }: AppError, formatter: Formatter): string {
+  const { babyName = '', line = 0 } = details;
+  switch (code) {
+    case 'tooManyBabies':
+      return `Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
+    case 'tooManyMeasurements': {
+      const limit = formatter.formatNumber(MAX_MEASUREMENTS);
+      return `Inchling holds up to ${limit} entries, and this would go past that.`;
+    }
+    case 'tooManyReminders':
+      return `Inchling holds up to ${MAX_REMINDERS} reminders, and this would go past that.`;
+    case 'duplicateId':
+      return `The same record appears twice.`;
+    case 'missingBaby':
+      return `An entry or reminder belongs to a baby who is missing or has been deleted.`;
+    case 'dateBeforeBirth': {
+      const date = details.date ? formatter.formatDate(details.date) : '';
+      return `The entry of ${date} would be from before ${babyName} was born.`;
+    }
+
+    case 'fileTooLarge':
+      return `This file is larger than ${MAX_FILE_MEGABYTES} MB, the most that Inchling reads.`;
+    case 'notBackup':
+      return `This file isn’t an Inchling backup, or it was cut short. Nothing was changed.`;
+    case 'newerBackup':
+      return `This backup was made by a newer Inchling. Update the app first.`;
+    case 'invalidBackup':
+      return `This backup is damaged: a value in it is missing, invalid or out of range. Nothing was changed.`;
+    case 'unreadableSnapshot':
+      return `This snapshot can no longer be read. Nothing was changed.`;
+
+    case 'offline':
+      return `You’re offline, so nothing was changed. Connect to the internet and try again.`;
+    case 'timeout':
+      return `Dropbox didn’t answer within 30 seconds. Nothing on this phone was changed.`;
+    case 'interrupted':
+      return `The connection to Dropbox was lost. Nothing on this phone was changed.`;
+    case 'unauthorized':
+      return `Dropbox no longer accepts Inchling’s sign-in. Please reconnect.`;
+    case 'signInFailed':
+      return `Signing in to Dropbox didn’t work. Please try again.`;
+    case 'dropboxFull':
+      return `Your Dropbox is full. Free some space there, or save a backup file instead.`;
+    case 'dropboxBusy':
+      return `Dropbox is busy. Try again in a few minutes.`;
+    case 'backupNotFound':
+      return `That backup is no longer in your Dropbox.`;
+    case 'dropboxRefused':
+      return `Dropbox refused the request. Try again later, or save a backup file instead.`;
+
+    case 'notUtf8Csv':
+      return `This file isn’t UTF-8 text. Open it in your spreadsheet app, save as CSV UTF-8, and try again.`;
+    case 'notCsv':
+      return `This doesn’t look like a CSV of measurements: no row has a date such as 2026-03-16 beside a value. In a spreadsheet, format the date column as dates.`;
+    case 'unclosedQuote':
+      return `Line ${line} has a quotation mark that isn’t closed.`;
+    case 'secondTable':
+      return `Line ${line} starts a second table. Save each table as its own file.`;
+    case 'tooManyColumns':
+      return `This file has more than ${MAX_CSV_COLUMNS} columns.`;
+  }
+}
+
+function describeFailedOperation(operation: Operation): string {
+  switch (operation) {
+    case 'save':
+      return `Couldn’t save. Please try again.`;
+    case 'restore':
+      return `Couldn’t restore. Please try again.`;
+    case 'openFile':
+      return `That file couldn’t be opened.`;
+    case 'export':
+      return `The export didn’t work. Please try again.`;
+    case 'secureStorage':
+      return `The phone’s secure storage didn’t respond. Try again.`;
+    default:
+      return `That didn’t work. Please try again.`;
+  }
+}
+
+/** Names the cause of `error` only where it is known, and otherwise the `operation` that failed. */
+export function describeError(error: unknown, operation: Operation, formatter: Formatter): string {
+  if (error instanceof AppError) return describeAppError(error, formatter);
+  if (isDiskFull(error))
+    return `Couldn’t save: the phone is out of space. Free some, then try again.`;
+  return describeFailedOperation(operation);
+}
