@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
+const lingui = require('eslint-plugin-lingui');
 
 /** A layer may import only from layers that come after it. */
 const LAYERS = [
@@ -34,6 +35,11 @@ const NO_FRAMEWORK = {
   message: 'Pure directories must not import React or Expo.',
 };
 
+const NO_MESSAGES = {
+  regex: '^@lingui/',
+  message: 'Layers below text/ return codes and numbers, never sentences.',
+};
+
 const layerConfigs = LAYERS.map((layer, layerIndex) => {
   const patterns = [NO_TOOLING, NO_DEVICE_SERVICES];
   if (layerIndex > 0) {
@@ -42,6 +48,7 @@ const layerConfigs = LAYERS.map((layer, layerIndex) => {
       message: `src/${layer} must not import from a layer above it.`,
     });
   }
+  if (layerIndex > LAYERS.indexOf('text')) patterns.push(NO_MESSAGES);
   if (PURE_LAYERS.includes(layer) || layer === 'controllers') patterns.push(NO_FRAMEWORK);
   return {
     files: [`src/${layer}/**`],
@@ -50,7 +57,17 @@ const layerConfigs = LAYERS.map((layer, layerIndex) => {
 });
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'coverage/', 'test-results/'] },
+  {
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      'android/',
+      'ios/',
+      'coverage/',
+      'src/text/catalogs/',
+      'test-results/',
+    ],
+  },
   expoConfig,
   prettierConfig,
   {
@@ -86,6 +103,37 @@ module.exports = defineConfig([
           selector:
             'JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal',
           message: 'On a phone, text outside a Text component is an error.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    // These layers return codes and numbers; their strings are file formats and developer errors.
+    ignores: [
+      'src/{growth,records,csv,styles}/**',
+      'src/{chart,reports}/**',
+      'src/screens/{Chart,Standards,Export,Import}/**',
+      'src/text/{labels,percentileText,standardText}.ts',
+    ],
+    plugins: { lingui },
+    rules: {
+      'lingui/no-expression-in-message': 'error',
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Identifiers, keys, paths and unit symbols: one token that is not a capitalized word.
+          ignore: ['^(?![A-Z][a-z]+[.?!…]?$)\\S+$'],
+          ignoreNames: [
+            'name',
+            'screen',
+            'tabName',
+            'phase',
+            'Authorization',
+            { regex: { pattern: 'DIRECTOR(Y|IES)$' } },
+          ],
+          ignoreFunctions: ['Error', 'RangeError', 'Directory', '*.navigate', 'StackActions.popTo'],
         },
       ],
     },

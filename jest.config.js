@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@?expo',
   '@shopify/flash-list',
   'standard-navigation',
+  '@formatjs',
   'd3-',
   'internmap',
 ];
@@ -31,6 +32,7 @@ module.exports = {
       displayName: 'logic',
       roots: ['<rootDir>/test'],
       testPathIgnorePatterns: PLATFORM_ROOTS,
+      setupFiles: ['<rootDir>/test/support/setupLanguage.ts'],
       testEnvironment: '<rootDir>/test/support/timeZoneEnvironment.js',
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns,

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { listAllMeasurements } from '../src/records/records';
 import { createBaby, createRecords } from '../test/support/builders';
 import {
   chooseFile,
@@ -104,7 +105,7 @@ test.describe('import', () => {
     await getButton(page, 'Import 3 entries').click();
     await expect(getLogRows(page)).toHaveCount(4);
     await getButton(page, 'Undo').click();
-    await expect.poll(() => readRecords(page)).toEqual(records);
+    await expect.poll(() => readMeasurements(page)).toEqual(listAllMeasurements(records));
   });
 
   test('adds nothing the second time', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { scoreValue } from '../growth/score';
 import { formatCorrectedAge, formatMeasurementAge } from '../text/ageText';
 import type { Formatter } from '../text/formatter';
-import { formatCount, INDICATOR_LABELS } from '../text/labels';
+import { formatCount, getIndicatorLabel } from '../text/labels';
 import type { ChartModel, ChartPoint } from './model';
 
 /** Describes `point` on the standard that the chart shows, which may differ from the default. */
@@ -25,7 +25,7 @@ export function describeChartPoint(
 /** The chart in words, for screen readers. */
 export function summarizeChart(model: ChartModel, name: string, formatter: Formatter): string {
   const { points, tableKey } = model;
-  const title = `${INDICATOR_LABELS[tableKey.indicator]} chart for ${name} on the ${tableKey.standard} curves`;
+  const title = `${getIndicatorLabel(tableKey.indicator)} chart for ${name} on the ${tableKey.standard} curves`;
   const first = points[0];
   const latest = points.at(-1);
   if (!first || !latest) return `${title}, with no points yet.`;

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { useFormatter } from '../contexts/FormatterContext';
 import type { Indicator } from '../growth/types';
 import { UNIT_SYMBOLS } from '../growth/units';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getIndicatorLabel } from '../text/labels';
 import { AppText } from './AppText';
 
 export function ChartTitle({ indicator }: { indicator: Indicator }) {
   const { units } = useFormatter().options;
   return (
     <AppText role="heading" weight="semibold" style={styles.title}>
-      {INDICATOR_LABELS[indicator]}{' '}
+      {getIndicatorLabel(indicator)}{' '}
       <AppText size="caption" color="softInk">
         {UNIT_SYMBOLS[units][indicator]}
       </AppText>

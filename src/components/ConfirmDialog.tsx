@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useOpenOverlay, useOverlay } from '../contexts/OverlayContext';
 import { Button } from './Button';
@@ -21,13 +22,15 @@ interface Confirmation extends Question {
   isDestructive?: boolean;
 }
 
-export const DISCARD_CONFIRMATION: Confirmation = {
-  title: 'Discard changes?',
-  message: 'What you entered hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
+export function getDiscardConfirmation(): Confirmation {
+  return {
+    title: t`Discard changes?`,
+    message: t`What you entered hasn’t been saved.`,
+    confirmLabel: t`Discard`,
+    cancelLabel: t`Keep editing`,
+    isDestructive: true,
+  };
+}
 
 interface ChoiceDialogProps<Value> {
   question: Question;
@@ -50,7 +53,7 @@ function ChoiceDialog<Value>({ question, choices, onAnswer }: ChoiceDialogProps<
       {choices.map(({ label, value, variant }) => (
         <Button key={label} label={label} variant={variant} onPress={() => submitAnswer(value)} />
       ))}
-      <Button label={cancelLabel ?? 'Cancel'} variant="plain" onPress={cancelDialog} />
+      <Button label={cancelLabel ?? t`Cancel`} variant="plain" onPress={cancelDialog} />
     </>
   );
   return (

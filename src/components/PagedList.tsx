@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../contexts/FormatterContext';
 import { Button } from './Button';
@@ -21,7 +22,7 @@ export function PagedList<Item>({ items, renderItem }: PagedListProps<Item>) {
       {items.slice(0, shownCount).map((item) => renderItem(item))}
       {hiddenCount > 0 && (
         <Button
-          label={`Show more (${formatter.formatNumber(hiddenCount)})`}
+          label={t`Show more (${{ count: formatter.formatNumber(hiddenCount) }})`}
           variant="plain"
           isCompact
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}

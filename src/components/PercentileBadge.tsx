@@ -4,7 +4,7 @@ import { useOpenOverlay } from '../contexts/OverlayContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import type { SeriesPoint } from '../growth/series';
 import { RADII, SPACING } from '../styles/tokens';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getPercentileLabel } from '../text/labels';
 import { AppText, type AppTextProps } from './AppText';
 import { PercentileSheet } from './PercentileSheet';
 import { Touchable } from './Touchable';
@@ -37,7 +37,7 @@ export function PercentileBadge({
   const text = formatter.formatScore(score);
   return (
     <Touchable
-      aria-label={`${INDICATOR_LABELS[point.indicator]} percentile: ${text}`}
+      aria-label={`${getPercentileLabel(point.indicator)}: ${text}`}
       hitSlop={HIT_SLOP}
       onPress={() => openOverlay(<PercentileSheet point={point} />)}
       style={isScored && variant !== 'plain' ? [styles.pill, styles[variant]] : styles.plain}

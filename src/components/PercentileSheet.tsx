@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { useFormatter } from '../contexts/FormatterContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import type { SeriesPoint } from '../growth/series';
 import { RADII, SPACING } from '../styles/tokens';
 import { describeChangeWithInterval } from '../text/changeText';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getPercentileLabel } from '../text/labels';
 import { explainPoint } from '../text/percentileText';
 import { AppText } from './AppText';
 import { FactList } from './FactList';
@@ -12,8 +13,6 @@ import { Sheet } from './Sheet';
 import { ValueText } from './ValueText';
 
 const MARKER_SIZE = 18;
-const GENERAL_NOTE =
-  'A doctor’s number can differ if it uses another standard or a rounded age. A percentile is not a grade, and this is not medical advice.';
 
 export function PercentileSheet({ point }: { point: SeriesPoint }) {
   const styles = useStyles();
@@ -22,7 +21,7 @@ export function PercentileSheet({ point }: { point: SeriesPoint }) {
   const { summary, facts, notes } = explainPoint(point, formatter);
   const change = describeChangeWithInterval(point, formatter);
   return (
-    <Sheet title={`${INDICATOR_LABELS[indicator]} percentile`}>
+    <Sheet title={getPercentileLabel(indicator)}>
       <View style={styles.summaryCard}>
         <View style={styles.figures}>
           <View style={styles.value}>
@@ -51,7 +50,10 @@ export function PercentileSheet({ point }: { point: SeriesPoint }) {
       </View>
       <FactList facts={facts} />
       <AppText size="caption" color="softInk">
-        {[...notes, GENERAL_NOTE].join(' ')}
+        {[
+          ...notes,
+          t`A doctor’s number can differ if it uses another standard or a rounded age. A percentile is not a grade, and this is not medical advice.`,
+        ].join(' ')}
       </AppText>
     </Sheet>
   );

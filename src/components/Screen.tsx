@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +29,7 @@ export function Screen({ title, onBack, headerAction, footer, scrollRef, childre
       <Header>
         <View style={styles.titleRow}>
           {onBack && (
-            <IconButton icon="arrow-back" label="Back" variant="header" onPress={onBack} />
+            <IconButton icon="arrow-back" label={t`Back`} variant="header" onPress={onBack} />
           )}
           <AppText
             role="heading"

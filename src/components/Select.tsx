@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -33,7 +34,7 @@ function WheelSheet<Value extends string>({ label, options, value, onSelect }: S
   }
 
   return (
-    <Sheet title={label} footer={<Button label="Done" onPress={submitSelection} />}>
+    <Sheet title={label} footer={<Button label={t`Done`} onPress={submitSelection} />}>
       <Picker
         accessibilityLabel={label}
         selectedValue={selectedValue}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,7 +58,7 @@ export function Sheet({
           style={[styles.sheet, isKeyboardVisible && styles.filled, dynamicStyle]}
         >
           <View style={styles.header}>
-            <IconButton icon="close" label="Close" variant="plain" onPress={dismissSheet} />
+            <IconButton icon="close" label={t`Close`} variant="plain" onPress={dismissSheet} />
             <View style={styles.titles}>
               <AppText
                 role="heading"

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { INDICATORS, SEXES, STANDARDS } from '../growth/types';
 import { THEME_NAMES } from '../styles/themes';
-import { INDICATOR_LABELS, SEX_LABELS } from '../text/labels';
+import { getIndicatorLabel, getSexLabel } from '../text/labels';
 import type { IconName } from './Icon';
 
 /** One choice of a `Segments` or `Select` control. */
@@ -19,7 +20,9 @@ export function createOptions<Value extends string>(
   return values.map((value) => ({ value, label: labels?.[value] ?? value }));
 }
 
-export const INDICATOR_OPTIONS = createOptions(INDICATORS, INDICATOR_LABELS);
-export const SEX_OPTIONS = createOptions(SEXES, SEX_LABELS);
 export const STANDARD_OPTIONS = createOptions(STANDARDS);
-export const THEME_OPTIONS = createOptions(THEME_NAMES, { blue: 'Blue', pink: 'Pink' });
+
+export const listIndicatorOptions = () =>
+  INDICATORS.map((value) => ({ value, label: getIndicatorLabel(value) }));
+export const listSexOptions = () => SEXES.map((value) => ({ value, label: getSexLabel(value) }));
+export const listThemeOptions = () => createOptions(THEME_NAMES, { blue: t`Blue`, pink: t`Pink` });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ComponentType } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useOpenOverlay, useOverlay } from '../contexts/OverlayContext';
@@ -35,7 +36,7 @@ function PickerSheet({ title, request, InlinePicker, onResult }: PickerSheetProp
     <Sheet
       title={title}
       onDismiss={() => submitResult(undefined)}
-      footer={<Button label="Done" disabled={!value} onPress={() => submitResult(value)} />}
+      footer={<Button label={t`Done`} disabled={!value} onPress={() => submitResult(value)} />}
     >
       <View style={styles.picker}>
         <InlinePicker

@@ -4,8 +4,10 @@ import { countDaysBetween } from '../growth/calendarDate';
 import type { GrowthSeries, SeriesPoint } from '../growth/series';
 import { INDICATORS, MEASURES, type UnitSystem } from '../growth/types';
 import { convertFromSi, roundToDecimals, UNIT_SYMBOLS } from '../growth/units';
-import { INDICATOR_LABELS } from '../text/labels';
 import { escapeFormula } from './formulaEscape';
+
+/** Part of the file format, so never translated. */
+const COLUMN_NAMES = { weight: 'Weight', height: 'Height', head: 'Head', bmi: 'BMI' };
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -34,10 +36,10 @@ export function createCsv({ rows, context: { baby } }: GrowthSeries, units: Unit
     'Age (days)',
     ...(hasCorrection ? ['Corrected age (days)'] : []),
     ...valueColumns.map(
-      ({ system, measure }) => `${INDICATOR_LABELS[measure]} (${UNIT_SYMBOLS[system][measure]})`,
+      ({ system, measure }) => `${COLUMN_NAMES[measure]} (${UNIT_SYMBOLS[system][measure]})`,
     ),
     'BMI',
-    ...INDICATORS.map((indicator) => INDICATOR_LABELS[indicator]).flatMap((label) => [
+    ...INDICATORS.map((indicator) => COLUMN_NAMES[indicator]).flatMap((label) => [
       `${label} percentile`,
       `${label} standard`,
     ]),

@@ -1,5 +1,6 @@
 import { addDays as addLocalDays } from 'date-fns/addDays';
 import { addMonths as addLocalMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar day as `YYYY-MM-DD`, with no time zone. String order equals date order. */
@@ -41,4 +42,9 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
   return toCalendarDate(addLocalMonths(toLocalNoon(date), monthCount));
+}
+
+export function countWholeMonths(start: CalendarDate, end: CalendarDate): number {
+  const monthCount = differenceInCalendarMonths(toLocalNoon(end), toLocalNoon(start));
+  return addMonths(start, monthCount) > end ? monthCount - 1 : monthCount;
 }

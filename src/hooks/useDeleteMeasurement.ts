@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
 import { MEASURE_KEYS, type Measure } from '../growth/types';
@@ -7,9 +8,9 @@ import type { DeletedItem } from '../records/schemas';
 import { useTryCommit } from './useTryCommit';
 
 function describeDeletion({ fields }: DeletedItem): string {
-  if (fields?.includes('weightKg')) return 'Weight deleted';
-  if (fields?.includes('heightCm')) return 'Height deleted';
-  return fields ? 'Head size deleted' : 'Entry deleted';
+  if (fields?.includes('weightKg')) return t`Weight deleted`;
+  if (fields?.includes('heightCm')) return t`Height deleted`;
+  return fields ? t`Head size deleted` : t`Entry deleted`;
 }
 
 /** Returns a function that deletes a measurement, or only its value of `measure`, and offers Undo. */
@@ -32,7 +33,7 @@ export function useDeleteMeasurement() {
         tryCommit((records, context) => restoreDeletedItem(records, item.id, context));
       showToast({
         message: describeDeletion(item),
-        action: { label: 'Undo', onPress: undoDelete },
+        action: { label: t`Undo`, onPress: undoDelete },
       });
     },
     [tryCommit, showToast],

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
 import { useRecordStore } from '../hooks/useRecords';
@@ -14,7 +15,7 @@ export function useTryCommit() {
       try {
         return await store.commitChange(change);
       } catch (error) {
-        const action = { label: 'Retry', onPress: () => tryCommit(change) };
+        const action = { label: t`Retry`, onPress: () => tryCommit(change) };
         showToast({ message: reportError('save', error), isError: true, action });
         return undefined;
       }

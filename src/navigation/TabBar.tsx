@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -20,8 +21,12 @@ const TAB_ICONS: Record<keyof DashboardTabParams, { idle: IconName; selected: Ic
   Reminders: { idle: 'notifications-outline', selected: 'notifications' },
 };
 
+function getTabLabel(name: keyof DashboardTabParams): string {
+  return { Logs: t`Logs`, Chart: t`Chart`, Standards: t`Standards`, Reminders: t`Reminders` }[name];
+}
+
 interface TabProps {
-  name: string;
+  name: keyof DashboardTabParams;
   isSelected: boolean;
   /** Leaves room before this tab for the center button. */
   isAfterGap: boolean;
@@ -31,15 +36,16 @@ interface TabProps {
 const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabProps) {
   const styles = useStyles();
   const { isNarrow } = useDisplay();
-  const icons = TAB_ICONS[name as keyof DashboardTabParams];
+  const icons = TAB_ICONS[name];
+  const label = getTabLabel(name);
   const color = isSelected ? 'primary' : 'ink';
   return (
     <Touchable
       role="tab"
-      aria-label={name}
+      aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
-      accessibilityLargeContentTitle={name}
+      accessibilityLargeContentTitle={label}
       onPress={() => onSelect(name)}
       style={[styles.tab, isAfterGap && (isNarrow ? styles.afterNarrowGap : styles.afterGap)]}
     >
@@ -53,7 +59,7 @@ const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabPro
         allowFontScaling={false}
         style={isNarrow && styles.narrowLabel}
       >
-        {name}
+        {label}
       </AppText>
     </Touchable>
   );
@@ -65,7 +71,7 @@ const AddButton = memo(function AddButton() {
   const openEditor = useMeasurementEditor();
   return (
     <Touchable
-      aria-label="Add measurement"
+      aria-label={t`Add measurement`}
       onPress={() => openEditor(baby.id)}
       style={styles.addButton}
     >
@@ -82,7 +88,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
-            name={name}
+            name={name as keyof DashboardTabParams}
             isSelected={index === state.index}
             isAfterGap={index === state.routes.length / 2}
             onSelect={navigation.navigate}

@@ -1,7 +1,7 @@
 import type { SeriesRow } from '../growth/series';
 import { INDICATORS } from '../growth/types';
 import { listAges } from '../text/ageText';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getIndicatorLabel } from '../text/labels';
 import { html } from './html';
 import { renderMeasurementTable } from './measurementTable';
 import { describeBirth, describeScore, REPORT_FOOTNOTE, type ReportInput } from './reportText';
@@ -28,7 +28,7 @@ function formatMeasurementBlock(row: SeriesRow, { baby, formatter }: ReportInput
   const { date, note } = row.measurement;
   const valueLines = INDICATORS.flatMap((indicator) => row[indicator] ?? []).map(
     (point) =>
-      `${INDICATOR_LABELS[point.indicator]}: ${formatter.formatValue(point.indicator, point.value)} (${describeScore(point, formatter)})`,
+      `${getIndicatorLabel(point.indicator)}: ${formatter.formatValue(point.indicator, point.value)} (${describeScore(point, formatter)})`,
   );
   const heading = [formatter.formatDate(date), ...listAges(baby, date)].join(' · ');
   return [heading, ...valueLines, ...(note ? [`Note: ${note}`] : [])].join('\n  ');

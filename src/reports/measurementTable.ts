@@ -3,7 +3,7 @@ import { INDICATORS } from '../growth/types';
 import { COLORS } from '../styles/themes';
 import { listAges } from '../text/ageText';
 import type { Formatter } from '../text/formatter';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getIndicatorLabel } from '../text/labels';
 import { html, type Html } from './html';
 import { describeScore, type ReportInput } from './reportText';
 
@@ -50,7 +50,7 @@ function renderMeasurement(row: SeriesRow, { baby, formatter }: ReportInput): Ht
 
 /** The table of measurements that the mail and the report share. */
 export function renderMeasurementTable(rows: readonly SeriesRow[], input: ReportInput): Html {
-  const headings = ['Date', 'Age', ...INDICATORS.map((indicator) => INDICATOR_LABELS[indicator])];
+  const headings = ['Date', 'Age', ...INDICATORS.map((indicator) => getIndicatorLabel(indicator))];
   return html`<table style="width:100%;border-collapse:collapse">
     <thead>
       <tr style="background:${COLORS.tableHead}">

@@ -7,7 +7,7 @@ import { INDICATORS, type Indicator } from '../growth/types';
 import { UNIT_SYMBOLS } from '../growth/units';
 import { THEMES, type Theme } from '../styles/themes';
 import { listAges } from '../text/ageText';
-import { INDICATOR_LABELS } from '../text/labels';
+import { getIndicatorLabel } from '../text/labels';
 import { renderChartSvg } from './chartSvg';
 import { Html, html } from './html';
 import { listPointLines, renderMeasurementTable } from './measurementTable';
@@ -60,7 +60,7 @@ function renderLatestValue({ series, formatter }: ReportInput, indicator: Indica
   const date =
     point && formatter.formatDate(point.date) + (point.age.isCorrected ? ', corrected age' : '');
   return html`<div class="card">
-    <b>${INDICATOR_LABELS[indicator]}</b>
+    <b>${getIndicatorLabel(indicator)}</b>
     <div class="value">${value}</div>
     <div>${details.join(' · ')}</div>
     <div class="detail">${date}</div>
@@ -71,7 +71,7 @@ function renderChart(input: ReportInput, geometry: ChartGeometry): Html {
   const { standard, indicator } = geometry.model.tableKey;
   const unit = UNIT_SYMBOLS[input.formatter.options.units][indicator];
   return html`<div class="card">
-    <b>${INDICATOR_LABELS[indicator]}</b>
+    <b>${getIndicatorLabel(indicator)}</b>
     <span class="detail">${unit} · ${standard}, ${getCoverage(standard, indicator).label}</span>
     ${renderChartSvg(geometry, THEMES[input.baby.theme], input.formatter)}
   </div>`;

@@ -4,7 +4,7 @@ import type { GrowthSeries, SeriesPoint } from '../growth/series';
 import type { Baby } from '../records/schemas';
 import { formatGestation } from '../text/ageText';
 import type { Formatter } from '../text/formatter';
-import { SEX_LABELS, STANDARD_TITLES } from '../text/labels';
+import { getSexLabel, STANDARD_TITLES } from '../text/labels';
 
 export interface ReportInput {
   baby: Baby;
@@ -17,7 +17,7 @@ export const REPORT_FOOTNOTE = `Percentiles: ${STANDARD_TITLES.WHO} and ${STANDA
 
 export function describeBirth({ baby, formatter }: ReportInput): string {
   const { sex, birthDate, gestationWeeks, gestationDays = 0 } = baby;
-  const birth = `${SEX_LABELS[sex]}, born ${formatter.formatDate(birthDate, 'long')}`;
+  const birth = `${getSexLabel(sex)}, born ${formatter.formatDate(birthDate, 'long')}`;
   return gestationWeeks
     ? `${birth} at ${formatGestation(gestationWeeks * DAYS_PER_WEEK + gestationDays)}`
     : birth;

@@ -1,3 +1,4 @@
+import { select, t } from '@lingui/core/macro';
 import type { Assessment } from '../growth/assessment';
 import type { CalendarDate } from '../growth/calendarDate';
 import type { CoveredScore, PointComparison } from '../growth/comparison';
@@ -16,24 +17,24 @@ export interface AssessmentText {
 
 /** Adds z where the percentile no longer moves: "P<0.1 (z -3.40)". */
 function formatScoreWithZ(score: CoveredScore, formatter: Formatter): string {
-  const text = formatter.formatScore(score);
-  if (!isPercentileClamped(score.percentile)) return text;
-  return `${text} (z\u00a0${formatter.formatSignedNumber(score.z, 2)})`;
+  const percentile = formatter.formatScore(score);
+  const z = formatter.formatSignedNumber(score.z, 2);
+  return isPercentileClamped(score.percentile) ? t`${percentile} (z ${z})` : percentile;
 }
 
 function getHeadline({ trend, change, outlyingScore, isLowWeight }: Assessment, sex: Sex): string {
   const hasLeadingChange = change?.needsReview || !isLowWeight;
   if (change && hasLeadingChange) {
     return {
-      fall: `Moving to a lower curve`,
-      rise: `Moving to a higher curve`,
-      unconfirmed: `Measure again`,
+      fall: t`Moving to a lower curve`,
+      rise: t`Moving to a higher curve`,
+      unconfirmed: t`Measure again`,
     }[change.kind];
   }
   if (outlyingScore)
-    return outlyingScore.z < 0 ? `Below the lowest curve` : `Above the highest curve`;
-  if (trend.kind === 'unknown') return `No trend yet`;
-  return sex === 'female' ? 'Following her curve' : 'Following his curve';
+    return outlyingScore.z < 0 ? t`Below the lowest curve` : t`Above the highest curve`;
+  if (trend.kind === 'unknown') return t`No trend yet`;
+  return select(sex, { female: 'Following her curve', other: 'Following his curve' });
 }
 
 function describeComparison(
@@ -45,22 +46,22 @@ function describeComparison(
   const to = formatScoreWithZ(laterScore, formatter);
   const date = formatter.formatShortDate(earlier.date, today);
   return isCorrected
-    ? `From ${from} to ${to} since ${date} (${standard}, corrected age).`
-    : `From ${from} to ${to} since ${date} (${standard}).`;
+    ? t`From ${from} to ${to} since ${date} (${standard}, corrected age).`
+    : t`From ${from} to ${to} since ${date} (${standard}).`;
 }
 
 function describeTrend(trend: Trend, formatter: Formatter, today: CalendarDate): string {
   if (trend.kind !== 'unknown') return describeComparison(trend.comparison, formatter, today);
   switch (trend.reason) {
     case 'noPoints':
-      return `A trend needs two measurements at least ${MIN_INTERVAL_DAYS} days apart.`;
+      return t`A trend needs two measurements at least ${MIN_INTERVAL_DAYS} days apart.`;
     case 'notCovered':
-      return `A trend needs two measurements that one standard covers, and none covers the latest two.`;
+      return t`A trend needs two measurements that one standard covers, and none covers the latest two.`;
     default: {
       const date = formatter.formatShortDate(trend.startDate, today);
       return trend.reason === 'tooRecent'
-        ? `A trend needs ${MIN_INTERVAL_DAYS} days between measurements: add one from ${date} on.`
-        : `A trend needs two measurements ${MIN_INTERVAL_DAYS} days apart, from the due date (${date}) on.`;
+        ? t`A trend needs ${MIN_INTERVAL_DAYS} days between measurements: add one from ${date} on.`
+        : t`A trend needs two measurements ${MIN_INTERVAL_DAYS} days apart, from the due date (${date}) on.`;
     }
   }
 }
@@ -69,18 +70,27 @@ function describeOutlyingScore(outlyingScore: CoveredScore, formatter: Formatter
   const score = formatScoreWithZ(outlyingScore, formatter);
   const { standard } = outlyingScore;
   return outlyingScore.z < 0
-    ? `The latest value, ${score}, is below the lowest ${standard} curve.`
-    : `The latest value, ${score}, is above the highest ${standard} curve.`;
+    ? t`The latest value, ${score}, is below the lowest ${standard} curve.`
+    : t`The latest value, ${score}, is above the highest ${standard} curve.`;
 }
 
 function describeChip(trend: Trend, formatter: Formatter, today: CalendarDate) {
   if (trend.kind === 'unknown') return undefined;
   const { earlier, later } = trend.comparison;
   const period = formatInterval(earlier.date, later.date);
-  const result = { normal: `normal`, slow: `slow`, fast: `fast` }[trend.kind];
-  if (!isOutdated(later.date, today)) return `Last ${period}: ${result}`;
+  const { kind } = trend;
+  if (!isOutdated(later.date, today))
+    return select(kind, {
+      slow: `Last ${period}: slow`,
+      fast: `Last ${period}: fast`,
+      other: `Last ${period}: normal`,
+    });
   const date = formatter.formatShortDate(later.date, today);
-  return `${period} to ${date}: ${result}`;
+  return select(kind, {
+    slow: `${period} to ${date}: slow`,
+    fast: `${period} to ${date}: fast`,
+    other: `${period} to ${date}: normal`,
+  });
 }
 
 export function describeAssessment(
@@ -96,13 +106,14 @@ export function describeAssessment(
       : describeTrend(trend, formatter, today),
   ];
   if (change?.kind === 'unconfirmed')
-    sentences.push(`A tape is easily off, so a change counts once repeated readings show it.`);
+    sentences.push(t`A tape is easily off, so a change counts once repeated readings show it.`);
   if (outlyingScore) sentences.push(describeOutlyingScore(outlyingScore, formatter));
   if (status === 'review')
     sentences.push(
-      sex === 'female'
-        ? 'Worth showing to her doctor or nurse.'
-        : 'Worth showing to his doctor or nurse.',
+      select(sex, {
+        female: 'Worth showing to her doctor or nurse.',
+        other: 'Worth showing to his doctor or nurse.',
+      }),
     );
   return {
     headline: getHeadline(assessment, sex),

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { DAYS_PER_WEEK } from '../growth/age';
 import { countDaysBetween } from '../growth/calendarDate';
 import type { SeriesPoint } from '../growth/series';
-import { roundToDecimals } from '../growth/units';
+import { roundToDecimals, UNIT_SYMBOLS } from '../growth/units';
 import { formatInterval } from './ageText';
 import type { Formatter } from './formatter';
 
@@ -16,12 +17,13 @@ export function describeChange(point: SeriesPoint, formatter: Formatter): string
 /** The change with its interval: "-60 g in 1 day". */
 export function describeChangeWithInterval(point: SeriesPoint, formatter: Formatter) {
   if (!point.previous) return undefined;
-  const change = describeChange(point, formatter);
+  const change = formatter.formatChange(point.indicator, point.value - point.previous.value);
   const days = countDaysBetween(point.previous.date, point.date);
-  if (days === 0) return `${change} same day`;
+  if (days === 0) return t`${change} same day`;
   const interval = formatInterval(point.previous.date, point.date);
-  const preposition = change?.endsWith(' in') ? 'over' : 'in';
-  return `${change} ${preposition} ${interval}`;
+  const isInInches =
+    UNIT_SYMBOLS[formatter.options.units][point.indicator] === UNIT_SYMBOLS.US.height;
+  return isInInches ? t`${change} over ${interval}` : t`${change} in ${interval}`;
 }
 
 /** "+95 g a week" over 7 days or more; a shorter interval is stated and not extrapolated. */
@@ -30,7 +32,7 @@ export function describeWeeklyGain(point: SeriesPoint, formatter: Formatter): st
   const days = countDaysBetween(point.previous.date, point.date);
   if (days < DAYS_PER_WEEK) return describeChangeWithInterval(point, formatter);
   const weeklyGain = ((point.value - point.previous.value) / days) * DAYS_PER_WEEK;
-  return `${formatter.formatChange(point.indicator, weeklyGain)} a week`;
+  return t`${{ change: formatter.formatChange(point.indicator, weeklyGain) }} a week`;
 }
 
 /** For a weight after the birth weight, up to day 28: "7.4% below birth weight". */
@@ -43,9 +45,9 @@ export function describeBirthWeightChange(point: SeriesPoint, formatter: Formatt
     return undefined;
 
   const percent = roundToDecimals((point.value / birthWeightKg - 1) * 100, 1);
-  if (percent === 0) return 'At birth weight';
-  const direction = percent < 0 ? 'below' : 'above';
-  return `${formatter.formatNumber(Math.abs(percent), 1)}% ${direction} birth weight`;
+  if (percent === 0) return t`At birth weight`;
+  const percentage = formatter.formatNumber(Math.abs(percent), 1);
+  return percent < 0 ? t`${percentage}% below birth weight` : t`${percentage}% above birth weight`;
 }
 
 /** The change over all of `points`: "+4.3 kg since birth". Undefined if they share one date. */
@@ -62,5 +64,6 @@ export function describeTotalChange(
       ? `+${formatter.formatValue('weight', total)}`
       : formatter.formatChange(last.indicator, total);
   const isSinceBirth = first.date === first.context.baby.birthDate;
-  return `${change} since ${isSinceBirth ? 'birth' : formatter.formatDate(first.date)}`;
+  const date = formatter.formatDate(first.date);
+  return isSinceBirth ? t`${change} since birth` : t`${change} since ${date}`;
 }

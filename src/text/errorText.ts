@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { AppError, isDiskFull, type Operation } from '../records/errors';
 import {
   MAX_BABIES,
@@ -12,79 +13,79 @@ function describeAppError({ code, details }: AppError, formatter: Formatter): st
   const { babyName = '', line = 0 } = details;
   switch (code) {
     case 'tooManyBabies':
-      return `Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
+      return t`Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
     case 'tooManyMeasurements': {
       const limit = formatter.formatNumber(MAX_MEASUREMENTS);
-      return `Inchling holds up to ${limit} entries, and this would go past that.`;
+      return t`Inchling holds up to ${limit} entries, and this would go past that.`;
     }
     case 'tooManyReminders':
-      return `Inchling holds up to ${MAX_REMINDERS} reminders, and this would go past that.`;
+      return t`Inchling holds up to ${MAX_REMINDERS} reminders, and this would go past that.`;
     case 'duplicateId':
-      return `The same record appears twice.`;
+      return t`The same record appears twice.`;
     case 'missingBaby':
-      return `An entry or reminder belongs to a baby who is missing or has been deleted.`;
+      return t`An entry or reminder belongs to a baby who is missing or has been deleted.`;
     case 'dateBeforeBirth': {
       const date = details.date ? formatter.formatDate(details.date) : '';
-      return `The entry of ${date} would be from before ${babyName} was born.`;
+      return t`The entry of ${date} would be from before ${babyName} was born.`;
     }
 
     case 'fileTooLarge':
-      return `This file is larger than ${MAX_FILE_MEGABYTES} MB, the most that Inchling reads.`;
+      return t`This file is larger than ${MAX_FILE_MEGABYTES} MB, the most that Inchling reads.`;
     case 'notBackup':
-      return `This file isn’t an Inchling backup, or it was cut short. Nothing was changed.`;
+      return t`This file isn’t an Inchling backup, or it was cut short. Nothing was changed.`;
     case 'newerBackup':
-      return `This backup was made by a newer Inchling. Update the app first.`;
+      return t`This backup was made by a newer Inchling. Update the app first.`;
     case 'invalidBackup':
-      return `This backup is damaged: a value in it is missing, invalid or out of range. Nothing was changed.`;
+      return t`This backup is damaged: a value in it is missing, invalid or out of range. Nothing was changed.`;
     case 'unreadableSnapshot':
-      return `This snapshot can no longer be read. Nothing was changed.`;
+      return t`This snapshot can no longer be read. Nothing was changed.`;
 
     case 'offline':
-      return `You’re offline, so nothing was changed. Connect to the internet and try again.`;
+      return t`You’re offline, so nothing was changed. Connect to the internet and try again.`;
     case 'timeout':
-      return `Dropbox didn’t answer within 30 seconds. Nothing on this phone was changed.`;
+      return t`Dropbox didn’t answer within 30 seconds. Nothing on this phone was changed.`;
     case 'interrupted':
-      return `The connection to Dropbox was lost. Nothing on this phone was changed.`;
+      return t`The connection to Dropbox was lost. Nothing on this phone was changed.`;
     case 'unauthorized':
-      return `Dropbox no longer accepts Inchling’s sign-in. Please reconnect.`;
+      return t`Dropbox no longer accepts Inchling’s sign-in. Please reconnect.`;
     case 'signInFailed':
-      return `Signing in to Dropbox didn’t work. Please try again.`;
+      return t`Signing in to Dropbox didn’t work. Please try again.`;
     case 'dropboxFull':
-      return `Your Dropbox is full. Free some space there, or save a backup file instead.`;
+      return t`Your Dropbox is full. Free some space there, or save a backup file instead.`;
     case 'dropboxBusy':
-      return `Dropbox is busy. Try again in a few minutes.`;
+      return t`Dropbox is busy. Try again in a few minutes.`;
     case 'backupNotFound':
-      return `That backup is no longer in your Dropbox.`;
+      return t`That backup is no longer in your Dropbox.`;
     case 'dropboxRefused':
-      return `Dropbox refused the request. Try again later, or save a backup file instead.`;
+      return t`Dropbox refused the request. Try again later, or save a backup file instead.`;
 
     case 'notUtf8Csv':
-      return `This file isn’t UTF-8 text. Open it in your spreadsheet app, save as CSV UTF-8, and try again.`;
+      return t`This file isn’t UTF-8 text. Open it in your spreadsheet app, save as CSV UTF-8, and try again.`;
     case 'notCsv':
-      return `This doesn’t look like a CSV of measurements: no row has a date such as 2026-03-16 beside a value. In a spreadsheet, format the date column as dates.`;
+      return t`This doesn’t look like a CSV of measurements: no row has a date such as 2026-03-16 beside a value. In a spreadsheet, format the date column as dates.`;
     case 'unclosedQuote':
-      return `Line ${line} has a quotation mark that isn’t closed.`;
+      return t`Line ${line} has a quotation mark that isn’t closed.`;
     case 'secondTable':
-      return `Line ${line} starts a second table. Save each table as its own file.`;
+      return t`Line ${line} starts a second table. Save each table as its own file.`;
     case 'tooManyColumns':
-      return `This file has more than ${MAX_CSV_COLUMNS} columns.`;
+      return t`This file has more than ${MAX_CSV_COLUMNS} columns.`;
   }
 }
 
 function describeFailedOperation(operation: Operation): string {
   switch (operation) {
     case 'save':
-      return `Couldn’t save. Please try again.`;
+      return t`Couldn’t save. Please try again.`;
     case 'restore':
-      return `Couldn’t restore. Please try again.`;
+      return t`Couldn’t restore. Please try again.`;
     case 'openFile':
-      return `That file couldn’t be opened.`;
+      return t`That file couldn’t be opened.`;
     case 'export':
-      return `The export didn’t work. Please try again.`;
+      return t`The export didn’t work. Please try again.`;
     case 'secureStorage':
-      return `The phone’s secure storage didn’t respond. Try again.`;
+      return t`The phone’s secure storage didn’t respond. Try again.`;
     default:
-      return `That didn’t work. Please try again.`;
+      return t`That didn’t work. Please try again.`;
   }
 }
 
@@ -92,6 +93,6 @@ function describeFailedOperation(operation: Operation): string {
 export function describeError(error: unknown, operation: Operation, formatter: Formatter): string {
   if (error instanceof AppError) return describeAppError(error, formatter);
   if (isDiskFull(error))
-    return `Couldn’t save: the phone is out of space. Free some, then try again.`;
+    return t`Couldn’t save: the phone is out of space. Free some, then try again.`;
   return describeFailedOperation(operation);
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../growth/calendarDate';
 import type { Score } from '../growth/score';
 import { toTimeOfDay, type TimeOfDay } from '../growth/timeOfDay';
@@ -31,11 +32,6 @@ export interface ValuePart {
   /** Empty for BMI. */
   unit: string;
 }
-
-const UNSCORED_LABELS = {
-  outsideRange: 'outside reference range',
-  beforeDueDate: 'before due date',
-};
 
 const PERCENTILE_LIMITS = { min: 0.1, max: 99.9 };
 
@@ -144,13 +140,14 @@ export class Formatter {
 
   /** "P63.1", or the reason why `score` has no percentile. */
   formatScore(score: Score): string {
-    if (score.status !== 'scored') return UNSCORED_LABELS[score.status];
+    if (score.status !== 'scored')
+      return score.status === 'beforeDueDate' ? t`before due date` : t`outside reference range`;
     return `P${this.formatPercentile(score.percentile)}`;
   }
 }
 
 /** Returns "Today" or "Yesterday", or undefined for any other `date`. */
 export function getRelativeDayName(date: CalendarDate, today: CalendarDate): string | undefined {
-  if (date === today) return 'Today';
-  return countDaysBetween(date, today) === 1 ? 'Yesterday' : undefined;
+  if (date === today) return t`Today`;
+  return countDaysBetween(date, today) === 1 ? t`Yesterday` : undefined;
 }

@@ -1,11 +1,18 @@
+import { plural, select, t } from '@lingui/core/macro';
 import type { Indicator, Sex, Standard } from '../growth/types';
 
-export const INDICATOR_LABELS: Record<Indicator, string> = {
-  weight: 'Weight',
-  height: 'Height',
-  head: 'Head',
-  bmi: 'BMI',
-};
+export function getIndicatorLabel(indicator: Indicator): string {
+  switch (indicator) {
+    case 'weight':
+      return t`Weight`;
+    case 'height':
+      return t`Height`;
+    case 'head':
+      return t`Head`;
+    case 'bmi':
+      return t`BMI`;
+  }
+}
 
 /** For use within a sentence. */
 export const INDICATOR_NOUNS: Record<Indicator, string> = {
@@ -15,7 +22,9 @@ export const INDICATOR_NOUNS: Record<Indicator, string> = {
   bmi: 'BMI',
 };
 
-export const SEX_LABELS: Record<Sex, string> = { female: 'Girl', male: 'Boy' };
+export function getSexLabel(sex: Sex): string {
+  return select(sex, { female: 'Girl', other: 'Boy' });
+}
 
 export const POSSESSIVE_PRONOUNS: Record<Sex, string> = { female: 'her', male: 'his' };
 
@@ -30,7 +39,16 @@ export function formatCount(count: number, singular: string, plural = `${singula
 }
 
 export function formatMeasurementCount(count: number): string {
-  return formatCount(count, 'entry', 'entries');
+  return plural(count, { one: '# entry', other: '# entries' });
 }
 
 export const APP_NAME = 'Inchling';
+
+export function getPercentileLabel(indicator: Indicator): string {
+  return select(indicator, {
+    weight: 'Weight percentile',
+    height: 'Height percentile',
+    head: 'Head percentile',
+    other: 'BMI percentile',
+  });
+}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { countDaysBetween, type CalendarDate } from '../growth/calendarDate';
 import { SeriesPoint, type GrowthSeries } from '../growth/series';
 import { Formatter } from './formatter';
@@ -17,7 +18,7 @@ export function describeOlderDate(
   today: CalendarDate,
 ): string | undefined {
   if (date === rows.at(-1)?.measurement.date) return undefined;
-  return date === context.baby.birthDate ? `at birth` : formatter.formatShortDate(date, today);
+  return date === context.baby.birthDate ? t`at birth` : formatter.formatShortDate(date, today);
 }
 
 /** The date of the newest measurement: "Measured Jan 2", or "Weighed today" if it has only weights. */
@@ -27,17 +28,17 @@ export function describeNewestDate(
   today: CalendarDate,
 ): string {
   const newestDate = rows.at(-1)?.measurement.date;
-  if (newestDate === undefined) return `Not measured yet`;
+  if (newestDate === undefined) return t`Not measured yet`;
   const isWeightOnly = [points.height, points.head].every(
     (list) => list.at(-1)?.date !== newestDate,
   );
   const date = formatter.formatShortDate(newestDate, today);
   switch (countDaysBetween(newestDate, today)) {
     case 0:
-      return isWeightOnly ? `Weighed today` : `Measured today`;
+      return isWeightOnly ? t`Weighed today` : t`Measured today`;
     case 1:
-      return isWeightOnly ? `Weighed yesterday` : `Measured yesterday`;
+      return isWeightOnly ? t`Weighed yesterday` : t`Measured yesterday`;
     default:
-      return isWeightOnly ? `Weighed ${date}` : `Measured ${date}`;
+      return isWeightOnly ? t`Weighed ${date}` : t`Measured ${date}`;
   }
 }

@@ -4,7 +4,7 @@ import type { SeriesPoint } from '../growth/series';
 import type { Indicator } from '../growth/types';
 import { formatAge, formatCorrectedAge, formatGestation } from './ageText';
 import type { Formatter } from './formatter';
-import { POSSESSIVE_PRONOUNS, SEX_LABELS, STANDARD_TITLES } from './labels';
+import { getSexLabel, POSSESSIVE_PRONOUNS, STANDARD_TITLES } from './labels';
 import { describeCoverage } from './standardText';
 
 const TWO_YEARS_IN_DAYS = 24 * DAYS_PER_MONTH;
@@ -25,7 +25,7 @@ export interface Explanation {
 function describePercentile({ indicator, context }: SeriesPoint, percentile: number): string {
   const { sex } = context.baby;
   const { more, less } = COMPARATIVES[indicator];
-  const peers = `100 ${SEX_LABELS[sex].toLowerCase()}s ${POSSESSIVE_PRONOUNS[sex]} age`;
+  const peers = `100 ${getSexLabel(sex).toLowerCase()}s ${POSSESSIVE_PRONOUNS[sex]} age`;
   if (percentile < 1) return `${less} than over 99 of ${peers}.`;
   if (percentile > 99) return `${more} than over 99 of ${peers}.`;
   return `${more} than about ${Math.round(percentile)} of ${peers}.`;

@@ -1,30 +1,61 @@
+import { select, t } from '@lingui/core/macro';
 import type { PlausibilityWarning } from '../growth/plausibility';
-import type { SeriesPoint } from '../growth/series';
+import { SeriesPoint } from '../growth/series';
 import type { Formatter } from './formatter';
-import { INDICATOR_NOUNS, POSSESSIVE_PRONOUNS } from './labels';
+
+function describeLargeChange(
+  { indicator, value }: SeriesPoint,
+  previous: SeriesPoint,
+  formatter: Formatter,
+) {
+  const percentage = formatter.formatNumber(Math.abs(value / previous.value - 1) * 100);
+  return value > previous.value
+    ? select(indicator, {
+        weight: `This weight is ${percentage}% more than the one before.`,
+        height: `This height is ${percentage}% more than the one before.`,
+        other: `This head size is ${percentage}% more than the one before.`,
+      })
+    : select(indicator, {
+        weight: `This weight is ${percentage}% less than the one before.`,
+        height: `This height is ${percentage}% less than the one before.`,
+        other: `This head size is ${percentage}% less than the one before.`,
+      });
+}
 
 export function describeWarning(
   point: SeriesPoint,
   warning: PlausibilityWarning,
   formatter: Formatter,
 ): string {
-  const noun = INDICATOR_NOUNS[point.indicator];
+  const { indicator } = point;
+  const { sex } = point.context.baby;
   switch (warning.kind) {
     case 'largeChange': {
-      const percent = (point.value / warning.previous.value - 1) * 100;
-      const direction = percent > 0 ? 'more' : 'less';
-      const change = `This ${noun} is ${formatter.formatNumber(Math.abs(percent))}% ${direction} than the one before.`;
-      const pronoun = POSSESSIVE_PRONOUNS[point.context.baby.sex];
-      return warning.isOnSameCurve
-        ? `${change} That much growth is usual in this time: it is still on the same curve for ${pronoun} age.`
-        : change;
+      const change = describeLargeChange(point, warning.previous, formatter);
+      const reassurance = select(sex, {
+        female: 'That much growth is usual in this time: she is still on the same curve.',
+        other: 'That much growth is usual in this time: he is still on the same curve.',
+      });
+      return warning.isOnSameCurve ? `${change} ${reassurance}` : change;
     }
     case 'wrongUnit': {
-      const likelyFormatter = formatter.withOptions({ units: warning.likelyUnits });
-      const likelyText = likelyFormatter.formatValue(point.indicator, warning.likelyValue);
-      return `This ${noun} is unusual for the age. Did you mean ${likelyText}?`;
+      const value = formatter.formatValue(indicator, point.value);
+      const likelyValue = formatter
+        .withOptions({ units: warning.likelyUnits })
+        .formatValue(indicator, warning.likelyValue);
+      return t`${value} is unusual for the age. Did you mean ${likelyValue}?`;
     }
     case 'extreme':
-      return `This ${noun} is far ${warning.direction} the usual range for the age.`;
+      return warning.direction === 'above'
+        ? select(indicator, {
+            weight: 'This weight is far above the usual range for the age.',
+            height: 'This height is far above the usual range for the age.',
+            other: 'This head size is far above the usual range for the age.',
+          })
+        : select(indicator, {
+            weight: 'This weight is far below the usual range for the age.',
+            height: 'This height is far below the usual range for the age.',
+            other: 'This head size is far below the usual range for the age.',
+          });
   }
 }

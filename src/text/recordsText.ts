@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import type { RecordsSummary } from '../records/summary';
 import type { Formatter } from './formatter';
-import { formatCount, formatMeasurementCount } from './labels';
+import { formatMeasurementCount } from './labels';
 
 /** One line for each baby, with its measurement count and latest date, and one for the reminders. */
 export function describeRecords(
@@ -11,8 +12,9 @@ export function describeRecords(
     const entries = formatMeasurementCount(measurementCount);
     if (!latestDate) return `${name}: ${entries}`;
     const date = formatter.formatDate(latestDate);
-    return `${name}: ${entries}, to ${date}`;
+    return t`${name}: ${entries}, to ${date}`;
   });
-  if (reminderCount > 0) lines.push(formatCount(reminderCount, 'reminder'));
-  return lines.join('\n') || 'No babies';
+  if (reminderCount > 0)
+    lines.push(plural(reminderCount, { one: '# reminder', other: '# reminders' }));
+  return lines.join('\n') || t`No babies`;
 }

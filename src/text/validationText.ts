@@ -1,10 +1,10 @@
+import { select, t } from '@lingui/core/macro';
 import type { CalendarDate } from '../growth/calendarDate';
 import type { Measure } from '../growth/types';
 import { convertToSi, OUNCES_PER_POUND, UNIT_SYMBOLS } from '../growth/units';
-import { isInRange, MEASURE_RANGES } from '../records/limits';
+import { isInRange, MEASURE_RANGES, type InclusiveRange } from '../records/limits';
 import type { Baby } from '../records/schemas';
 import type { Formatter } from './formatter';
-import { INDICATOR_LABELS } from './labels';
 
 /** `roundInward` rounds a US limit to its display step, so that the number shown is accepted. */
 function formatLimit(
@@ -27,7 +27,11 @@ export function getRangeError(measure: Measure, siValue: number, formatter: Form
   if (isInRange(siValue, range)) return undefined;
   const min = formatLimit(measure, range.min, Math.ceil, formatter);
   const max = formatLimit(measure, range.max, Math.floor, formatter);
-  return `${INDICATOR_LABELS[measure]} must be between ${min} and ${max}.`;
+  return select(measure, {
+    weight: `Weight must be between ${min} and ${max}.`,
+    height: `Height must be between ${min} and ${max}.`,
+    other: `Head must be between ${min} and ${max}.`,
+  });
 }
 
 /** Returns a user-facing message if `date` is after `today` or before the baby's birth. */
@@ -37,9 +41,19 @@ export function getMeasurementDateError(
   today: CalendarDate,
   formatter: Formatter,
 ): string | undefined {
-  if (date > today) return 'The date can’t be in the future.';
+  if (date > today) return t`The date can’t be in the future.`;
   if (date < baby.birthDate) {
-    return `The date can’t be before ${baby.name} was born (${formatter.formatDate(baby.birthDate)}).`;
+    const { name } = baby;
+    const birthDate = formatter.formatDate(baby.birthDate);
+    return t`The date can’t be before ${name} was born (${birthDate}).`;
   }
   return undefined;
+}
+
+export function describeWeeksRange({ min, max }: InclusiveRange): string {
+  return t`Enter whole weeks from ${min} to ${max}.`;
+}
+
+export function describeDaysRange({ min, max }: InclusiveRange): string {
+  return t`Enter whole days from ${min} to ${max}.`;
 }

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../styles/tokens';
 import { Button } from '../Button';
 
-const FRACTIONS = [
-  { character: '¼', accessibleName: 'One quarter' },
-  { character: '½', accessibleName: 'One half' },
-  { character: '¾', accessibleName: 'Three quarters' },
+const listFractions = () => [
+  { character: '¼', accessibleName: t`One quarter` },
+  { character: '½', accessibleName: t`One half` },
+  { character: '¾', accessibleName: t`Three quarters` },
 ];
 
 interface FractionKeysProps {
@@ -17,7 +18,7 @@ interface FractionKeysProps {
 export function FractionKeys({ text, onPress }: FractionKeysProps) {
   return (
     <View style={styles.keys}>
-      {FRACTIONS.map(({ character, accessibleName }) => (
+      {listFractions().map(({ character, accessibleName }) => (
         <Button
           key={character}
           label={character}

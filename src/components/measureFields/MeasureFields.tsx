@@ -6,7 +6,7 @@ import type { PointsByIndicator } from '../../growth/series';
 import { MEASURE_KEYS, MEASURES, type Measure } from '../../growth/types';
 import { COLORS } from '../../styles/themes';
 import { SPACING } from '../../styles/tokens';
-import { INDICATOR_LABELS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
@@ -87,7 +87,7 @@ export function MeasureFields({
           {hasSpaceForIcons && <IconTile name={INDICATOR_ICONS[measure]} />}
           <View style={styles.label}>
             <View style={styles.title}>
-              <AppText weight="semibold">{INDICATOR_LABELS[measure]}</AppText>
+              <AppText weight="semibold">{getIndicatorLabel(measure)}</AppText>
               {point && <PercentileBadge point={point} variant="plain" />}
             </View>
             {!isHintBelow && hint}

@@ -1,3 +1,4 @@
+import { select, t } from '@lingui/core/macro';
 import { useState, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -5,7 +6,7 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { getOtherUnitSystem } from '../../growth/types';
 import { UNIT_SYMBOLS } from '../../growth/units';
 import { SPACING } from '../../styles/tokens';
-import { INDICATOR_LABELS, INDICATOR_NOUNS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 import { useFieldStyles } from '../TextField';
 import { editFieldDraft, hasOuncesInput, toggleFieldUnits, type FieldDraft } from './fieldDraft';
 import { NumberInput, UnitButton } from './NumberInput';
@@ -48,7 +49,11 @@ export function MeasureInput({
   const unit = UNIT_SYMBOLS[units][measure];
   const otherUnit = UNIT_SYMBOLS[getOtherUnitSystem(units)][measure];
   const unitProps = {
-    accessibleName: `Switch ${INDICATOR_NOUNS[measure]} from ${unit} to ${otherUnit}`,
+    accessibleName: select(measure, {
+      weight: `Switch weight from ${unit} to ${otherUnit}`,
+      height: `Switch height from ${unit} to ${otherUnit}`,
+      other: `Switch head size from ${unit} to ${otherUnit}`,
+    }),
     onPress: () => onChange(toggleFieldUnits(draft, formatter.getDecimalSeparator())),
   };
 
@@ -64,7 +69,7 @@ export function MeasureInput({
     >
       <NumberInput
         ref={inputRef}
-        aria-label={hasOunces ? 'Pounds' : INDICATOR_LABELS[measure]}
+        aria-label={hasOunces ? t`Pounds` : getIndicatorLabel(measure)}
         autoFocus={autoFocus && !wasFocused}
         value={draft.text}
         onChangeText={(text) => onChange(editFieldDraft(draft, { text }))}
@@ -74,7 +79,7 @@ export function MeasureInput({
         <>
           <UnitButton unit={unit} isInline {...unitProps} />
           <NumberInput
-            aria-label="Ounces"
+            aria-label={t`Ounces`}
             value={draft.ouncesText}
             onChangeText={(ouncesText) => onChange(editFieldDraft(draft, { ouncesText }))}
             {...focusHandlers}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { parseNumber } from '../../growth/parseNumber';
 import {
   convertToSi,
@@ -28,7 +29,7 @@ function parseText(text: string, formatter: Formatter): ParsedField {
   if (text.trim() === '') return {};
   const value = parseNumber(text);
   if (value !== undefined) return { value };
-  const message = `“${text.trim()}” isn’t a number. Use digits, like ${formatter.formatNumber(7.5, 1)}.`;
+  const message = t`“${{ text: text.trim() }}” isn’t a number. Use digits, like ${{ example: formatter.formatNumber(7.5, 1) }}.`;
   return { error: { message, isIncomplete: true } };
 }
 
@@ -42,11 +43,11 @@ function parsePoundsAndOunces(draft: FieldDraft, formatter: Formatter): ParsedFi
   const poundCount = pounds.value ?? 0;
   if (ounces.value > 0 && !Number.isInteger(poundCount)) {
     return {
-      error: { message: 'With ounces, pounds must be a whole number.', isIncomplete: false },
+      error: { message: t`With ounces, pounds must be a whole number.`, isIncomplete: false },
     };
   }
   if (poundCount > 0 && ounces.value >= OUNCES_PER_POUND) {
-    return { error: { message: 'Ounces must be less than 16.', isIncomplete: false } };
+    return { error: { message: t`Ounces must be less than 16.`, isIncomplete: false } };
   }
   return { value: poundCount + ounces.value / OUNCES_PER_POUND };
 }
@@ -55,7 +56,7 @@ function suggestKilograms(draft: FieldDraft, grams: number, formatter: Formatter
   const kilograms = trimFloatError(grams / GRAMS_PER_KILOGRAM);
   if (draft.measure !== 'weight' || !isInRange(kilograms, MEASURE_RANGES.weight)) return undefined;
   const text = String(kilograms).replace('.', formatter.getDecimalSeparator());
-  return { label: `Use ${text} kg`, draft: editFieldDraft(draft, { text }) };
+  return { label: t`Use ${text} kg`, draft: editFieldDraft(draft, { text }) };
 }
 
 export function parseField(draft: FieldDraft, formatter: Formatter): ParsedField {

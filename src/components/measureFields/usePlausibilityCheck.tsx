@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { checkPlausibility, type PlausibilityWarning } from '../../growth/plausibility';
 import type { PointsByIndicator, SeriesPoint } from '../../growth/series';
@@ -50,10 +51,10 @@ function listChoices(
 
   const corrected = correctedTexts.join(' · ');
   const typed = typedTexts.join(' · ');
-  const saveChoice = { label: `Save ${corrected}`, value: correctedValues };
+  const saveChoice = { label: t`Save ${corrected}`, value: correctedValues };
   return corrected === typed
     ? [saveChoice]
-    : [saveChoice, { label: `Keep ${typed}`, value: typedValues, variant: 'secondary' }];
+    : [saveChoice, { label: t`Keep ${typed}`, value: typedValues, variant: 'secondary' }];
 }
 
 /**
@@ -82,7 +83,7 @@ export function usePlausibilityCheck() {
       <WarningDetails key={questioned.measure} {...questioned} />
     ));
     return requestChoice(
-      { title: 'Are you sure?', details, cancelLabel: 'Check again' },
+      { title: t`Are you sure?`, details, cancelLabel: t`Check again` },
       listChoices(questionedValues, values),
     );
   };

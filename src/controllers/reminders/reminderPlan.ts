@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { DAYS_PER_WEEK } from '../../growth/age';
 import {
   addDays,
@@ -41,8 +42,8 @@ function planReminder(
 ): PlannedNotification[] {
   const content = {
     babyId: reminder.babyId,
-    title: `Time to measure ${babyName}`,
-    body: 'Tap to log a measurement.',
+    title: t`Time to measure ${babyName}`,
+    body: t`Tap to log a measurement.`,
   };
   const repeatingTrigger = getRepeatingTrigger(reminder, now);
   if (repeatingTrigger)
@@ -55,7 +56,7 @@ function planReminder(
       ...content,
       id: `${reminder.id}:${date}`,
       body:
-        index === dateCount - 1 ? 'Open Inchling to keep these reminders coming.' : content.body,
+        index === dateCount - 1 ? t`Open Inchling to keep these reminders coming.` : content.body,
       trigger: { type: 'date', date: toLocalInstant(date, reminder.time) },
     };
   });

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { AppText } from '../../components/AppText';
@@ -26,25 +27,25 @@ export function AboutScreen() {
   const version = Constants.expoConfig?.version ?? '';
 
   return (
-    <Screen title="About" onBack={navigation.goBack}>
-      <EmptyState title={APP_NAME} message={`Version ${version}`} />
+    <Screen title={t`About`} onBack={navigation.goBack}>
+      <EmptyState title={APP_NAME} message={t`Version ${version}`} />
       <Topic
-        label="Not medical advice"
+        label={t`Not medical advice`}
         paragraphs={[
-          'Percentiles describe; they don’t diagnose. Ask your child’s doctor about anything that worries you.',
+          t`Percentiles describe; they don’t diagnose. Ask your child’s doctor about anything that worries you.`,
         ]}
       />
       <Topic
-        label="Privacy"
+        label={t`Privacy`}
         paragraphs={[
-          'Your records stay on this phone: Inchling has no account, no server and no analytics. They leave it only when you export them or make a backup.',
+          t`Your records stay on this phone: Inchling has no account, no server and no analytics. They leave it only when you export them or make a backup.`,
         ]}
       />
       <Topic
-        label="Credits"
+        label={t`Credits`}
         paragraphs={[
           ...listStandardCredits(),
-          'Montserrat typeface, SIL Open Font License. Ionicons, MIT License.',
+          t`Montserrat typeface, SIL Open Font License. Ionicons, MIT License.`,
         ]}
       />
       <ErrorReportSection version={version} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -25,16 +26,16 @@ export function ErrorReportSection({ version }: { version: string }) {
 
   async function copyReport() {
     await copyToClipboard(formatReport(version, await errorLog.listErrors()));
-    showToast({ message: 'Copied' });
+    showToast({ message: t`Copied` });
   }
 
   return (
-    <Section label="Something wrong?" error={errorMessage}>
+    <Section label={t`Something wrong?`} error={errorMessage}>
       <Card>
         <ListRow
           icon="copy-outline"
-          title="Copy details for a bug report"
-          subtitle="The version and the last few errors, without names or measurements"
+          title={t`Copy details for a bug report`}
+          subtitle={t`The version and the last few errors, without names or measurements`}
           onPress={() => runTask(copyReport)}
         />
       </Card>

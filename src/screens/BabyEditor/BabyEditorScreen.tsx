@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   StackActions,
   useNavigation,
@@ -9,9 +10,9 @@ import { AccessibilityInfo, type ScrollView } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { getDiscardConfirmation, useConfirm } from '../../components/ConfirmDialog';
 import { MeasureFields } from '../../components/measureFields/MeasureFields';
-import { SEX_OPTIONS, THEME_OPTIONS } from '../../components/options';
+import { listSexOptions, listThemeOptions } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
@@ -39,7 +40,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   const { draft, updateDraft, errors, storedBaby } = form;
 
   usePreventRemove(form.isDirty, async ({ data }) => {
-    if (isFinishedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION)))
+    if (isFinishedRef.current || (await requestConfirmation(getDiscardConfirmation())))
       navigation.dispatch(data.action);
   });
 
@@ -52,7 +53,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
       return;
     }
     isFinishedRef.current = true;
-    AccessibilityInfo.announceForAccessibility('Saved');
+    AccessibilityInfo.announceForAccessibility(t`Saved`);
     navigation.dispatch(
       storedBaby ? StackActions.pop() : StackActions.popTo('Dashboard', { babyId }),
     );
@@ -60,9 +61,9 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
 
   async function deleteAndLeave({ id, name }: Baby) {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
-      message: `This also deletes ${formatMeasurementCount(form.measurements.length)} and any reminders, and erases ${name} from every snapshot on this phone. It can’t be undone.`,
-      confirmLabel: 'Delete',
+      title: t`Delete ${name}?`,
+      message: t`This also deletes ${{ entries: formatMeasurementCount(form.measurements.length) }} and any reminders, and erases ${name} from every snapshot on this phone. It can’t be undone.`,
+      confirmLabel: t`Delete`,
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -74,19 +75,19 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   return (
     <ThemeContext value={getDraftTheme(draft) ?? appTheme}>
       <Screen
-        title={route.params.babyId ? 'Edit baby' : 'New baby'}
+        title={route.params.babyId ? t`Edit baby` : t`New baby`}
         onBack={navigation.goBack}
         scrollRef={scrollRef}
         footer={
           <>
             <Banner tone="error" message={errorMessage} />
-            <Button label="Save" onPress={() => runTask(saveAndLeave)} />
+            <Button label={t`Save`} onPress={() => runTask(saveAndLeave)} />
           </>
         }
       >
-        <Section label="Name" error={errors.name}>
+        <Section label={t`Name`} error={errors.name}>
           <TextField
-            label="Name"
+            label={t`Name`}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
@@ -94,10 +95,10 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
             onChangeText={(name) => updateDraft({ name })}
           />
         </Section>
-        <Section label="Sex" error={errors.sex}>
+        <Section label={t`Sex`} error={errors.sex}>
           <Segments
-            label="Sex"
-            options={SEX_OPTIONS}
+            label={t`Sex`}
+            options={listSexOptions()}
             value={draft.sex}
             onSelect={(sex) => updateDraft({ sex })}
           />
@@ -106,25 +107,25 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
         <GestationSection form={form} />
         {!route.params.babyId && (
           <Section
-            label="At birth (optional)"
-            hint="Saved as the first entry. Height is the length lying down."
+            label={t`At birth (optional)`}
+            hint={t`Saved as the first entry. Height is the length lying down.`}
           >
             <Card>
               <MeasureFields fields={form.birthFields} />
             </Card>
           </Section>
         )}
-        <Section label="Theme">
+        <Section label={t`Theme`}>
           <Segments
-            label="Theme"
-            options={THEME_OPTIONS}
+            label={t`Theme`}
+            options={listThemeOptions()}
             value={getDraftTheme(draft)}
             onSelect={(theme) => updateDraft({ theme })}
           />
         </Section>
         {storedBaby && (
           <Button
-            label="Delete baby"
+            label={t`Delete baby`}
             icon="trash-outline"
             variant="destructive"
             onPress={() => runTask(() => deleteAndLeave(storedBaby))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -25,12 +26,12 @@ export function BirthDateMeasurements({ form }: { form: BabyForm }) {
     const values = formatter.formatValues(measurement);
     const isMoved = draft.movedMeasurementIds.includes(measurement.id);
     const otherIds = draft.movedMeasurementIds.filter((id) => id !== measurement.id);
-    const label = `Move ${values} to the new birth date`;
+    const label = t`Move ${values} to the new birth date`;
     return (
       <ListRow
         key={measurement.id}
         title={label}
-        subtitle={isMoved ? `Moves to ${newDate}` : `Stays on ${oldDate}`}
+        subtitle={isMoved ? t`Moves to ${newDate}` : t`Stays on ${oldDate}`}
         trailing={
           <Toggle
             label={label}
@@ -48,7 +49,7 @@ export function BirthDateMeasurements({ form }: { form: BabyForm }) {
     <>
       <Banner
         tone="notice"
-        message={birthValues && `The birth entry (${birthValues}) will move to ${newDate}.`}
+        message={birthValues && t`The birth entry (${birthValues}) will move to ${newDate}.`}
       />
       {otherMeasurements.length > 0 && (
         <PagedList items={otherMeasurements} renderItem={renderMeasurement} />

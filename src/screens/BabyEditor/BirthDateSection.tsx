@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -21,14 +22,14 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
   const { birthDate } = form.draft;
 
   async function chooseBirthDate() {
-    const pickedDate = await pickDate('Birth date', birthDate ?? today, { maximum: today });
+    const pickedDate = await pickDate(t`Birth date`, birthDate ?? today, { maximum: today });
     if (pickedDate) form.updateDraft({ birthDate: pickedDate });
   }
 
   function chooseTwin() {
     openOverlay(
       <BabyChooserSheet
-        title="Twin of"
+        title={t`Twin of`}
         babies={babies}
         onSelect={(twin) => form.updateDraft(getBirthDraft(twin))}
       />,
@@ -36,11 +37,11 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
   }
 
   return (
-    <Section label="Birth date">
+    <Section label={t`Birth date`}>
       <PickerField
-        label="Birth date"
+        label={t`Birth date`}
         icon="calendar-outline"
-        placeholder="Choose a date"
+        placeholder={t`Choose a date`}
         valueText={birthDate && formatter.formatDate(birthDate, 'long')}
         onPress={chooseBirthDate}
       />
@@ -48,7 +49,7 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
       <BirthDateMeasurements form={form} />
       {!form.storedBaby && babies.length > 0 && (
         <Button
-          label="Twin of…"
+          label={t`Twin of…`}
           icon="people-outline"
           variant="secondary"
           isCompact

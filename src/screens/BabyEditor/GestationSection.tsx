@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { CountField } from '../../components/CountField';
@@ -13,22 +14,22 @@ export function GestationSection({ form: { draft, updateDraft, errors } }: { for
   const isPreterm = isDraftPreterm(draft);
   return (
     <Section
-      label="Born at (optional)"
+      label={t`Born at (optional)`}
       error={errors.gestationWeeks ?? errors.gestationDays}
       hint={
-        isPreterm ? undefined : 'Weeks of pregnancy. It matters for babies born before 37 weeks.'
+        isPreterm ? undefined : t`Weeks of pregnancy. It matters for babies born before 37 weeks.`
       }
     >
       <ResponsiveRow style={styles.row}>
         <CountField
-          label="Gestation weeks"
-          unit="weeks"
+          label={t`Gestation weeks`}
+          unit={t`weeks`}
           value={draft.gestationWeeksText}
           onChangeText={(gestationWeeksText) => updateDraft({ gestationWeeksText })}
         />
         <CountField
-          label="Gestation days"
-          unit="days"
+          label={t`Gestation days`}
+          unit={t`days`}
           value={draft.gestationDaysText}
           onChangeText={(gestationDaysText) => updateDraft({ gestationDaysText })}
         />
@@ -36,11 +37,11 @@ export function GestationSection({ form: { draft, updateDraft, errors } }: { for
       {isPreterm && (
         <Card>
           <ListRow
-            title="Use corrected age"
-            subtitle="Percentiles count from the due date until age two"
+            title={t`Use corrected age`}
+            subtitle={t`Percentiles count from the due date until age two`}
             trailing={
               <Toggle
-                label="Use corrected age"
+                label={t`Use corrected age`}
                 isOn={draft.usesCorrectedAge}
                 onChange={(usesCorrectedAge) => updateDraft({ usesCorrectedAge })}
               />

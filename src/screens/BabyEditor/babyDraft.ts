@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as v from 'valibot';
 import { isPreterm } from '../../growth/age';
 import type { CalendarDate } from '../../growth/calendarDate';
@@ -8,6 +9,7 @@ import { GESTATION_DAYS_RANGE, GESTATION_WEEKS_RANGE, MAX_NAME_LENGTH } from '..
 import { BabySchema, type Baby, type BabyInput, type Measurement } from '../../records/schemas';
 import type { ThemeName } from '../../styles/themes';
 import type { Formatter } from '../../text/formatter';
+import { describeDaysRange, describeWeeksRange } from '../../text/validationText';
 
 /** The editable state of the Baby Editor. */
 export interface BabyDraft {
@@ -35,13 +37,13 @@ interface ValidationContext {
 
 const DEFAULT_THEMES: Record<Sex, ThemeName> = { female: 'pink', male: 'blue' };
 
-const SCHEMA_MESSAGES: BabyErrors = {
-  name: `Enter a name of up to ${MAX_NAME_LENGTH} characters.`,
-  sex: 'Choose girl or boy. The growth curves differ.',
-  birthDate: 'Choose the birth date.',
-  gestationWeeks: `Enter whole weeks from ${GESTATION_WEEKS_RANGE.min} to ${GESTATION_WEEKS_RANGE.max}.`,
-  gestationDays: `Enter whole days from ${GESTATION_DAYS_RANGE.min} to ${GESTATION_DAYS_RANGE.max}.`,
-};
+const getSchemaMessages = (): BabyErrors => ({
+  name: t`Enter a name of up to ${MAX_NAME_LENGTH} characters.`,
+  sex: t`Choose girl or boy. The growth curves differ.`,
+  birthDate: t`Choose the birth date.`,
+  gestationWeeks: describeWeeksRange(GESTATION_WEEKS_RANGE),
+  gestationDays: describeDaysRange(GESTATION_DAYS_RANGE),
+});
 
 /** The part of a draft that twins have in common. */
 export function getBirthDraft(baby: Baby | undefined) {
@@ -83,11 +85,11 @@ function getBirthDateError(
 ) {
   const { today, formatter, storedBaby, measurements } = context;
   if (birthDate === undefined || birthDate === storedBaby?.birthDate) return undefined;
-  if (birthDate > today) return 'The birth date can’t be in the future.';
+  if (birthDate > today) return t`The birth date can’t be in the future.`;
   const conflictDate =
     storedBaby && findBirthDateConflict(storedBaby, measurements, birthDate, movedMeasurementIds);
   if (!conflictDate) return undefined;
-  return `There is an entry on ${formatter.formatDate(conflictDate)}, before this birth date. Change or delete that entry first.`;
+  return t`There is an entry on ${{ date: formatter.formatDate(conflictDate) }}, before this birth date. Change or delete that entry first.`;
 }
 
 /** Returns `details` if `draft` is valid, and a user-facing message for each invalid field. */
@@ -109,7 +111,7 @@ export function validateBabyDraft(
   if (gestationDays !== undefined && gestationWeeks === undefined)
     invalidKeys.add('gestationWeeks');
   const errors: BabyErrors = Object.fromEntries(
-    Object.entries(SCHEMA_MESSAGES).filter(([key]) => invalidKeys.has(key)),
+    Object.entries(getSchemaMessages()).filter(([key]) => invalidKeys.has(key)),
   );
   const birthDateError = getBirthDateError(draft, context);
   if (birthDateError) errors.birthDate = birthDateError;

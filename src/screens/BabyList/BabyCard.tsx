@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -16,7 +17,7 @@ import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
 import { formatAge } from '../../text/ageText';
-import { INDICATOR_LABELS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 import { describeNewestDate, describeOlderDate } from '../../text/latestValueText';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 
@@ -28,6 +29,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
   const today = useToday();
   const { hasLargeText } = useDisplay();
   const series = useSeries(baby);
+  const { name } = baby;
 
   return (
     <Card>
@@ -56,7 +58,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
             return (
               <View key={measure} style={styles.value}>
                 <AppText size="caption" color="softInk">
-                  {INDICATOR_LABELS[measure]}
+                  {getIndicatorLabel(measure)}
                 </AppText>
                 <ValueText indicator={measure} value={point?.value} />
                 {dateText !== undefined && (
@@ -71,7 +73,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
       </Touchable>
       {!hasLargeText && (
         <Touchable
-          aria-label={`Edit ${baby.name}`}
+          aria-label={t`Edit ${name}`}
           onPress={() => navigation.navigate('BabyEditor', { babyId: baby.id })}
           style={styles.editButton}
         >
@@ -82,7 +84,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
       )}
       <IconButton
         icon="add"
-        label={`Add measurement for ${baby.name}`}
+        label={t`Add measurement for ${name}`}
         onPress={() => openEditor(baby.id)}
         style={styles.addButton}
       />

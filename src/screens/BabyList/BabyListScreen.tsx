@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { AddCard } from '../../components/AddCard';
 import { Button } from '../../components/Button';
@@ -5,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { useRecords } from '../../hooks/useRecords';
+import { APP_NAME } from '../../text/labels';
 import { SettingsButton } from '../Settings/SettingsButton';
 import { BabyCard } from './BabyCard';
 
@@ -14,20 +16,20 @@ export function BabyListScreen() {
   const addBaby = () => navigation.navigate('BabyEditor', {});
 
   return (
-    <Screen title="Inchling" headerAction={<SettingsButton />}>
+    <Screen title={APP_NAME} headerAction={<SettingsButton />}>
       {babies.map((baby) => (
         <ThemeContext key={baby.id} value={baby.theme}>
           <BabyCard baby={baby} />
         </ThemeContext>
       ))}
       {babies.length > 0 ? (
-        <AddCard label="Add a baby" onPress={addBaby} />
+        <AddCard label={t`Add a baby`} onPress={addBaby} />
       ) : (
         <EmptyState
-          title="Add your first baby"
-          message="Log weight, height and head size, and see them on the WHO and CDC curves. Everything stays on this phone."
+          title={t`Add your first baby`}
+          message={t`Log weight, height and head size, and see them on the WHO and CDC curves. Everything stays on this phone.`}
         >
-          <Button label="Add a baby" icon="add" onPress={addBaby} />
+          <Button label={t`Add a baby`} icon="add" onPress={addBaby} />
         </EmptyState>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
@@ -23,7 +24,7 @@ export function BackupScreen() {
   const restore = useRestore(store.getRecords, async (records) => {
     await snapshots.restoreRecords(records);
     haptics.playFeedback('success');
-    showToast({ message: 'Restored' });
+    showToast({ message: t`Restored` });
   });
 
   function saveBackupFile() {
@@ -38,31 +39,31 @@ export function BackupScreen() {
   }
 
   return (
-    <Screen title="Backup" onBack={navigation.goBack}>
+    <Screen title={t`Backup`} onBack={navigation.goBack}>
       {backupStore ? (
         <DropboxSection backupStore={backupStore} onRestore={restore.requestRestore} />
       ) : (
         <Banner
           tone="info"
-          title="Dropbox isn’t set up in this build"
-          message="You can still save and restore backup files."
+          title={t`Dropbox isn’t set up in this build`}
+          message={t`You can still save and restore backup files.`}
         />
       )}
       <Section
-        label="Backup file"
-        hint="A backup holds every baby, entry, reminder and setting, but not your passcode. Anyone who has it can read it."
+        label={t`Backup file`}
+        hint={t`A backup holds every baby, entry, reminder and setting, but not your passcode. Anyone who has it can read it.`}
       >
         <Banner tone="error" message={errorMessage ?? restore.errorMessage} />
         <ListCard>
           <ListRow
             icon="document-outline"
-            title="Save a backup file"
+            title={t`Save a backup file`}
             isBusy={runningTaskName === 'save'}
             onPress={() => runTask(saveBackupFile, 'save')}
           />
           <ListRow
             icon="folder-open-outline"
-            title="Restore from a file"
+            title={t`Restore from a file`}
             onPress={restore.requestFileRestore}
           />
         </ListCard>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,7 +22,7 @@ export function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDr
             key={backup.name}
             icon="cloud-download-outline"
             title={formatter.formatInstant(backup.modifiedAt)}
-            subtitle={`Restore · ${formatter.formatNumber(Math.ceil(backup.size / 1000))} kB`}
+            subtitle={t`Restore · ${{ size: formatter.formatNumber(Math.ceil(backup.size / 1000)) }} kB`}
 
             onPress={() => dropbox.restoreRemoteBackup(backup)}
           />
@@ -32,11 +33,15 @@ export function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDr
   return (
     <Card>
       {listError ? (
-        <ListRow icon="refresh" title="Load the list again" onPress={dropbox.refreshConnection} />
+        <ListRow
+          icon="refresh"
+          title={t`Load the list again`}
+          onPress={dropbox.refreshConnection}
+        />
       ) : (
         <ListRow
           icon="cloud-outline"
-          title={backups ? 'No backups yet' : 'Looking for backups…'}
+          title={backups ? t`No backups yet` : t`Looking for backups…`}
           isBusy={!backups}
         />
       )}
@@ -60,17 +65,17 @@ export function DropboxSection({ backupStore, onRestore }: DropboxSectionProps) 
   );
   if (!connection.isConnected) {
     return (
-      <Section label="Dropbox">
+      <Section label={t`Dropbox`}>
         <Card>
           <ListRow
             icon="logo-dropbox"
-            title="Not connected"
-            subtitle="Inchling can see only its own folder in your Dropbox."
+            title={t`Not connected`}
+            subtitle={t`Inchling can see only its own folder in your Dropbox.`}
           />
         </Card>
         {errorBanner}
         <Button
-          label="Connect Dropbox"
+          label={t`Connect Dropbox`}
           isBusy={runningTaskName === 'connect'}
           onPress={dropbox.connectAccount}
         />
@@ -79,35 +84,37 @@ export function DropboxSection({ backupStore, onRestore }: DropboxSectionProps) 
   }
 
   const isUploading = runningTaskName === 'upload';
-  const changeText = hasChanges ? 'There are changes since then.' : 'Nothing has changed since.';
+  const changeText = hasChanges ? t`There are changes since then.` : t`Nothing has changed since.`;
   return (
     <>
-      <Section label="Dropbox">
+      <Section label={t`Dropbox`}>
         <Card>
           <ListRow
             icon="logo-dropbox"
             title={
-              lastBackupAt ? `Last backup ${formatter.formatInstant(lastBackupAt)}` : 'Connected'
+              lastBackupAt
+                ? t`Last backup ${{ time: formatter.formatInstant(lastBackupAt) }}`
+                : t`Connected`
             }
-            subtitle={lastBackupAt ? changeText : 'No backup from this phone yet.'}
+            subtitle={lastBackupAt ? changeText : t`No backup from this phone yet.`}
           />
         </Card>
         {errorBanner}
         <Button
-          label={isUploading ? 'Backing up…' : 'Back up now'}
+          label={isUploading ? t`Backing up…` : t`Back up now`}
           icon="cloud-upload-outline"
           isBusy={isUploading}
           onPress={dropbox.backUpRecords}
         />
         <Button
-          label="Disconnect Dropbox"
+          label={t`Disconnect Dropbox`}
           variant="plain"
           isCompact
           isBusy={runningTaskName === 'disconnect'}
           onPress={dropbox.disconnectAccount}
         />
       </Section>
-      <Section label="In your Dropbox">
+      <Section label={t`In your Dropbox`}>
         <RemoteBackupList dropbox={dropbox} />
       </Section>
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -63,31 +64,31 @@ export function RestoreDialog({
     <>
       {backup && (
         <Button
-          label="Restore"
+          label={t`Restore`}
           isBusy={isRestoring}
           onPress={() => runTask(() => onRestore(backup.records).then(closeDialog), 'restore')}
         />
       )}
-      <Button label="Cancel" variant="plain" onPress={cancelRestore} />
+      <Button label={t`Cancel`} variant="plain" onPress={cancelRestore} />
     </>
   );
   return (
     <Dialog
-      title={backup ? 'Replace everything?' : 'Restore a backup'}
+      title={backup ? t`Replace everything?` : t`Restore a backup`}
       message={
         time &&
-        `All babies, entries, reminders and settings on this phone are replaced by the copy of ${time}. You can undo this under Settings, Backup.`
+        t`All babies, entries, reminders and settings on this phone are replaced by the copy of ${time}. You can undo this under Settings, Backup.`
       }
       buttons={buttons}
       onDismiss={cancelRestore}
     >
       {backup && (
         <ListCard>
-          <RecordsSummaryRow title="In the copy" records={backup.records} />
-          <RecordsSummaryRow title="On this phone now" records={currentRecords} />
+          <RecordsSummaryRow title={t`In the copy`} records={backup.records} />
+          <RecordsSummaryRow title={t`On this phone now`} records={currentRecords} />
         </ListCard>
       )}
-      {!backup && errorMessage === undefined && <ListRow title="Opening the backup…" isBusy />}
+      {!backup && errorMessage === undefined && <ListRow title={t`Opening the backup…`} isBusy />}
       <Banner tone="error" message={errorMessage} />
     </Dialog>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
@@ -33,9 +34,9 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
 
   async function deleteSnapshot(snapshot: Snapshot) {
     const isConfirmed = await requestConfirmation({
-      title: 'Delete this snapshot?',
-      message: 'Your current records stay as they are.',
-      confirmLabel: 'Delete',
+      title: t`Delete this snapshot?`,
+      message: t`Your current records stay as they are.`,
+      confirmLabel: t`Delete`,
       isDestructive: true,
     });
     if (isConfirmed) await snapshots.deleteSnapshot(snapshot);
@@ -46,17 +47,17 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
   function renderSnapshot(snapshot: Snapshot) {
     const time = formatter.formatInstant(new Date(snapshot.takenAt));
     const isUndo = snapshot === undoSnapshot;
-    const title = snapshot.kind === 'automatic' ? time : `Before a restore, ${time}`;
+    const title = snapshot.kind === 'automatic' ? time : t`Before a restore, ${time}`;
     return (
       <ListRow
         key={snapshot.name}
         icon={isUndo ? 'arrow-undo-outline' : 'time-outline'}
-        title={isUndo ? `Undo restore of ${time}` : title}
+        title={isUndo ? t`Undo restore of ${time}` : title}
         subtitle={describeRecords(snapshot.summary, formatter)}
         trailing={
           <IconButton
             icon="trash-outline"
-            label={`Delete the snapshot of ${time}`}
+            label={t`Delete the snapshot of ${time}`}
             variant="plain"
             onPress={() => runTask(() => deleteSnapshot(snapshot))}
           />
@@ -69,8 +70,8 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
   if (list.length === 0) return null;
   return (
     <Section
-      label="On this phone"
-      hint="Inchling keeps a snapshot of your last three changes and from before your last ten restores. Snapshots are lost with the phone."
+      label={t`On this phone`}
+      hint={t`Inchling keeps a snapshot of your last three changes and from before your last ten restores. Snapshots are lost with the phone.`}
       error={errorMessage}
     >
       <PagedList items={list} renderItem={renderSnapshot} />

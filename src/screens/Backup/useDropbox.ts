@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
@@ -95,7 +96,7 @@ export function useDropbox(backupStore: BackupStore, requestRestore: RequestRest
       contentHash: await computeContentHash(services, records),
     };
     setMeta(newMeta);
-    showToast({ message: 'Backed up to Dropbox' });
+    showToast({ message: t`Backed up to Dropbox` });
     // The backup exists even if its date cannot be stored.
     await writeBackupMeta(services, newMeta).catch(() => undefined);
   }

@@ -6,7 +6,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ChartTitle } from '../../components/ChartTitle';
 import { IconButton } from '../../components/IconButton';
-import { INDICATOR_OPTIONS, STANDARD_OPTIONS } from '../../components/options';
+import { listIndicatorOptions, STANDARD_OPTIONS } from '../../components/options';
 import { Segments } from '../../components/Segments';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
@@ -66,7 +66,7 @@ export const ChartScreen = memo(function ChartScreen() {
     <TabScrollView>
       <Segments
         label="Measure"
-        options={INDICATOR_OPTIONS}
+        options={listIndicatorOptions()}
         value={indicator}
         onSelect={setIndicator}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TONES } from '../../components/Banner';
@@ -63,9 +64,11 @@ export function TrendCard({ assessment }: { assessment: Assessment }) {
             </AppText>
           </View>
         )}
-        <AppText size="caption" color="softInk" style={styles.text}>
-          Not medical advice.
-        </AppText>
+        <AppText
+          size="caption"
+          color="softInk"
+          style={styles.text}
+        >{t`Not medical advice.`}</AppText>
       </View>
     </Card>
   );

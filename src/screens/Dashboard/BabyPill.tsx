@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AddCard } from '../../components/AddCard';
@@ -31,7 +32,7 @@ function BabySwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
 
   return (
     <BabyChooserSheet
-      title="Your babies"
+      title={t`Your babies`}
       babies={babies}
       onSelect={({ id }) => navigation.navigate('Dashboard', { babyId: id })}
       renderTrailing={({ id, name }) => (
@@ -39,13 +40,13 @@ function BabySwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
           {id === currentBabyId && <Icon name="checkmark-circle" />}
           <IconButton
             icon="create-outline"
-            label={`Edit ${name}`}
+            label={t`Edit ${name}`}
             onPress={() => openBabyEditor(id)}
           />
         </>
       )}
     >
-      <AddCard label="Add a baby" onPress={() => openBabyEditor()} />
+      <AddCard label={t`Add a baby`} onPress={() => openBabyEditor()} />
     </BabyChooserSheet>
   );
 }
@@ -57,7 +58,7 @@ export function BabyPill() {
   const age = formatAge(baby.birthDate, useToday());
   return (
     <Touchable
-      aria-label={`${baby.name}, ${age}. Switch or edit baby`}
+      aria-label={t`${{ name: baby.name }}, ${age}. Switch or edit baby`}
       onPress={() => openOverlay(<BabySwitcherSheet currentBabyId={baby.id} />)}
       style={[styles.pill, isNarrow && styles.pillWithoutAvatar]}
     >

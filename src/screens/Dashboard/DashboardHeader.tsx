@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ export const DashboardHeader = memo(function DashboardHeader() {
       <View style={styles.row}>
         <IconButton
           icon="arrow-back"
-          label="Back"
+          label={t`Back`}
           variant="header"
           onPress={() => navigation.dispatch(StackActions.popToTop())}
         />

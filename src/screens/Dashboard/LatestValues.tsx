@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
@@ -12,7 +13,7 @@ import { useSeries } from '../../hooks/useSeries';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 import { formatCorrectedAge } from '../../text/ageText';
-import { INDICATOR_LABELS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 import { describeNewestDate, describeOlderDate, isOutdated } from '../../text/latestValueText';
 
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
@@ -20,11 +21,13 @@ const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE 
 function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
   const latestDate = rows.at(-1)?.measurement.date;
   const latestAge = latestDate && formatCorrectedAge(context.baby, latestDate, 'short');
-  if (latestAge) return `Last measured at ${latestAge}`;
+  if (latestAge) return t`Last measured at ${latestAge}`;
   const correctedLabels = INDICATORS.filter(
     (indicator) => points[indicator].at(-1)?.age.isCorrected,
-  ).map((indicator) => INDICATOR_LABELS[indicator]);
-  return correctedLabels.length > 0 ? `${correctedLabels.join(', ')} at corrected age` : undefined;
+  ).map((indicator) => getIndicatorLabel(indicator));
+  return correctedLabels.length > 0
+    ? t`${{ measures: correctedLabels.join(', ') }} at corrected age`
+    : undefined;
 }
 
 export function LatestValues() {
@@ -38,7 +41,7 @@ export function LatestValues() {
     describeCorrection(series),
   ].filter((footnote) => footnote !== undefined);
   return (
-    <View role="group" aria-label="Latest values" style={styles.card}>
+    <View role="group" aria-label={t`Latest values`} style={styles.card}>
       <ScrollView
         horizontal
         bounces={false}
@@ -55,7 +58,7 @@ export function LatestValues() {
               style={[styles.cell, index === 0 ? styles.weightCell : styles.dividedCell]}
             >
               <AppText size="caption" color="softInk" {...TEXT_PROPS}>
-                {INDICATOR_LABELS[indicator]}
+                {getIndicatorLabel(indicator)}
               </AppText>
               <ValueText indicator={indicator} value={point?.value} {...TEXT_PROPS} />
               {point && <PercentileBadge point={point} isStacked {...TEXT_PROPS} />}

@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { INDICATOR_OPTIONS } from '../../components/options';
+import { listIndicatorOptions } from '../../components/options';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -82,7 +82,7 @@ export function ExportSheet({ baby }: { baby: Baby }) {
     <Sheet title="Export" subtitle={baby.name} footer={footer} scrollRef={scrollRef}>
       <Segments
         label="Chart"
-        options={INDICATOR_OPTIONS}
+        options={listIndicatorOptions()}
         value={indicator}
         onSelect={setIndicator}
       />

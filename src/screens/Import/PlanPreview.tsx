@@ -11,7 +11,7 @@ import type { SkippedRow } from '../../csv/readRows';
 import type { GrowthSeries } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
-import { INDICATOR_LABELS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 
 function PreviewRow({ planned, row, warnings }: PreviewedEntry) {
   const formatter = useFormatter().withOptions({ preciseWeights: true });
@@ -30,7 +30,7 @@ function PreviewRow({ planned, row, warnings }: PreviewedEntry) {
           row[measure] && (
             <View key={measure} style={styles.line}>
               <AppText size="caption" color="softInk" style={styles.fill}>
-                {INDICATOR_LABELS[measure]}{' '}
+                {getIndicatorLabel(measure)}{' '}
                 <AppText weight="bold">
                   {formatter.formatValue(measure, row[measure].value)}
                 </AppText>{' '}

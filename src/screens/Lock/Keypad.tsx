@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -45,7 +46,7 @@ export function Keypad({ isDisabled, isOnGradient, onDigit, onDelete }: KeypadPr
       <View style={styles.row}>
         {renderKey('0')}
         <Touchable
-          aria-label="Delete digit"
+          aria-label={t`Delete digit`}
           disabled={isDisabled}
           onPress={onDelete}
           style={keyStyle}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import type { LockState } from '../../controllers/lock/passcodeLock';
 import { useBackButton } from '../../hooks/useBackButton';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
-import { PasscodePad, WRONG_PASSCODE_MESSAGE } from './PasscodePad';
+import { describeWrongPasscode, PasscodePad } from './PasscodePad';
 
 function LockBadge() {
   return (
@@ -26,16 +27,16 @@ function UnlockForm() {
   const { lock } = useControllers();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const submitPasscode = async (passcode: string) =>
-    (await lock.verifyPasscode(passcode)) ? undefined : WRONG_PASSCODE_MESSAGE;
+    (await lock.verifyPasscode(passcode)) ? undefined : describeWrongPasscode();
 
   if (isHelpOpen) {
     return (
       <Card isPadded>
         <EmptyState
-          title="Forgot your passcode?"
-          message="It can’t be reset. The only way back in is to delete Inchling and install it again, which erases the records on this phone. You can then restore a backup from Dropbox or a file."
+          title={t`Forgot your passcode?`}
+          message={t`It can’t be reset. The only way back in is to delete Inchling and install it again, which erases the records on this phone. You can then restore a backup from Dropbox or a file.`}
         >
-          <Button label="Back to the passcode" onPress={() => setIsHelpOpen(false)} />
+          <Button label={t`Back to the passcode`} onPress={() => setIsHelpOpen(false)} />
         </EmptyState>
       </Card>
     );
@@ -43,8 +44,8 @@ function UnlockForm() {
   return (
     <>
       <LockBadge />
-      <PasscodePad prompt="Enter your passcode" isOnGradient onSubmit={submitPasscode} />
-      <Button label="Forgot?" variant="plain" onPress={() => setIsHelpOpen(true)} />
+      <PasscodePad prompt={t`Enter your passcode`} isOnGradient onSubmit={submitPasscode} />
+      <Button label={t`Forgot?`} variant="plain" onPress={() => setIsHelpOpen(true)} />
     </>
   );
 }
@@ -74,10 +75,10 @@ export function LockScreen({ status }: Pick<LockState, 'status'>) {
         {status === 'unreadable' && (
           <Card isPadded>
             <EmptyState
-              title="Inchling stays locked"
-              message="The phone’s secure storage couldn’t be read. Your records are untouched. If trying again doesn’t help, restart the phone."
+              title={t`Inchling stays locked`}
+              message={t`The phone’s secure storage couldn’t be read. Your records are untouched. If trying again doesn’t help, restart the phone.`}
             >
-              <Button label="Try again" onPress={() => lock.loadPasscode()} />
+              <Button label={t`Try again`} onPress={() => lock.loadPasscode()} />
             </EmptyState>
           </Card>
         )}

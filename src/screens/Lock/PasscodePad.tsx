@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,11 +9,10 @@ import { useAnimation } from '../../hooks/useAnimation';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useReportError } from '../../hooks/useReportError';
 import { RADII, SPACING } from '../../styles/tokens';
-import { formatCount } from '../../text/labels';
 import { Keypad } from './Keypad';
 import { useLockoutSeconds } from './useLockoutSeconds';
 
-export const WRONG_PASSCODE_MESSAGE = 'Wrong passcode. Try again.';
+export const describeWrongPasscode = () => t`Wrong passcode. Try again.`;
 
 const SHAKE_DURATION_MS = 600;
 const SHAKE_KEYFRAMES = {
@@ -36,7 +36,7 @@ export function PasscodePad({ prompt, isOnGradient, onSubmit }: PasscodePadProps
   const [errorMessage, setErrorMessage] = useState<string>();
   const [shakeProgress, animateShake] = useAnimation(0);
   const isLockedOut = lockoutSeconds > 0;
-  useAnnouncement(isLockedOut ? 'Too many wrong tries. Wait before trying again.' : errorMessage);
+  useAnnouncement(isLockedOut ? t`Too many wrong tries. Wait before trying again.` : errorMessage);
 
   useEffect(() => {
     if (!errorMessage) return;
@@ -63,7 +63,7 @@ export function PasscodePad({ prompt, isOnGradient, onSubmit }: PasscodePadProps
       <Animated.View
         accessible
         role="img"
-        aria-label={`${digits.length} of ${PASSCODE_LENGTH} digits entered`}
+        aria-label={t`${{ count: digits.length }} of ${PASSCODE_LENGTH} digits entered`}
         style={[
           styles.dots,
           { transform: [{ translateX: shakeProgress.interpolate(SHAKE_KEYFRAMES) }] },
@@ -75,7 +75,10 @@ export function PasscodePad({ prompt, isOnGradient, onSubmit }: PasscodePadProps
       </Animated.View>
       <AppText role="status" weight="semibold" align="center" style={styles.message}>
         {isLockedOut
-          ? `Too many tries. Wait ${formatCount(lockoutSeconds, 'second')}.`
+          ? plural(lockoutSeconds, {
+              one: 'Too many tries. Wait # second.',
+              other: 'Too many tries. Wait # seconds.',
+            })
           : errorMessage}
       </AppText>
       <Keypad

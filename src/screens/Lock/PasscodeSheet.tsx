@@ -1,26 +1,31 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Sheet } from '../../components/Sheet';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { PasscodePad, WRONG_PASSCODE_MESSAGE } from './PasscodePad';
+import { describeWrongPasscode, PasscodePad } from './PasscodePad';
 
-const TEXTS = {
-  set: { title: 'Set passcode', result: 'Passcode set' },
-  change: { title: 'Change passcode', result: 'Passcode changed' },
-  remove: { title: 'Remove passcode', result: 'Passcode removed' },
-};
+type PasscodeAction = 'set' | 'change' | 'remove';
 
-const PROMPTS = {
-  verify: 'Enter your current passcode',
-  choose: 'Choose a 4-digit passcode',
-  repeat: 'Enter it once more',
-};
+const getActionTexts = (action: PasscodeAction) =>
+  ({
+    set: { title: t`Set passcode`, result: t`Passcode set` },
+    change: { title: t`Change passcode`, result: t`Passcode changed` },
+    remove: { title: t`Remove passcode`, result: t`Passcode removed` },
+  })[action];
+
+const getPrompt = ({ name }: Step) =>
+  ({
+    verify: t`Enter your current passcode`,
+    choose: t`Choose a 4-digit passcode`,
+    repeat: t`Enter it once more`,
+  })[name];
 
 type Step = { name: 'verify' | 'choose' } | { name: 'repeat'; chosenPasscode: string };
 
-export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
+export function PasscodeSheet({ action }: { action: PasscodeAction }) {
   const { lock } = useControllers();
   const { closeOverlay } = useOverlay();
   const showToast = useShowToast();
@@ -29,13 +34,13 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
   async function completeChange(change: Promise<void>) {
     await change;
     closeOverlay();
-    showToast({ message: TEXTS[action].result });
+    showToast({ message: getActionTexts(action).result });
   }
 
   async function submitPasscode(passcode: string): Promise<string | undefined> {
     switch (step.name) {
       case 'verify':
-        if (!(await lock.verifyPasscode(passcode))) return WRONG_PASSCODE_MESSAGE;
+        if (!(await lock.verifyPasscode(passcode))) return describeWrongPasscode();
         if (action === 'remove') await completeChange(lock.removePasscode());
         else setStep({ name: 'choose' });
         return undefined;
@@ -45,7 +50,7 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
       case 'repeat':
         if (passcode !== step.chosenPasscode) {
           setStep({ name: 'choose' });
-          return 'The two didn’t match. Start again.';
+          return t`The two didn’t match. Start again.`;
         }
         await completeChange(lock.setPasscode(passcode));
         return undefined;
@@ -53,14 +58,14 @@ export function PasscodeSheet({ action }: { action: keyof typeof TEXTS }) {
   }
 
   return (
-    <Sheet title={TEXTS[action].title}>
+    <Sheet title={getActionTexts(action).title}>
       {action !== 'remove' && (
         <Banner
           tone="notice"
-          message="If you forget it, the only way back in is to delete the app and its data. Keep a backup."
+          message={t`If you forget it, the only way back in is to delete the app and its data. Keep a backup.`}
         />
       )}
-      <PasscodePad prompt={PROMPTS[step.name]} onSubmit={submitPasscode} />
+      <PasscodePad prompt={getPrompt(step)} onSubmit={submitPasscode} />
     </Sheet>
   );
 }

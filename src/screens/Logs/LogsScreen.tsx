@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,7 @@ import { LogList } from './LogList';
 import { MeasurementActionsContext } from './MeasurementActionsContext';
 import { useLogGrouping } from './useLogGrouping';
 
-const GROUPING_OPTIONS = createOptions(['date', 'type'], { date: 'By date', type: 'By type' });
+const GROUPINGS = ['date', 'type'] as const;
 
 export function LogsScreen() {
   const baby = useCurrentBaby();
@@ -41,11 +42,11 @@ export function LogsScreen() {
     return (
       <TabScrollView>
         <EmptyState
-          title="No measurements yet"
-          message="Log today’s weight, height or head size, or start from an earlier date."
+          title={t`No measurements yet`}
+          message={t`Log today’s weight, height or head size, or start from an earlier date.`}
         >
-          <Button label="Log the first one" icon="add" onPress={() => openEditor(baby.id)} />
-          <Button label="Import a CSV file" variant="plain" onPress={importCsv} />
+          <Button label={t`Log the first one`} icon="add" onPress={() => openEditor(baby.id)} />
+          <Button label={t`Import a CSV file`} variant="plain" onPress={importCsv} />
         </EmptyState>
       </TabScrollView>
     );
@@ -55,21 +56,21 @@ export function LogsScreen() {
     <View style={styles.screen}>
       <View style={styles.toolbar}>
         <Segments
-          label="Grouping"
-          options={GROUPING_OPTIONS}
+          label={t`Grouping`}
+          options={createOptions(GROUPINGS, { date: t`By date`, type: t`By type` })}
           value={grouping}
           onSelect={setGrouping}
           style={styles.segments}
         />
-        <IconButton icon="download-outline" label="Import" onPress={importCsv} />
+        <IconButton icon="download-outline" label={t`Import`} onPress={importCsv} />
         <IconButton
           icon="share-outline"
-          label="Export"
+          label={t`Export`}
           onPress={() => openOverlay(<ExportSheet baby={baby} />)}
         />
       </View>
       <MeasurementActionsContext value={measurementActions}>
-        {GROUPING_OPTIONS.map(({ value }) => (
+        {GROUPINGS.map((value) => (
           <Freeze key={value} freeze={value !== grouping}>
             <LogList babyId={baby.id} series={series} grouping={value} />
           </Freeze>

@@ -12,7 +12,7 @@ import { arePointsEqual, type SeriesPoint, type SeriesRow } from '../../growth/s
 import { INDICATORS } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { describeBirthWeightChange, describeChange } from '../../text/changeText';
-import { INDICATOR_LABELS } from '../../text/labels';
+import { getIndicatorLabel } from '../../text/labels';
 import { MeasurementTitle } from './MeasurementTitle';
 import { RowRemark } from './RowRemark';
 import { SwipeRow } from './SwipeRow';
@@ -29,7 +29,7 @@ function ValueGrid({ points }: { points: SeriesPoint[] }) {
           style={[styles.cell, point.indicator === 'weight' && styles.weightCell]}
         >
           <AppText size="caption" color="softInk">
-            {INDICATOR_LABELS[point.indicator]}
+            {getIndicatorLabel(point.indicator)}
           </AppText>
           <ValueText indicator={point.indicator} value={point.value} />
           <PercentileBadge point={point} variant="plain" isStacked />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -48,7 +49,7 @@ export function MeasurementTitle({
 
   return (
     <Touchable
-      aria-label={`Entry: ${[dateText, ...ageTexts].join(', ')}`}
+      aria-label={t`Entry: ${{ dateAndAge: [dateText, ...ageTexts].join(', ') }}`}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAction}
       onPress={() => editMeasurement(id)}

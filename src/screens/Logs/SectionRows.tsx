@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -16,7 +17,7 @@ import {
   describeTotalChange,
   describeWeeklyGain,
 } from '../../text/changeText';
-import { formatMeasurementCount, INDICATOR_LABELS } from '../../text/labels';
+import { formatMeasurementCount, getIndicatorLabel } from '../../text/labels';
 import type { LogSection, SectionExtent } from './logItems';
 import { MeasurementTitle } from './MeasurementTitle';
 import { SwipeRow } from './SwipeRow';
@@ -34,7 +35,8 @@ export function SectionHeader({
   const formatter = useFormatter();
   const isEmpty = points.length === 0;
   const isExpanded = extent !== 'folded' && !isEmpty;
-  const emptyText = indicator === 'bmi' ? 'Needs weight and height on one date' : 'No entries yet';
+  const emptyText =
+    indicator === 'bmi' ? t`Needs weight and height on one date` : t`No entries yet`;
   const summary = [formatMeasurementCount(points.length), describeTotalChange(points, formatter)]
     .filter(Boolean)
     .join(' · ');
@@ -43,7 +45,7 @@ export function SectionHeader({
     <>
       <IconTile name={INDICATOR_ICONS[indicator]} />
       <View style={styles.headerText}>
-        <AppText weight="semibold">{INDICATOR_LABELS[indicator]}</AppText>
+        <AppText weight="semibold">{getIndicatorLabel(indicator)}</AppText>
         <AppText size="caption" color="softInk">
           {isEmpty ? emptyText : summary}
         </AppText>
@@ -108,12 +110,12 @@ export function SectionFooter({
   onChangeExtent,
 }: SectionProps) {
   const isShowingAll = extent === 'all';
-  const label = isShowingAll ? 'Show fewer' : `Show all ${points.length}`;
+  const label = isShowingAll ? t`Show fewer` : t`Show all ${{ count: points.length }}`;
   return (
     <View style={[styles.slice, styles.lastSlice]}>
       <Button
         label={label}
-        aria-label={`${label}, ${INDICATOR_LABELS[indicator]}`}
+        aria-label={`${label}, ${getIndicatorLabel(indicator)}`}
         variant="plain"
         isCompact
         onPress={() => onChangeExtent(indicator, isShowingAll ? 'recent' : 'all')}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { Indicator } from '../../growth/types';
 import { useMeasurementActions } from './MeasurementActionsContext';
 
@@ -18,12 +19,16 @@ export function useRowActions(
   const { editMeasurement, deleteMeasurement } = useMeasurementActions();
   const editAction: RowAction = {
     name: 'edit',
-    label: 'Edit',
+    label: t`Edit`,
     onPress: () => editMeasurement(measurementId),
   };
   if (indicator === 'bmi') return [editAction];
   return [
     editAction,
-    { name: 'delete', label: 'Delete', onPress: () => deleteMeasurement(measurementId, indicator) },
+    {
+      name: 'delete',
+      label: t`Delete`,
+      onPress: () => deleteMeasurement(measurementId, indicator),
+    },
   ];
 }

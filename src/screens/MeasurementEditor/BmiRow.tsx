@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
@@ -14,7 +15,7 @@ function describeOtherInputs({ bmi, weight, height }: PointsByIndicator, formatt
     .filter((input) => input !== weight && input !== height)
     .map(({ indicator, value }) => formatter.formatValue(indicator, value))
     .join(', ');
-  return values ? `With this day’s latest ${values}` : undefined;
+  return values ? t`With this day’s latest ${values}` : undefined;
 }
 
 export function BmiRow({ points = {} }: { points: PointsByIndicator | undefined }) {
@@ -24,9 +25,9 @@ export function BmiRow({ points = {} }: { points: PointsByIndicator | undefined 
 
   return (
     <View style={styles.row}>
-      <AppText weight="semibold">BMI</AppText>
+      <AppText weight="semibold">{t`BMI`}</AppText>
       <AppText size="caption" color="softInk" align={bmi ? undefined : 'right'} style={styles.hint}>
-        {bmi ? describeOtherInputs(points, formatter) : 'Needs weight and height'}
+        {bmi ? describeOtherInputs(points, formatter) : t`Needs weight and height`}
       </AppText>
       {bmi && (
         <>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
@@ -29,18 +30,18 @@ export function DateChooser({ form, hasSteps, onDateChosen }: DateChooserProps) 
   const isOtherDate = date !== today && date !== yesterday;
   const otherDateText = formatter.formatShortDate(date, today);
   const options: Option<string>[] = [
-    { value: today, label: 'Today' },
-    { value: yesterday, label: 'Yesterday' },
+    { value: today, label: t`Today` },
+    { value: yesterday, label: t`Yesterday` },
     {
       value: OTHER_DATE,
       icon: 'calendar-outline',
-      label: isOtherDate ? otherDateText : 'Earlier',
-      accessibleName: isOtherDate ? `Earlier, ${otherDateText}` : 'Earlier',
+      label: isOtherDate ? otherDateText : t`Earlier`,
+      accessibleName: isOtherDate ? t`Earlier, ${otherDateText}` : t`Earlier`,
     },
   ];
   const steps = [
-    { label: '+1 week', stepDate: addDays(date, DAYS_PER_WEEK) },
-    { label: '+1 month', stepDate: addMonths(date, 1) },
+    { label: t`+1 week`, stepDate: addDays(date, DAYS_PER_WEEK) },
+    { label: t`+1 month`, stepDate: addMonths(date, 1) },
   ];
 
   function chooseDate(newDate: CalendarDate | undefined) {
@@ -51,13 +52,13 @@ export function DateChooser({ form, hasSteps, onDateChosen }: DateChooserProps) 
 
   async function selectOption(value: string) {
     const bounds = { minimum: baby.birthDate, maximum: today };
-    chooseDate(value === OTHER_DATE ? await pickDate('Measured on', date, bounds) : value);
+    chooseDate(value === OTHER_DATE ? await pickDate(t`Measured on`, date, bounds) : value);
   }
 
   return (
     <View style={styles.container}>
       <Segments
-        label="Date"
+        label={t`Date`}
         options={options}
         value={isOtherDate ? OTHER_DATE : date}
         onSelect={selectOption}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -16,9 +17,11 @@ export function MeasureHint({ point, previous }: MeasureHintProps) {
   const today = useToday();
   if (!previous) return null;
 
+  const value = formatter.formatValue(previous.indicator, previous.value);
+  const date = formatter.formatShortDate(previous.date, today);
   const texts = [
     point && describeChangeWithInterval(point, formatter),
-    `Last ${formatter.formatValue(previous.indicator, previous.value)}, ${formatter.formatShortDate(previous.date, today)}`,
+    t`Last ${value}, ${date}`,
     point && describeBirthWeightChange(point, formatter),
   ].filter((text) => text !== undefined);
 

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { getDiscardConfirmation, useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { MeasureFields } from '../../components/measureFields/MeasureFields';
 import { Sheet } from '../../components/Sheet';
@@ -49,7 +50,7 @@ export function MeasurementEditorSheet({
   const { baby, date, preview } = form;
   const isBetweenMeasurements = lastAddedMeasurement !== undefined && !form.isDirty;
   const savedTitle = isBetweenMeasurements
-    ? `Saved ${formatter.formatDate(lastAddedMeasurement.date)}`
+    ? t`Saved ${{ date: formatter.formatDate(lastAddedMeasurement.date) }}`
     : undefined;
   const ageTexts = form.dateError ? [] : listAges(baby, date, 'long');
   useAnnouncement(savedTitle);
@@ -70,7 +71,7 @@ export function MeasurementEditorSheet({
   }
 
   function finishEditing(measurement: Measurement) {
-    AccessibilityInfo.announceForAccessibility('Saved');
+    AccessibilityInfo.announceForAccessibility(t`Saved`);
     closeEditor(measurement);
     offerPrecision(measurement);
   }
@@ -88,7 +89,7 @@ export function MeasurementEditorSheet({
   }
 
   async function requestClose() {
-    if (!form.isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeEditor();
+    if (!form.isDirty || (await requestConfirmation(getDiscardConfirmation()))) closeEditor();
   }
 
   function deleteAndClose({ id }: Measurement) {
@@ -104,7 +105,7 @@ export function MeasurementEditorSheet({
     <>
       <Banner tone="error" message={errorMessage ?? form.emptyError} />
       {baby.id !== initialBaby.id && (
-        <Banner tone="notice" message={`Save to move this entry to ${baby.name}.`} />
+        <Banner tone="notice" message={t`Save to move this entry to ${{ name: baby.name }}.`} />
       )}
       <SaveButtons
         isBetweenMeasurements={isBetweenMeasurements}
@@ -117,13 +118,13 @@ export function MeasurementEditorSheet({
   return (
     <ThemeContext value={baby.theme}>
       <Sheet
-        title={savedTitle ?? (storedMeasurement ? 'Edit measurement' : 'New measurement')}
+        title={savedTitle ?? (storedMeasurement ? t`Edit measurement` : t`New measurement`)}
         subtitle={[baby.name, ...ageTexts].filter(Boolean).join(' · ')}
         headerAction={
           storedMeasurement && (
             <IconButton
               icon="trash-outline"
-              label="Delete entry"
+              label={t`Delete entry`}
               variant="plain"
               onPress={() => deleteAndClose(storedMeasurement)}
             />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Button } from '../../components/Button';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
@@ -12,13 +13,13 @@ export function MoveMeasurementButton({ form }: { form: MeasurementForm }) {
   if (otherBabies.length === 0) return null;
   return (
     <Button
-      label="Move to another baby"
+      label={t`Move to another baby`}
       icon="swap-horizontal"
       variant="secondary"
       isCompact
       onPress={() =>
         openOverlay(
-          <BabyChooserSheet title="Move to" babies={otherBabies} onSelect={form.setBaby} />,
+          <BabyChooserSheet title={t`Move to`} babies={otherBabies} onSelect={form.setBaby} />,
         )
       }
     />

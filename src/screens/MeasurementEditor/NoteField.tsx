@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, StyleSheet, type ScrollView, type TextInput } from 'react-native';
 import { TextField } from '../../components/TextField';
@@ -25,8 +26,8 @@ export function NoteField({ form, scrollRef }: NoteFieldProps) {
   return (
     <TextField
       ref={inputRef}
-      label="Note"
-      placeholder="Add a note"
+      label={t`Note`}
+      placeholder={t`Add a note`}
       multiline
       maxLength={MAX_NOTE_LENGTH}
       value={form.note}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -20,13 +21,13 @@ export function SaveButtons({ isBetweenMeasurements, onSave, onSaveAndAdd }: Sav
   return (
     <View style={isShort ? styles.row : styles.column}>
       <Button
-        label={isBetweenMeasurements ? 'Done' : 'Save'}
+        label={isBetweenMeasurements ? t`Done` : t`Save`}
         onPress={onSave}
         style={styles.save}
       />
       {onSaveAndAdd && (
         <Button
-          label="Save and add another"
+          label={t`Save and add another`}
           variant={isShort ? 'secondary' : 'plain'}
           isCompact={isShort}
           disabled={isBetweenMeasurements}

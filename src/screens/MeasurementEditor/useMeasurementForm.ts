@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useMeasureFields } from '../../components/measureFields/useMeasureFields';
 import { usePlausibilityCheck } from '../../components/measureFields/usePlausibilityCheck';
@@ -88,7 +89,7 @@ export function useMeasurementForm(initialBaby: Baby, storedMeasurement: Measure
     note,
     setNote,
     preview: dateError ? undefined : preview,
-    emptyError: wasSubmitted && isEmpty ? 'Enter a weight, height or head size.' : undefined,
+    emptyError: wasSubmitted && isEmpty ? t`Enter a weight, height or head size.` : undefined,
     isDirty: fields.isDirty || isMoved || note.trim() !== (storedMeasurement?.note ?? ''),
     saveInput,
     clearInput,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { countDecimals } from '../../growth/units';
@@ -25,9 +26,9 @@ export function usePrecisionOffer() {
     )
       return;
     showToast({
-      message: `Saved. Shown as ${formatter.formatValue('weight', weightKg)}`,
+      message: t`Saved. Shown as ${{ weight: formatter.formatValue('weight', weightKg) }}`,
       action: {
-        label: 'Show grams',
+        label: t`Show grams`,
         onPress: () => changeSettings({ preciseWeights: true }),
       },
     });

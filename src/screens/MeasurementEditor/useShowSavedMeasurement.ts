@@ -10,9 +10,8 @@ export function useShowSavedMeasurement() {
   function isLogShown(babyId: string): boolean {
     const route = navigation.getState()?.routes.at(-1);
     if (route?.name !== 'Dashboard' || !route.params || !('babyId' in route.params)) return false;
-    return (
-      route.params.babyId === babyId && (getFocusedRouteNameFromRoute(route) ?? 'Logs') === 'Logs'
-    );
+    const tabName = getFocusedRouteNameFromRoute(route) ?? 'Logs';
+    return route.params.babyId === babyId && tabName === 'Logs';
   }
 
   return ({ id, babyId }: Measurement) => {

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { Component, type PropsWithChildren } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { APP_NAME } from '../../text/labels';
 
 interface ErrorBoundaryProps extends PropsWithChildren {
   onError(error: Error): void;
@@ -22,12 +24,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen title="Inchling">
+      <Screen title={APP_NAME}>
         <EmptyState
-          title="Something went wrong"
-          message="This screen couldn’t be shown. Everything you saved is safe."
+          title={t`Something went wrong`}
+          message={t`This screen couldn’t be shown. Everything you saved is safe.`}
         >
-          <Button label="Back to my babies" onPress={() => this.setState({ hasError: false })} />
+          <Button label={t`Back to my babies`} onPress={() => this.setState({ hasError: false })} />
         </EmptyState>
       </Screen>
     );

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -17,7 +18,6 @@ import { EMPTY_RECORDS, type Records } from '../../records/records';
 import { summarizeRecords } from '../../records/summary';
 import type { BackupStore } from '../../services/backupStore';
 import { Formatter } from '../../text/formatter';
-import { formatMeasurementCount } from '../../text/labels';
 import { describeRecords } from '../../text/recordsText';
 import { RemoteBackupList } from '../Backup/DropboxSection';
 import { useDropbox } from '../Backup/useDropbox';
@@ -30,9 +30,15 @@ function describeRecoverable(
   const lines = [describeRecords(summarizeRecords(records), formatter)];
   if (snapshotTakenAt) {
     const time = formatter.formatInstant(snapshotTakenAt);
-    lines.push(`The snapshot of ${time}, plus every entry that can still be read.`);
+    lines.push(t`The snapshot of ${time}, plus every entry that can still be read.`);
   }
-  if (lostCount > 0) lines.push(`${formatMeasurementCount(lostCount)} can’t be recovered.`);
+  if (lostCount > 0)
+    lines.push(
+      plural(lostCount, {
+        one: '# entry can’t be recovered.',
+        other: '# entries can’t be recovered.',
+      }),
+    );
   return lines.join('\n');
 }
 
@@ -46,7 +52,7 @@ function DropboxBackups({
   const dropbox = useDropbox(backupStore, onRestore);
   if (!dropbox.connection?.isConnected) return null;
   return (
-    <Section label="In your Dropbox" error={dropbox.connection.listError}>
+    <Section label={t`In your Dropbox`} error={dropbox.connection.listError}>
       <RemoteBackupList dropbox={dropbox} />
     </Section>
   );
@@ -73,9 +79,9 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
 
   async function eraseEverything() {
     const isConfirmed = await requestConfirmation({
-      title: 'Erase everything?',
-      message: 'This erases all records and every snapshot from this phone for good.',
-      confirmLabel: 'Erase',
+      title: t`Erase everything?`,
+      message: t`This erases all records and every snapshot from this phone for good.`,
+      confirmLabel: t`Erase`,
       isDestructive: true,
     });
     if (!isConfirmed) return;
@@ -86,7 +92,7 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
   if (!recoverable) {
     return (
       <Card>
-        <ListRow title="Looking for your records…" isBusy />
+        <ListRow title={t`Looking for your records…`} isBusy />
       </Card>
     );
   }
@@ -97,7 +103,7 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
         {recoverableRecords.babies.length > 0 && (
           <ListRow
             icon="shield-checkmark-outline"
-            title="Recover my records"
+            title={t`Recover my records`}
             subtitle={describeRecoverable(recoverable, formatter)}
             isBusy={runningTaskName === 'recover'}
             onPress={() => runTask(() => replaceRecords(recoverableRecords), 'recover')}
@@ -105,8 +111,8 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
         )}
         <ListRow
           icon="folder-open-outline"
-          title="Restore from a file"
-          subtitle="A backup file that you saved"
+          title={t`Restore from a file`}
+          subtitle={t`A backup file that you saved`}
           onPress={restore.requestFileRestore}
         />
       </ListCard>
@@ -114,7 +120,7 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
         <DropboxBackups backupStore={backupStore} onRestore={restore.requestRestore} />
       )}
       <Button
-        label="Start with an empty app"
+        label={t`Start with an empty app`}
         variant="plain"
         isCompact
         onPress={() => runTask(eraseEverything)}

@@ -1,22 +1,22 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { OverlayHost } from '../../components/OverlayHost';
 import { Screen } from '../../components/Screen';
 import type { LoadStatus } from '../../controllers/storage/openRecords';
+import { APP_NAME } from '../../text/labels';
 import { RecoveryOptions } from './RecoveryOptions';
 
-const TEXTS = {
+const getTexts = () => ({
   damaged: {
-    title: 'Your records couldn’t be opened',
-    message:
-      'Inchling hasn’t changed or erased anything. Try again, or choose a way to get them back.',
+    title: t`Your records couldn’t be opened`,
+    message: t`Inchling hasn’t changed or erased anything. Try again, or choose a way to get them back.`,
   },
   newerVersion: {
-    title: 'Please update Inchling',
-    message:
-      'Your records were saved by a newer version. They are untouched, and open again after the update.',
+    title: t`Please update Inchling`,
+    message: t`Your records were saved by a newer version. They are untouched, and open again after the update.`,
   },
-};
+});
 
 interface RecoveryScreenProps {
   status: Exclude<LoadStatus, 'ready'>;
@@ -26,9 +26,9 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ status, onReload }: RecoveryScreenProps) {
   return (
     <OverlayHost>
-      <Screen title="Inchling">
-        <EmptyState {...TEXTS[status]}>
-          <Button label="Try again" onPress={onReload} />
+      <Screen title={APP_NAME}>
+        <EmptyState {...getTexts()[status]}>
+          <Button label={t`Try again`} onPress={onReload} />
         </EmptyState>
         {status === 'damaged' && <RecoveryOptions onRecovered={onReload} />}
       </Screen>

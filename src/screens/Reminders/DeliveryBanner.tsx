@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Banner } from '../../components/Banner';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -13,9 +14,9 @@ export function DeliveryBanner({ hasEnabledReminder }: { hasEnabledReminder: boo
     return (
       <Banner
         tone="error"
-        title="Reminders couldn’t be scheduled"
-        message="They are saved, but may not arrive."
-        action={{ label: 'Retry', onPress: () => reminderSync.syncNotifications() }}
+        title={t`Reminders couldn’t be scheduled`}
+        message={t`They are saved, but may not arrive.`}
+        action={{ label: t`Retry`, onPress: () => reminderSync.syncNotifications() }}
       />
     );
   }
@@ -24,20 +25,20 @@ export function DeliveryBanner({ hasEnabledReminder }: { hasEnabledReminder: boo
   const action =
     status === 'denied'
       ? {
-          label: 'Settings',
-          accessibleName: 'Open system settings',
+          label: t`Settings`,
+          accessibleName: t`Open system settings`,
           onPress: () => reminderScheduler.openSystemSettings(),
         }
       : {
-          label: 'Allow',
+          label: t`Allow`,
           onPress: () => reminderSync.syncNotifications({ shouldRequestPermission: true }),
         };
   return (
     <Banner
       tone="notice"
       icon="notifications-off-outline"
-      title="Notifications are off"
-      message="Reminders can’t reach you."
+      title={t`Notifications are off`}
+      message={t`Reminders can’t reach you.`}
       action={action}
     />
   );

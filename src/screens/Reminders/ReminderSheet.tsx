@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { DISCARD_CONFIRMATION, useConfirm } from '../../components/ConfirmDialog';
+import { getDiscardConfirmation, useConfirm } from '../../components/ConfirmDialog';
 import { CountField } from '../../components/CountField';
 import { IconButton } from '../../components/IconButton';
 import { PickerField } from '../../components/PickerField';
@@ -21,18 +22,18 @@ import { useTryCommit } from '../../hooks/useTryCommit';
 import { REMINDER_INTERVAL_RANGE } from '../../records/limits';
 import { deleteReminder, saveReminder, type ReminderInput } from '../../records/reminderChanges';
 import { ReminderSchema } from '../../records/schemas';
+import { describeDaysRange } from '../../text/validationText';
 
 const CUSTOM_INTERVAL = 'custom';
-const INTERVAL_OPTIONS = [
-  { value: '7', label: 'Weekly' },
-  { value: '30', label: 'Monthly (30 days)' },
-  { value: CUSTOM_INTERVAL, label: 'Custom' },
+const listIntervalOptions = () => [
+  { value: '7', label: t`Weekly` },
+  { value: '30', label: t`Monthly (30 days)` },
+  { value: CUSTOM_INTERVAL, label: t`Custom` },
 ];
-const INTERVAL_ERROR = `Enter whole days from ${REMINDER_INTERVAL_RANGE.min} to ${REMINDER_INTERVAL_RANGE.max}.`;
 
 function createDraft({ intervalDays, time, startDate }: ReminderInput) {
   const daysText = String(intervalDays);
-  const isPreset = INTERVAL_OPTIONS.some(({ value }) => value === daysText);
+  const isPreset = listIntervalOptions().some(({ value }) => value === daysText);
   return { interval: isPreset ? daysText : CUSTOM_INTERVAL, daysText, time, startDate };
 }
 
@@ -63,7 +64,7 @@ export function ReminderSheet({ reminder }: { reminder: ReminderInput }) {
     await store.commitChange((records, context) => saveReminder(records, input, context));
     haptics.playFeedback('success');
     closeOverlay();
-    showToast({ message: 'Reminder saved' });
+    showToast({ message: t`Reminder saved` });
     await reminderSync.syncNotifications({ shouldRequestPermission: true });
   }
 
@@ -72,22 +73,22 @@ export function ReminderSheet({ reminder }: { reminder: ReminderInput }) {
     closeOverlay();
     const undoDelete = () =>
       tryCommit((records, context) => saveReminder(records, reminder, context));
-    showToast({ message: 'Reminder deleted', action: { label: 'Undo', onPress: undoDelete } });
+    showToast({ message: t`Reminder deleted`, action: { label: t`Undo`, onPress: undoDelete } });
   }
 
   async function requestClose() {
     const isDirty = JSON.stringify(draft) !== JSON.stringify(createDraft(reminder));
-    if (!isDirty || (await requestConfirmation(DISCARD_CONFIRMATION))) closeOverlay();
+    if (!isDirty || (await requestConfirmation(getDiscardConfirmation()))) closeOverlay();
   }
 
   return (
     <Sheet
-      title={id === undefined ? 'New reminder' : 'Edit reminder'}
+      title={id === undefined ? t`New reminder` : t`Edit reminder`}
       headerAction={
         id !== undefined && (
           <IconButton
             icon="trash-outline"
-            label="Delete reminder"
+            label={t`Delete reminder`}
             variant="plain"
             onPress={() => runTask(() => deleteAndClose(id))}
           />
@@ -97,41 +98,44 @@ export function ReminderSheet({ reminder }: { reminder: ReminderInput }) {
       footer={
         <>
           <Banner tone="error" message={errorMessage} />
-          <Button label="Save" onPress={() => runTask(saveAndClose)} />
+          <Button label={t`Save`} onPress={() => runTask(saveAndClose)} />
         </>
       }
     >
-      <Section label="How often" error={result.success ? undefined : INTERVAL_ERROR}>
+      <Section
+        label={t`How often`}
+        error={result.success ? undefined : describeDaysRange(REMINDER_INTERVAL_RANGE)}
+      >
         <Select
-          label="Repeat"
-          options={INTERVAL_OPTIONS}
+          label={t`Repeat`}
+          options={listIntervalOptions()}
           value={draft.interval}
           onSelect={(interval) => updateDraft({ interval })}
         />
         {draft.interval === CUSTOM_INTERVAL && (
           <CountField
-            label="Days between reminders"
-            unit="days apart"
+            label={t`Days between reminders`}
+            unit={t`days apart`}
             value={draft.daysText}
             onChangeText={(daysText) => updateDraft({ daysText })}
           />
         )}
       </Section>
-      <Section label="Time">
+      <Section label={t`Time`}>
         <PickerField
-          label="Time"
+          label={t`Time`}
           icon="time-outline"
           valueText={formatter.formatTime(time)}
-          onPress={async () => updateDraft({ time: (await pickTime('Time', time)) ?? time })}
+          onPress={async () => updateDraft({ time: (await pickTime(t`Time`, time)) ?? time })}
         />
       </Section>
-      <Section label="Start date">
+      <Section label={t`Start date`}>
         <PickerField
-          label="Start date"
+          label={t`Start date`}
           icon="calendar-outline"
           valueText={formatter.formatDate(startDate, 'long')}
           onPress={async () =>
-            updateDraft({ startDate: (await pickDate('Start date', startDate)) ?? startDate })
+            updateDraft({ startDate: (await pickDate(t`Start date`, startDate)) ?? startDate })
           }
         />
       </Section>

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { AddCard } from '../../components/AddCard';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,15 +19,18 @@ import { getRelativeDayName } from '../../text/formatter';
 import { DeliveryBanner } from './DeliveryBanner';
 import { ReminderSheet } from './ReminderSheet';
 
-const INTERVAL_NAMES: Partial<Record<number, string>> = { 1: 'day', 7: 'week' };
-
 function ReminderCard({ reminder }: { reminder: Reminder }) {
   const formatter = useFormatter();
   const today = useToday();
   const openOverlay = useOpenOverlay();
   const tryCommit = useTryCommit();
-  const interval = INTERVAL_NAMES[reminder.intervalDays] ?? `${reminder.intervalDays} days`;
-  const title = `Every ${interval}, ${formatter.formatTime(reminder.time)}`;
+  const { intervalDays } = reminder;
+  const time = formatter.formatTime(reminder.time);
+  const title = plural(intervalDays, {
+    1: `Every day, ${time}`,
+    7: `Every week, ${time}`,
+    other: `Every # days, ${time}`,
+  });
   const nextDate = getNextReminderDate(reminder, useNow());
   const nextDateText =
     getRelativeDayName(nextDate, today) ??
@@ -38,7 +42,7 @@ function ReminderCard({ reminder }: { reminder: Reminder }) {
       <ListRow
         icon="alarm-outline"
         title={title}
-        subtitle={reminder.enabled ? `Next: ${nextDateText}` : 'Paused'}
+        subtitle={reminder.enabled ? t`Next: ${nextDateText}` : t`Paused`}
         trailing={<Toggle label={title} isOn={reminder.enabled} onChange={setEnabled} />}
         onPress={() => openOverlay(<ReminderSheet reminder={reminder} />)}
       />
@@ -72,13 +76,13 @@ export function RemindersScreen() {
         <ReminderCard key={reminder.id} reminder={reminder} />
       ))}
       {reminders.length > 0 ? (
-        <AddCard label="Add a reminder" onPress={addReminder} />
+        <AddCard label={t`Add a reminder`} onPress={addReminder} />
       ) : (
         <EmptyState
-          title="No reminders yet"
-          message={`Get a nudge to measure ${baby.name} every week, every month or as often as you like.`}
+          title={t`No reminders yet`}
+          message={t`Get a nudge to measure ${{ name: baby.name }} every week, every month or as often as you like.`}
         >
-          <Button label="Add a reminder" icon="add" onPress={addReminder} />
+          <Button label={t`Add a reminder`} icon="add" onPress={addReminder} />
         </EmptyState>
       )}
     </TabScrollView>

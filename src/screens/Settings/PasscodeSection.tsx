@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -10,17 +11,17 @@ export function PasscodeSection() {
   const { hasPasscode } = useObservable(useControllers().lock.state);
   const openOverlay = useOpenOverlay();
   return (
-    <Section label="Passcode" hint="Asked on launch and after a minute away.">
+    <Section label={t`Passcode`} hint={t`Asked on launch and after a minute away.`}>
       {hasPasscode ? (
         <ListCard>
           <ListRow
             icon="keypad-outline"
-            title="Change passcode"
+            title={t`Change passcode`}
             onPress={() => openOverlay(<PasscodeSheet action="change" />)}
           />
           <ListRow
             icon="lock-open-outline"
-            title="Remove passcode"
+            title={t`Remove passcode`}
             onPress={() => openOverlay(<PasscodeSheet action="remove" />)}
           />
         </ListCard>
@@ -28,7 +29,7 @@ export function PasscodeSection() {
         <ListCard>
           <ListRow
             icon="lock-closed-outline"
-            title="Set passcode"
+            title={t`Set passcode`}
             onPress={() => openOverlay(<PasscodeSheet action="set" />)}
           />
         </ListCard>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { IconButton } from '../../components/IconButton';
@@ -7,7 +8,7 @@ export const SettingsButton = memo(function SettingsButton() {
   return (
     <IconButton
       icon="settings-outline"
-      label="Settings"
+      label={t`Settings`}
       variant="header"
       onPress={() => navigation.navigate('Settings')}
     />

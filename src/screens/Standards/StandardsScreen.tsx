@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { INDICATOR_OPTIONS, SEX_OPTIONS, STANDARD_OPTIONS } from '../../components/options';
+import { listIndicatorOptions, listSexOptions, STANDARD_OPTIONS } from '../../components/options';
 import { Select } from '../../components/Select';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
@@ -46,14 +46,14 @@ export const StandardsScreen = memo(function StandardsScreen() {
         />
         <Select
           label="Sex"
-          options={SEX_OPTIONS}
+          options={listSexOptions()}
           value={sex}
           onSelect={(value) => updateChoices({ sex: value })}
           style={styles.picker}
         />
         <Select
           label="Measure"
-          options={INDICATOR_OPTIONS}
+          options={listIndicatorOptions()}
           value={indicator}
           onSelect={(value) => updateChoices({ indicator: value })}
           style={styles.picker}

@@ -6,7 +6,7 @@ import type { FileExchange, OutgoingFile } from '../files';
 
 const OUTGOING_DIRECTORY = 'Outgoing';
 /** The last two are where expo-document-picker and expo-print put their copies. */
-const TEMPORARY_DIRECTORIES = [OUTGOING_DIRECTORY, 'DocumentPicker', 'Print'];
+const TEMPORARY_DIRECTORIES = [OUTGOING_DIRECTORY, 'DocumentPicker', 'Print'] as const;
 /** In points. iOS takes page margins from this option, and Android from the page's CSS. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 

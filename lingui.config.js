@@ -1,0 +1,8 @@
+const { formatter } = require('@lingui/format-po');
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [{ path: '<rootDir>/src/text/catalogs/{locale}', include: ['<rootDir>/src'] }],
+  format: formatter({ lineNumbers: false }),
+};
