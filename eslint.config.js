@@ -131,7 +131,7 @@ module.exports = defineConfig([
             'tabName',
             'phase',
             'Authorization',
-            { regex: { pattern: 'DIRECTOR(Y|IES)$' } },
+            { regex: { pattern: '_DIRECTORY$' } },
           ],
           ignoreFunctions: ['Error', 'RangeError', 'Directory', '*.navigate', 'StackActions.popTo'],
         },

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
 import { toCalendarDate } from '../src/growth/calendarDate';
 import { copyToClipboard } from '../src/services/device/clipboard';
 import { deviceCrypto } from '../src/services/device/crypto';
@@ -52,6 +53,7 @@ export async function createDevServices(isSample: boolean): Promise<Services> {
     haptics: { playFeedback: () => undefined },
     ...deviceCrypto,
     copyToClipboard,
+    getLocales,
     // The real capture works in a browser, through a large library that only the browser needs.
     captureView: async (viewRef) =>
       (await import('../src/services/device/viewCapture')).captureView(viewRef),

@@ -1,3 +1,4 @@
+import { EMPTY_RECORDS } from '../src/records/records';
 import { createBaby, createRecords } from '../test/support/builders';
 import {
   deleteCurrentBaby,
@@ -24,7 +25,7 @@ const records = createRecords([
 ]);
 
 test('a first baby with birth values survives a reload', async ({ page }) => {
-  await openApp(page);
+  await openApp(page, EMPTY_RECORDS);
   await getButton(page, 'Add a baby').click();
   await fillFields(page, { Name: 'Nora', Weight: '3,4', Height: '50' });
   await getRadio(page, 'Girl').click();

@@ -3,6 +3,8 @@ import type { GrowthBaby } from './types';
 
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_MONTH = 30.4375;
+export const DAYS_PER_YEAR = 12 * DAYS_PER_MONTH;
+export const NEWBORN_PERIOD_DAYS = 28;
 export const TERM_GESTATION_DAYS = 40 * DAYS_PER_WEEK;
 
 const PRETERM_LIMIT_WEEKS = 37;
@@ -17,6 +19,10 @@ export interface ScoringAge {
 
 export function isPreterm(gestationWeeks: number): boolean {
   return gestationWeeks < PRETERM_LIMIT_WEEKS;
+}
+
+export function isBornPreterm({ gestationWeeks }: GrowthBaby): boolean {
+  return gestationWeeks !== undefined && isPreterm(gestationWeeks);
 }
 
 /** Returns the days from birth to the due date, or 0 if `baby` does not use corrected age. */

@@ -1,4 +1,4 @@
-import { isPreterm } from './age';
+import { isBornPreterm } from './age';
 import { SAME_CURVE_Z_LIMIT, type CoveredScore, type PointComparison } from './comparison';
 import {
   findLargestChanges,
@@ -38,8 +38,7 @@ export interface Assessment {
 
 function getWeightFallThreshold({ baby, birthWeightMeasurement }: SeriesPoint['context']): number {
   const value = birthWeightMeasurement?.weightKg;
-  const isBornPreterm = baby.gestationWeeks !== undefined && isPreterm(baby.gestationWeeks);
-  if (value === undefined || isBornPreterm) return CENTILE_SPACES.two;
+  if (value === undefined || isBornPreterm(baby)) return CENTILE_SPACES.two;
 
   const score = scoreValue({
     standardChoice: 'auto',

@@ -1,3 +1,4 @@
+import { NEWBORN_PERIOD_DAYS } from './age';
 import { addDays, addMonths } from './calendarDate';
 import { comparePoints, type PointComparison } from './comparison';
 import type { SeriesPoint } from './series';
@@ -5,8 +6,6 @@ import { MIN_INTERVAL_DAYS } from './trend';
 import type { Standard } from './types';
 
 const WINDOW_MONTHS = 24;
-/** A newborn's loss and regain of weight is no change of curve. */
-const MIN_BASELINE_AGE_DAYS = 28;
 
 export type Direction = 'fall' | 'rise';
 
@@ -32,7 +31,7 @@ export function listBaselines(dailyPoints: readonly SeriesPoint[]): SeriesPoint[
   const lastDate = addDays(latestDate, -MIN_INTERVAL_DAYS);
   return dailyPoints
     .filter(({ date }) => date >= firstDate && date <= lastDate)
-    .filter(({ age }) => age.days >= MIN_BASELINE_AGE_DAYS);
+    .filter(({ age }) => age.days >= NEWBORN_PERIOD_DAYS);
 }
 
 /** Returns the largest fall and the largest rise in z to the last of `dailyPoints`. */

@@ -5,6 +5,7 @@ import { getOtherUnitSystem, type UnitSystem } from './types';
 import { convertFromSi, convertToSi, trimFloatError } from './units';
 
 const LARGE_CHANGE_RATIO = 0.2;
+const MAX_SHRINKAGE_CM = 2;
 const EXTREME_Z = 5;
 const UNUSUAL_FIRST_Z = 2.5;
 const TYPICAL_Z = 2;
@@ -12,6 +13,8 @@ const TYPICAL_Z = 2;
 /** A reason to confirm a value before saving it. */
 export type PlausibilityWarning =
   | { kind: 'largeChange'; previous: SeriesPoint; isOnSameCurve: boolean }
+  | { kind: 'shrinkage'; previous: SeriesPoint }
+  | { kind: 'aboveNext'; next: SeriesPoint }
   | { kind: 'wrongUnit'; likelyUnits: UnitSystem; likelyValue: number }
   | { kind: 'extreme'; direction: 'above' | 'below' };
 
@@ -29,6 +32,21 @@ function checkChange(point: SeriesPoint, previous: SeriesPoint): PlausibilityWar
   const comparison = comparePoints(previous, point, point.score.standard);
   const isOnSameCurve = !!comparison && Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT;
   return { kind: 'largeChange', previous, isOnSameCurve };
+}
+
+function checkShrinkage(
+  point: SeriesPoint,
+  previous: SeriesPoint,
+): PlausibilityWarning | undefined {
+  const hasShrunk =
+    point.indicator !== 'weight' && trimFloatError(previous.value - point.value) > MAX_SHRINKAGE_CM;
+  return hasShrunk ? { kind: 'shrinkage', previous } : undefined;
+}
+
+function checkNext({ value, next }: SeriesPoint): PlausibilityWarning | undefined {
+  const isAboveNext =
+    next && trimFloatError((value - next.value) / next.value) > LARGE_CHANGE_RATIO;
+  return isAboveNext ? { kind: 'aboveNext', next } : undefined;
 }
 
 function checkUnit(point: SeriesPoint, typedUnits: UnitSystem): PlausibilityWarning | undefined {
@@ -54,7 +72,9 @@ export function checkPlausibility(
   typedUnits: UnitSystem,
 ): PlausibilityWarning | undefined {
   const warning = point.previous
-    ? checkChange(point, point.previous)
+    ? (checkChange(point, point.previous) ?? checkShrinkage(point, point.previous))
     : checkUnit(point, typedUnits);
-  return warning ?? checkExtreme(point);
+  // A reassurance about the previous value must not hide a conflict with the next one.
+  if (warning?.kind === 'largeChange' && warning.isOnSameCurve) return checkNext(point) ?? warning;
+  return warning ?? checkNext(point) ?? checkExtreme(point);
 }

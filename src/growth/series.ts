@@ -8,6 +8,7 @@ import {
   type GrowthBaby,
   type GrowthMeasurement,
   type Indicator,
+  type Measure,
   type StandardChoice,
 } from './types';
 
@@ -24,6 +25,8 @@ interface SeriesContext {
  * scores nothing and a screen pays only for the points it shows.
  */
 export class SeriesPoint {
+  /** The nearest later value of the same measure. */
+  next: SeriesPoint | undefined;
   constructor(
     readonly context: SeriesContext,
     readonly indicator: Indicator,
@@ -115,6 +118,7 @@ export function buildSeries(
         value,
         points[measure].at(-1),
       );
+      if (point.previous) point.previous.next = point;
       row[measure] = point;
       points[measure].push(point);
     }
@@ -125,6 +129,11 @@ export function buildSeries(
     }
   });
   return series;
+}
+
+/** The measure that screens open on: weight, unless the log has only other measures. */
+export function getPrimaryMeasure({ points }: GrowthSeries): Measure {
+  return MEASURES.find((measure) => points[measure].length > 0) ?? 'weight';
 }
 
 /** Keeps one point a date: that of the latest-created measurement. */

@@ -14,7 +14,7 @@ import { RootNavigator } from './RootNavigator';
 
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
 export function AppRoot() {
-  const { hideSplashScreen, setAppSwitcherPrivacy } = useServices();
+  const { getLocales, hideSplashScreen, setAppSwitcherPrivacy } = useServices();
   const controllers = useControllers();
   const { lock, isForeground, errorLog } = controllers;
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
@@ -24,8 +24,8 @@ export function AppRoot() {
   const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
 
   const loadRecords = useCallback(() => {
-    void openRecords(controllers).then(setLoadStatus);
-  }, [controllers]);
+    void openRecords(controllers, getLocales()[0]?.regionCode).then(setLoadStatus);
+  }, [controllers, getLocales]);
 
   useEffect(() => {
     void lock.loadPasscode();

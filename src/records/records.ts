@@ -53,6 +53,11 @@ export const EMPTY_RECORDS: Records = {
   lastImport: [],
 };
 
+/** A new installation starts in US units in the United States, and in SI elsewhere. */
+export function createInitialRecords(regionCode: string | null | undefined): Records {
+  return updateSettings(EMPTY_RECORDS, { units: regionCode === 'US' ? 'US' : 'SI' });
+}
+
 const NO_MEASUREMENTS: readonly Measurement[] = [];
 
 export function findBaby(records: Records, babyId: string | undefined): Baby | undefined {

@@ -22,6 +22,8 @@ export interface Services {
   backupStore: BackupStore | undefined;
   dateTimePicker: DateTimePicker;
   haptics: Haptics;
+  /** The phone's preferred languages, each with its region, most preferred first. */
+  getLocales(): readonly { languageCode: string | null; regionCode: string | null }[];
   /** Returns a random UUID. */
   createId(): string;
   /** Returns the digest in hex. */

@@ -1,5 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
-import { DAYS_PER_WEEK, getScoringAge, TERM_GESTATION_DAYS } from '../growth/age';
+import {
+  DAYS_PER_WEEK,
+  getScoringAge,
+  NEWBORN_PERIOD_DAYS,
+  TERM_GESTATION_DAYS,
+} from '../growth/age';
 import {
   addDays,
   addMonths,
@@ -36,7 +41,7 @@ export function formatAge(
 ): string {
   // Travelling west on the day of birth can put today before `birthDate`.
   const days = Math.max(0, countDaysBetween(birthDate, date));
-  if (days < 14) return formatDayCount(days);
+  if (days <= NEWBORN_PERIOD_DAYS) return formatDayCount(days);
 
   const months = countWholeMonths(birthDate, date);
   if (months < 3) return formatWeekCount(Math.floor(days / DAYS_PER_WEEK));
@@ -75,7 +80,7 @@ export function formatGestation(totalDays: number): string {
 }
 
 /**
- * Labels the corrected age on `date` ("4 weeks corrected"), or the gestational age before the due
+ * Labels the corrected age on `date` ("6 weeks corrected"), or the gestational age before the due
  * date ("34+0 weeks"). Returns undefined where the actual age is used.
  */
 export function formatCorrectedAge(baby: GrowthBaby, date: CalendarDate, style?: AgeStyle) {

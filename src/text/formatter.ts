@@ -14,6 +14,7 @@ import {
   convertToOunces,
   countDecimals,
   GRAMS_PER_KILOGRAM,
+  OUNCES_PER_POUND,
   roundToDecimals,
   splitPoundsAndOunces,
   UNIT_SYMBOLS,
@@ -118,16 +119,22 @@ export class Formatter {
     }).join(' · ');
   }
 
-  /** Formats a signed difference; weight is in grams or ounces: "+190 g", "+1.7 oz", "+3.7 cm". */
-  formatChange(indicator: Indicator, siChange: number): string {
+  /** An unsigned difference. A weight is in g or oz, and from 1 kg or 1 lb in those. */
+  formatDifference(indicator: Indicator, siAmount: number): string {
+    if (indicator !== 'weight') return this.formatValue(indicator, siAmount);
+    const grams = roundToDecimals(siAmount * GRAMS_PER_KILOGRAM, 0);
+    const ounces = roundToDecimals(convertToOunces(siAmount), 1);
     const { units } = this.options;
-    if (indicator !== 'weight') {
-      const number = this.formatSignedNumber(convertFromSi(indicator, siChange, units), 1);
-      return `${number} ${UNIT_SYMBOLS[units][indicator]}`.trimEnd();
-    }
-    return units === 'SI'
-      ? `${this.formatSignedNumber(siChange * GRAMS_PER_KILOGRAM, 0)} g`
-      : `${this.formatSignedNumber(convertToOunces(siChange), 1)} oz`;
+    if (units === 'SI' && grams < GRAMS_PER_KILOGRAM) return `${this.formatNumber(grams)} g`;
+    if (units === 'US' && ounces < OUNCES_PER_POUND) return `${this.formatNumber(ounces, 1)} oz`;
+    return this.formatValue(indicator, siAmount);
+  }
+
+  /** A signed difference: "+190 g", "-1.7 oz", "+3.7 cm". One that rounds to zero has no sign. */
+  formatChange(indicator: Indicator, siChange: number): string {
+    const difference = this.formatDifference(indicator, Math.abs(siChange));
+    if (difference === this.formatDifference(indicator, 0)) return difference;
+    return (siChange > 0 ? '+' : '-') + difference;
   }
 
   /** "63.1", "<0.1" or ">99.9". */

@@ -1,4 +1,4 @@
-import { DAYS_PER_MONTH, TERM_GESTATION_DAYS } from '../growth/age';
+import { DAYS_PER_MONTH, NEWBORN_PERIOD_DAYS, TERM_GESTATION_DAYS } from '../growth/age';
 import { addDays } from '../growth/calendarDate';
 import type { SeriesPoint } from '../growth/series';
 import type { Indicator } from '../growth/types';
@@ -62,7 +62,10 @@ export function explainPoint(point: SeriesPoint, formatter: Formatter): Explanat
     { label: 'Measured', text: formatter.formatDate(date) },
     {
       label: 'Age used',
-      text: age.days < 14 ? ageText : `${ageText}\n${formatter.formatNumber(age.days)} days`,
+      text:
+        age.days <= NEWBORN_PERIOD_DAYS
+          ? ageText
+          : `${ageText}\n${formatter.formatNumber(age.days)} days`,
     },
     { label: 'Standard', text: STANDARD_TITLES[score.standard] },
   ];

@@ -38,6 +38,21 @@ export function describeWarning(
       });
       return warning.isOnSameCurve ? `${change} ${reassurance}` : change;
     }
+    case 'shrinkage': {
+      const amount = formatter.formatDifference(indicator, warning.previous.value - point.value);
+      return select(indicator, {
+        height: `This height is ${amount} less than the one before.`,
+        other: `This head size is ${amount} less than the one before.`,
+      });
+    }
+    case 'aboveNext': {
+      const percentage = formatter.formatNumber((point.value / warning.next.value - 1) * 100);
+      return select(indicator, {
+        weight: `This weight is ${percentage}% more than a later one.`,
+        height: `This height is ${percentage}% more than a later one.`,
+        other: `This head size is ${percentage}% more than a later one.`,
+      });
+    }
     case 'wrongUnit': {
       const value = formatter.formatValue(indicator, point.value);
       const likelyValue = formatter

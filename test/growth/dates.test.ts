@@ -62,7 +62,7 @@ test.each([
 
 test.each([
   [21, '34+0 weeks'],
-  [91, '4 weeks corrected'],
+  [91, '28 days corrected'],
   [730, '21 months corrected'],
   [731, undefined],
 ])('born at 31 weeks, day %i is labelled %s', (day, expected) => {

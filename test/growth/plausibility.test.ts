@@ -49,3 +49,22 @@ test('a first value of kilograms typed as pounds is questioned', () => {
 test('a large first value that the other unit does not explain passes', () => {
   expect(checkLastWeight([{ weightKg: 4.8 }])).toBeUndefined();
 });
+
+test('10.5 kg a week before 7.0 kg is questioned', () => {
+  const { points } = createSeries([
+    { day: 240, weightKg: 10.5 },
+    { day: 247, weightKg: 7 },
+  ]);
+  expect(checkPlausibility(points.weight[0], 'SI').kind).toBe('aboveNext');
+});
+
+test.each([
+  [68, undefined],
+  [67.9, 'shrinkage'],
+])('a height of %d cm after 70 cm gives the warning %s', (heightCm, expected) => {
+  const { points } = createSeries([
+    { day: 240, heightCm: 70 },
+    { day: 270, heightCm },
+  ]);
+  expect(checkPlausibility(points.height[1], 'SI')?.kind).toBe(expected);
+});

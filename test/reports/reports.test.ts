@@ -19,7 +19,7 @@ describe.each([
   ['the plain mail', createPlainBody],
   ['the report', createReportPage],
 ])('%s', (_name, createText) => {
-  test.each(['P50.0 WHO', '4 weeks corrected', 'at 31+0 weeks', 'Not medical advice'])(
+  test.each(['P50.0 WHO', '28 days corrected', 'at 31+0 weeks', 'Not medical advice'])(
     'says "%s"',
     (expected) => {
       expect(createText(PRETERM_INPUT)).toContain(expected);

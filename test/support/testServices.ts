@@ -42,6 +42,7 @@ export function createTestServices(values = new Map<string, string>()) {
     backupStore: undefined,
     dateTimePicker: { presentation: 'dialog', openDialog: createAsyncMock() },
     haptics: { playFeedback: jest.fn() },
+    getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
     createId: () => randomUUID(),
     computeSha256: async (text) => createHash('sha256').update(text).digest('hex'),
     captureView: async () => '',

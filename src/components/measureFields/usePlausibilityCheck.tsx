@@ -19,7 +19,9 @@ interface QuestionedValue {
 }
 
 function WarningDetails({ point, warning, formatter }: QuestionedValue) {
-  const comparedPoints = point.previous ? [point.previous, point] : [point];
+  const comparedPoints = (
+    warning.kind === 'aboveNext' ? [point, warning.next] : [point.previous, point]
+  ).filter((compared) => compared !== undefined);
   const facts = comparedPoints.map(({ date, indicator, value }) => ({
     label: formatter.formatDate(date),
     text: formatter.formatValue(indicator, value),

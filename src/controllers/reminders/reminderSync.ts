@@ -21,7 +21,7 @@ export class ReminderSync {
   readonly status = new ObservableValue<SyncStatus>('pending');
   private readonly queue = new TaskQueue();
 
-  /** Undefined until the store has loaded, so that Recovery cancels no notification. */
+  /** Undefined until the store has stored records, so that Recovery cancels no notification. */
   private records: Records | undefined;
 
   constructor(
@@ -31,6 +31,7 @@ export class ReminderSync {
     private readonly logError: LogError,
   ) {
     store.subscribe(() => {
+      if (store.getRevision() === undefined) return;
       const previous = this.records;
       this.records = store.getRecords();
       if (this.records.reminders !== previous?.reminders || this.records.babies !== previous.babies)

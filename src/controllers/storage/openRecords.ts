@@ -1,15 +1,15 @@
+import { createInitialRecords } from '../../records/records';
 import type { Controllers } from '../controllers';
 
 export type LoadStatus = 'ready' | 'damaged' | 'newerVersion';
 
 /** Loads the records. Never rejects. */
-export async function openRecords({
-  store,
-  snapshots,
-  errorLog,
-}: Controllers): Promise<LoadStatus> {
+export async function openRecords(
+  { store, snapshots, errorLog }: Controllers,
+  regionCode?: string | null,
+): Promise<LoadStatus> {
   try {
-    const state = await store.loadRecords();
+    const state = await store.loadRecords(createInitialRecords(regionCode));
     if (state.status === 'damaged') throw state.cause;
     if (state.status === 'newerVersion') return state.status;
     // AsyncStorage can reset itself, and then reads exactly like a new installation.

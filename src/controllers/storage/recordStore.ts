@@ -60,10 +60,14 @@ export class RecordStore {
     return (this.phoneId ??= this.createId());
   }
 
-  loadRecords(): Promise<StoredState> {
+  /** `initialRecords` apply if nothing has been stored yet. */
+  loadRecords(initialRecords = EMPTY_RECORDS): Promise<StoredState> {
     return this.queue.enqueue(async () => {
       const state = await readStoredRecords(this.storage);
-      if (state.status === 'empty') this.layout = EMPTY_LAYOUT;
+      if (state.status === 'empty') {
+        this.layout = EMPTY_LAYOUT;
+        this.records.setValue(initialRecords);
+      }
       if (state.status !== 'loaded') return state;
 
       this.layout = state.layout;

@@ -13,9 +13,8 @@ import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 import {
   describeBirthWeightChange,
-  describeChange,
+  describeGain,
   describeTotalChange,
-  describeWeeklyGain,
 } from '../../text/changeText';
 import { formatMeasurementCount, getIndicatorLabel } from '../../text/labels';
 import type { LogSection, SectionExtent } from './logItems';
@@ -73,7 +72,6 @@ interface SectionValueProps {
 
 function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps) {
   const formatter = useFormatter();
-  const describePointChange = point.indicator === 'weight' ? describeWeeklyGain : describeChange;
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
     <View testID="log-row" style={[styles.slice, isLast && styles.lastSlice]}>
@@ -83,7 +81,7 @@ function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps
         isHighlighted={isHighlighted}
       >
         <View style={styles.value}>
-          <ValueLine point={point} changeText={describePointChange(point, formatter)}>
+          <ValueLine point={point} changeText={describeGain(point, formatter)}>
             <MeasurementTitle measurement={point.measurement} indicator={point.indicator} />
           </ValueLine>
           {birthWeightText !== undefined && (

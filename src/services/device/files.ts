@@ -5,8 +5,10 @@ import { shareAsync } from 'expo-sharing';
 import type { FileExchange, OutgoingFile } from '../files';
 
 const OUTGOING_DIRECTORY = 'Outgoing';
-/** The last two are where expo-document-picker and expo-print put their copies. */
-const TEMPORARY_DIRECTORIES = [OUTGOING_DIRECTORY, 'DocumentPicker', 'Print'] as const;
+/** Where expo-document-picker and expo-print put their copies. */
+const PICKER_DIRECTORY = 'DocumentPicker';
+const PRINT_DIRECTORY = 'Print';
+const TEMPORARY_DIRECTORIES = [OUTGOING_DIRECTORY, PICKER_DIRECTORY, PRINT_DIRECTORY];
 /** In points. iOS takes page margins from this option, and Android from the page's CSS. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '../services';
 import { setAppSwitcherPrivacy } from './appSwitcher';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     dateTimePicker: deviceDateTimePicker,
     haptics: deviceHaptics,
     ...deviceCrypto,
+    getLocales,
     captureView,
     copyToClipboard,
     setAppSwitcherPrivacy,
