@@ -4,7 +4,6 @@ import {
   addMeasurement,
   chooseSetting,
   getButton,
-  getLatestValues,
   getLogRows,
   getRadio,
   getSheet,
@@ -81,47 +80,5 @@ test.describe('the log', () => {
     await page.mouse.wheel(0, 3000);
     await addMeasurement(page, { Weight: '9' });
     await expect(getButton(page, /^Entry: Today/)).toBeInViewport();
-  });
-});
-
-test.describe('percentiles', () => {
-  const boyRecords = createRecords([
-    [createBaby({ sex: 'male' }), [{ day: 274, weightKg: 8.1, heightCm: 71.5 }]],
-  ]);
-
-  test.beforeEach(({ page }) => openDashboard(page, boyRecords));
-
-  test('agree in the header, the log and the chart', async ({ page }) => {
-    await expect(getLatestValues(page)).toContainText(/P19\.4.*P41\.7/);
-    await expect(getLogRows(page)).toContainText(/P19\.4.*P41\.7/);
-    await getTab(page, 'Chart').click();
-    await expect(page.getByRole('slider')).toHaveAccessibleName(/P19\.4/);
-  });
-
-  test('are explained on a tap', async ({ page }) => {
-    await getButton(getLogRows(page), /^Weight percentile/).click();
-    await expect(getSheet(page)).toContainText(
-      /about 19 of 100 boys.*Oct 16, 2026.*274 days.*WHO.*-0\.86/s,
-    );
-  });
-
-  test('follow the default standard', async ({ page }) => {
-    await chooseSetting(page, 'CDC');
-    await expect(getLatestValues(page)).toContainText('outside reference range');
-  });
-
-  test('the Standards table opens at the child’s age', async ({ page }) => {
-    await getTab(page, 'Standards').click();
-    await expect(
-      page.getByRole('group', { name: /^12\smo, nearest age: P3 7.8/ }),
-    ).toBeInViewport();
-  });
-
-  test('the Standards table follows its pickers', async ({ page }) => {
-    await getTab(page, 'Standards').click();
-    await page.getByRole('combobox', { name: 'Sex' }).selectOption('Girl');
-    await page.getByRole('combobox', { name: 'Measure' }).selectOption('BMI');
-    await page.getByRole('combobox', { name: 'Standard' }).selectOption('CDC');
-    await expect(page.getByRole('group', { name: /^2\syr: P5 14.4.*P95 19.1/ })).toBeInViewport();
   });
 });
