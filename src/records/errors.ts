@@ -9,7 +9,15 @@ export type IntegrityErrorCode =
   | 'dateBeforeBirth';
 
 export type FileErrorCode =
-  'fileTooLarge' | 'notBackup' | 'newerBackup' | 'invalidBackup' | 'unreadableSnapshot';
+  | 'fileTooLarge'
+  | 'notBackup'
+  | 'newerBackup'
+  | 'invalidBackup'
+  | 'unreadableSnapshot'
+  | 'backupTooLarge'
+  | 'partialBackup';
+
+export type MergeErrorCode = 'conflictingLink' | 'mergedDateBeforeBirth' | 'changedSinceMerge';
 
 export type CsvErrorCode =
   'notUtf8Csv' | 'notCsv' | 'unclosedQuote' | 'secondTable' | 'tooManyColumns';
@@ -23,14 +31,18 @@ export type DropboxErrorCode =
   | 'dropboxFull'
   | 'dropboxBusy'
   | 'backupNotFound'
+  | 'uploadUnconfirmed'
   | 'dropboxRefused';
 
-export type ErrorCode = IntegrityErrorCode | FileErrorCode | CsvErrorCode | DropboxErrorCode;
+export type ErrorCode =
+  IntegrityErrorCode | FileErrorCode | MergeErrorCode | CsvErrorCode | DropboxErrorCode;
 
 /** What a message to the user may name. None of it goes into the error log. */
 export interface ErrorDetails {
   babyName?: string;
+  otherBabyName?: string;
   date?: CalendarDate;
+  birthDate?: CalendarDate;
   line?: number;
 }
 
@@ -48,12 +60,17 @@ export class AppError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof AppError && error.code === code;
+}
+
 /** What the app was doing when an error occurred. */
 export type Operation =
   | 'save'
   | 'load'
   | 'snapshot'
   | 'restore'
+  | 'merge'
   | 'openFile'
   | 'export'
   | 'dropbox'

@@ -108,7 +108,12 @@ export type Measurement = v.InferOutput<typeof MeasurementSchema>;
 export type MeasurementInput = Pick<Measurement, MeasurementField>;
 
 /** All that remains of a deleted record. It keeps an older copy from coming back in a merge. */
-export const TombstoneSchema = v.object({ id: IdSchema, deletedAt: TimestampSchema });
+export const TombstoneSchema = v.object({
+  id: IdSchema,
+  deletedAt: TimestampSchema,
+  /** Set if a merge joined the measurement with an equal one: the id under which it continues. */
+  joinedTo: v.optional(IdSchema),
+});
 export type Tombstone = v.InferOutput<typeof TombstoneSchema>;
 
 export const DeletedItemSchema = v.object({

@@ -10,7 +10,8 @@ import {
 import type { Formatter } from './formatter';
 
 function describeAppError({ code, details }: AppError, formatter: Formatter): string {
-  const { babyName = '', line = 0 } = details;
+  const date = details.date ? formatter.formatDate(details.date) : '';
+  const { babyName = '', otherBabyName = '', line = 0 } = details;
   switch (code) {
     case 'tooManyBabies':
       return t`Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
@@ -24,10 +25,17 @@ function describeAppError({ code, details }: AppError, formatter: Formatter): st
       return t`The same record appears twice.`;
     case 'missingBaby':
       return t`An entry or reminder belongs to a baby who is missing or has been deleted.`;
-    case 'dateBeforeBirth': {
-      const date = details.date ? formatter.formatDate(details.date) : '';
+    case 'dateBeforeBirth':
       return t`The entry of ${date} would be from before ${babyName} was born.`;
+
+    case 'mergedDateBeforeBirth': {
+      const birthDate = details.birthDate ? formatter.formatDate(details.birthDate) : '';
+      return t`One phone has an entry for ${babyName} on ${date}, but the other gives the birth date as ${birthDate}. Correct whichever is wrong, then merge again. Nothing was changed.`;
     }
+    case 'changedSinceMerge':
+      return t`Your records have changed since the merge. The snapshot from before it is under Settings, Backup.`;
+    case 'conflictingLink':
+      return t`These records can’t be merged while one phone has ${babyName} and ${otherBabyName} as one child. On that phone, restore the snapshot from before its merge, under Settings, Backup. Nothing was changed.`;
 
     case 'fileTooLarge':
       return t`This file is larger than ${MAX_FILE_MEGABYTES} MB, the most that Inchling reads.`;
@@ -37,6 +45,10 @@ function describeAppError({ code, details }: AppError, formatter: Formatter): st
       return t`This backup was made by a newer Inchling. Update the app first.`;
     case 'invalidBackup':
       return t`This backup is damaged: a value in it is missing, invalid or out of range. Nothing was changed.`;
+    case 'partialBackup':
+      return t`This file holds one child’s records, not a whole backup. You can merge it once Inchling has opened.`;
+    case 'backupTooLarge':
+      return t`Your records don’t fit in a backup of ${MAX_FILE_MEGABYTES} MB. Use Export to save each child’s log instead.`;
     case 'unreadableSnapshot':
       return t`This snapshot can no longer be read. Nothing was changed.`;
 
@@ -56,6 +68,8 @@ function describeAppError({ code, details }: AppError, formatter: Formatter): st
       return t`Dropbox is busy. Try again in a few minutes.`;
     case 'backupNotFound':
       return t`That backup is no longer in your Dropbox.`;
+    case 'uploadUnconfirmed':
+      return t`Dropbox didn’t confirm that the whole backup arrived. Please back up again.`;
     case 'dropboxRefused':
       return t`Dropbox refused the request. Try again later, or save a backup file instead.`;
 
@@ -78,6 +92,8 @@ function describeFailedOperation(operation: Operation): string {
       return t`Couldn’t save. Please try again.`;
     case 'restore':
       return t`Couldn’t restore. Please try again.`;
+    case 'merge':
+      return t`Couldn’t merge, so nothing was changed. Please try again.`;
     case 'openFile':
       return t`That file couldn’t be opened.`;
     case 'export':
