@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
 const APP_ID = 'app.inchling';
+/** The type of the `.inchling` files that "Send to another phone" writes. */
+const RECORDS_TYPE = `${APP_ID}.records`;
 const BACKGROUND_COLOR = '#CFE7FA';
 const MARK_COLOR = '#5B4B9E';
 
@@ -18,13 +20,49 @@ module.exports = {
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // AsyncStorage excludes itself from device backups unless told otherwise.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // AsyncStorage excludes itself from device backups unless told otherwise.
+      RCTAsyncStorageExcludeFromBackup: false,
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: RECORDS_TYPE,
+          UTTypeDescription: 'Inchling records',
+          UTTypeConformsTo: ['public.data', 'public.content'],
+          UTTypeTagSpecification: { 'public.filename-extension': ['inchling'] },
+        },
+      ],
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Inchling records',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Owner',
+          LSItemContentTypes: [RECORDS_TYPE],
+        },
+        {
+          CFBundleTypeName: 'Inchling backup',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.json'],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
   },
   android: {
     package: APP_ID,
     versionCode: 1,
     allowBackup: false,
+    // A chat or mail app's content URI has no file extension, so only the MIME type can match.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: ['application/octet-stream', 'application/json'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-foreground.png',
       monochromeImage: './assets/adaptive-monochrome.png',

@@ -2,7 +2,7 @@ import { ObservableValue } from '../src/controllers/observableValue';
 
 /** The device conditions that the dev panel can simulate. The first of each is the default. */
 export const CONDITION_CHOICES = {
-  dropbox: ['online', 'offline', '401', 'slow'],
+  dropbox: ['online', 'offline', '401', 'slow', 'full', 'instant'],
   notifications: ['allowed', 'denied', 'failing'],
   mail: ['iOS', 'Android', 'none'],
   storage: ['working', 'full'],

@@ -4,8 +4,7 @@ import type { DocumentStorage } from '../../src/services/documentStorage';
 import type { SecureStorage } from '../../src/services/secureStorage';
 import { conditions } from '../conditions';
 
-const LATENCY_MS = 300;
-const TIMEOUT_MS = 30_000;
+const LATENCIES_MS = { online: 300, instant: 0, '401': 300, full: 300, slow: 30_000 };
 
 /** Keeps backups in `files`, and fails as the dev panel's Dropbox condition says. */
 export function createStandInBackupStore(
@@ -17,9 +16,7 @@ export function createStandInBackupStore(
   async function simulateRequest() {
     const { dropbox } = conditions.getValue();
     if (dropbox === 'offline' || !navigator.onLine) throw new AppError('offline');
-    await new Promise((resolve) =>
-      setTimeout(resolve, dropbox === 'slow' ? TIMEOUT_MS : LATENCY_MS),
-    );
+    await new Promise((resolve) => setTimeout(resolve, LATENCIES_MS[dropbox]));
     if (dropbox === 'slow') throw new AppError('timeout');
     if (dropbox === '401') {
       await removeToken();
@@ -43,7 +40,12 @@ export function createStandInBackupStore(
     connect: () =>
       simulateRequest().then(() => secureStorage.writeSecret('dropboxRefreshToken', 'stand-in')),
     disconnect: () => simulateRequest().then(removeToken),
-    upload: (name, json) => simulateRequest().then(() => files.writeDocument(name, json)),
+    async upload(name, json) {
+      await simulateRequest();
+      if (conditions.getValue().dropbox === 'full') throw new AppError('dropboxFull');
+      await files.writeDocument(name, json);
+      return name;
+    },
     list: () =>
       simulateRequest().then(async () =>
         Promise.all((await files.listDocuments()).map(describeBackup)),

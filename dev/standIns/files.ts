@@ -1,4 +1,4 @@
-import type { FileExchange, OutgoingFile } from '../../src/services/files';
+import type { FileExchange, IncomingFile, OutgoingFile } from '../../src/services/files';
 
 export async function downloadFile({
   name,
@@ -15,6 +15,14 @@ export async function downloadFile({
   URL.revokeObjectURL(href);
 }
 
+function wrapBrowserFile(file: File): IncomingFile {
+  return {
+    name: file.name,
+    size: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
+}
+
 export const standInFiles: FileExchange = {
   pickFile: () =>
     new Promise((resolve) => {
@@ -22,16 +30,24 @@ export const standInFiles: FileExchange = {
       input.oncancel = () => resolve(undefined);
       input.onchange = () => {
         const file = input.files?.[0];
-        resolve(
-          file && {
-            name: file.name,
-            size: file.size,
-            readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-          },
-        );
+        resolve(file && wrapBrowserFile(file));
       };
       input.click();
     }),
+  // Dropping a file on the page stands in for opening it from a chat or mail app.
+  subscribeToOpenedFiles(listener) {
+    const subscription = new AbortController();
+    function handleDrop(event: DragEvent) {
+      event.preventDefault();
+      const file = event.dataTransfer?.files[0];
+      if (file) listener(wrapBrowserFile(file));
+    }
+    addEventListener('dragover', (event) => event.preventDefault(), {
+      signal: subscription.signal,
+    });
+    addEventListener('drop', handleDrop, { signal: subscription.signal });
+    return () => subscription.abort();
+  },
   shareFile: downloadFile,
   // A page cannot write a PDF; the browser's Print command makes one from the downloaded page.
   sharePdf: (name, html) =>

@@ -1,4 +1,9 @@
+import type { IncomingFile } from '../services/files';
 import type { Services } from '../services/services';
+import { AutomaticBackup } from './backup/automaticBackup';
+import { BackupStateStore } from './backup/backupState';
+import { DropboxBackups } from './backup/dropboxBackups';
+import { MergeOffers } from './backup/mergeOffers';
 import { ErrorLog } from './errorLog';
 import { PasscodeLock } from './lock/passcodeLock';
 import { ObservableValue } from './observableValue';
@@ -16,7 +21,16 @@ export function createControllers(services: Services) {
   const store = new RecordStore(services.storage, services.createId, logError);
   const lock = new PasscodeLock(services, logError);
   isForeground.subscribe(() => lock.handleForegroundChange(isForeground.getValue()));
+  const backupState = new BackupStateStore(services.storage, logError);
+  const dropbox = new DropboxBackups(services, store, backupState, logError);
+  const mergeOffers = new MergeOffers(dropbox, store, backupState, logError);
   return {
+    backupState,
+    dropbox,
+    mergeOffers,
+    automaticBackup: new AutomaticBackup(dropbox, mergeOffers, store, backupState, isForeground),
+    /** A file that another app handed over, until its preview opens. */
+    openedFile: new ObservableValue<IncomingFile | undefined>(undefined),
     isForeground,
     errorLog,
     store,

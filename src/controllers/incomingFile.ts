@@ -1,3 +1,4 @@
+import { parseBackup, type Backup } from '../records/backupFile';
 import { AppError, type ErrorCode } from '../records/errors';
 import { MAX_FILE_BYTES } from '../records/limits';
 import type { IncomingFile } from '../services/files';
@@ -15,4 +16,8 @@ export async function readFileText(file: IncomingFile, notUtf8Code: ErrorCode): 
   } catch (cause) {
     throw new AppError(notUtf8Code, { cause });
   }
+}
+
+export async function readBackupFile(file: IncomingFile): Promise<Backup> {
+  return parseBackup(await readFileText(file, 'notBackup'));
 }

@@ -14,9 +14,9 @@ import { RootNavigator } from './RootNavigator';
 
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
 export function AppRoot() {
-  const { getLocales, hideSplashScreen, setAppSwitcherPrivacy } = useServices();
+  const { files, getLocales, hideSplashScreen, setAppSwitcherPrivacy } = useServices();
   const controllers = useControllers();
-  const { lock, isForeground, errorLog } = controllers;
+  const { lock, isForeground, openedFile, errorLog } = controllers;
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
   const themeName = useSetting('theme');
   const areFontsReady = useAppFonts();
@@ -47,6 +47,11 @@ export function AppRoot() {
     );
     return () => subscription.remove();
   }, [isForeground]);
+
+  useEffect(
+    () => files.subscribeToOpenedFiles((file) => openedFile.setValue(file)),
+    [files, openedFile],
+  );
 
   if (!isReady) return null;
   return (

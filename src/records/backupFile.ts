@@ -1,8 +1,8 @@
-import { formatISO } from 'date-fns/formatISO';
 import * as v from 'valibot';
 import { AppError } from './errors';
 import { assertWithinLimits } from './integrity';
-import { parseChecked } from './json';
+import { isWithinJsonLimits, parseChecked } from './json';
+import { MAX_BABY_REFERENCES, MAX_FILE_BYTES } from './limits';
 import { FORMAT_VERSION, FormatVersionSchema, migrateRecords } from './migrations';
 import { flattenRecords, type Records } from './records';
 import {
@@ -18,11 +18,16 @@ import {
 } from './schemas';
 import { VersionSchema } from './storageFormat';
 
+/** Above what full lists of measurements, deleted items and tombstones need. */
+const JSON_LIMITS = { maxDepth: 16, maxContainerCount: 250_000, maxCommaCount: 1_200_000 };
+
 /** What every version of the format has, and other JSON is unlikely to. */
-const EnvelopeSchema = v.looseObject({
+const EnvelopeSchema = v.object({
   ...VersionSchema.entries,
   exportedAt: v.string(),
   babies: v.unknown(),
+  measurements: v.optional(v.unknown()),
+  reminders: v.optional(v.unknown()),
 });
 
 /** The optional fields are absent from version 1. */
@@ -37,8 +42,11 @@ const BackupFileSchema = v.object({
   settings: SettingsSchema,
   recentlyDeleted: v.optional(v.array(DeletedItemSchema), []),
   measurementTombstones: v.optional(v.array(TombstoneSchema), []),
-  babyTombstones: v.optional(v.array(TombstoneSchema), []),
-  babyLinks: v.optional(v.array(BabyLinkSchema), []),
+  babyTombstones: v.optional(
+    v.pipe(v.array(TombstoneSchema), v.maxLength(MAX_BABY_REFERENCES)),
+    [],
+  ),
+  babyLinks: v.optional(v.pipe(v.array(BabyLinkSchema), v.maxLength(MAX_BABY_REFERENCES)), []),
 });
 
 export interface Backup {
@@ -60,21 +68,24 @@ export function serializeBackup({ records, ...header }: Backup): string {
   });
 }
 
-/** The local date and time of `instant`: "2027-01-08-093000". */
-export function formatFileTimestamp(instant: Date): string {
-  return formatISO(instant).slice(0, 19).replace('T', '-').replaceAll(':', '');
-}
-
-export function createBackupName(exportedAt: Date): string {
-  return `inchling-backup-${formatFileTimestamp(exportedAt)}.json`;
+/**
+ * Serializes a backup that leaves the phone, and so must be within `MAX_FILE_BYTES` to be read
+ * again. Omits Recently deleted if necessary, and throws `AppError` if that is not enough.
+ */
+export function serializePortableBackup(backup: Backup): string {
+  for (const records of [backup.records, { ...backup.records, recentlyDeleted: [] }]) {
+    const json = serializeBackup({ ...backup, records });
+    if (new TextEncoder().encode(json).length <= MAX_FILE_BYTES) return json;
+  }
+  throw new AppError('backupTooLarge');
 }
 
 const countItems = (list: unknown) => (Array.isArray(list) ? list.length : 0);
 
 /** Throws `AppError` unless `json` is a complete and consistent backup of a known version. */
 export function parseBackup(json: string): Backup {
-  const data = parseChecked(EnvelopeSchema, json);
-  if (!data) throw new AppError('notBackup');
+  const data = isWithinJsonLimits(json, JSON_LIMITS) ? parseChecked(v.unknown(), json) : undefined;
+  if (!v.is(EnvelopeSchema, data)) throw new AppError('notBackup');
   if (data.version > FORMAT_VERSION) throw new AppError('newerBackup');
   assertWithinLimits(
     countItems(data.babies),

@@ -21,3 +21,33 @@ export function parseChecked<Schema extends v.GenericSchema>(
 export function serializeChecked(schema: v.GenericSchema, value: unknown): string {
   return JSON.stringify(v.parse(schema, value));
 }
+
+interface JsonLimits {
+  maxDepth: number;
+  /** Objects and arrays. */
+  maxContainerCount: number;
+  maxCommaCount: number;
+}
+
+/** Scans `json` without allocating. Parsed, a few megabytes of `[[[` or `[0,0,` can exhaust the heap. */
+export function isWithinJsonLimits(json: string, limits: JsonLimits): boolean {
+  let depth = 0;
+  let containerCount = 0;
+  let commaCount = 0;
+  let isInString = false;
+  for (let index = 0; index < json.length; index += 1) {
+    const character = json[index];
+    if (character === '"') isInString = !isInString;
+    else if (isInString) index += character === '\\' ? 1 : 0;
+    else if (character === ']' || character === '}') depth -= 1;
+    else if (character === '[' || character === '{') {
+      depth += 1;
+      containerCount += 1;
+      if (depth > limits.maxDepth || containerCount > limits.maxContainerCount) return false;
+    } else if (character === ',') {
+      commaCount += 1;
+      if (commaCount > limits.maxCommaCount) return false;
+    }
+  }
+  return true;
+}

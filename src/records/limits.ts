@@ -9,6 +9,8 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_CSV_COLUMNS = 200;
 /** Past this count the oldest are dropped, so that backups do not grow without end. */
 export const MAX_TOMBSTONES = 2 * MAX_MEASUREMENTS;
+/** Baby tombstones and links are stored in the index, which Android can read only up to 2 MB. */
+export const MAX_BABY_REFERENCES = 4000;
 export const RECENTLY_DELETED_DAYS = 30;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 200;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { addDays, type CalendarDate } from '../growth/calendarDate';
 import { getMeasurements, type Records } from './records';
 import { CalendarDateSchema, IdSchema } from './schemas';
 
@@ -21,4 +22,15 @@ export function summarizeRecords(records: Records): RecordsSummary {
     return { id, name, measurementCount: dates.length, latestDate: dates.sort().at(-1) };
   });
   return { babies, reminderCount: records.reminders.length };
+}
+
+/** Finds a birth or measurement date past `today`, allowing one day for another time zone. */
+export function findFutureDate(records: Records, today: CalendarDate) {
+  const tomorrow = addDays(today, 1);
+  for (const { id, name, birthDate } of records.babies) {
+    const dates = [birthDate, ...getMeasurements(records, id).map(({ date }) => date)];
+    const futureDate = dates.find((date) => date > tomorrow);
+    if (futureDate) return { babyName: name, date: futureDate };
+  }
+  return undefined;
 }

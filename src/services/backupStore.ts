@@ -12,8 +12,8 @@ export interface BackupStore {
   /** Also resolves if the user cancels the sign-in. */
   connect(): Promise<void>;
   disconnect(): Promise<void>;
-  /** Never overwrites an existing file. */
-  upload(name: string, json: string): Promise<void>;
+  /** Never overwrites an existing file. Resolves to the stored name once the content is verified. */
+  upload(name: string, json: string): Promise<string>;
   list(): Promise<RemoteBackup[]>;
   download(name: string): Promise<string>;
 }

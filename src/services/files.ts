@@ -16,6 +16,8 @@ export interface OutgoingFile {
 export interface FileExchange {
   /** Resolves to undefined if the user cancels. */
   pickFile(): Promise<IncomingFile | undefined>;
+  /** Reports each file that another app opens in this one, including at launch. Returns the unsubscribe function. */
+  subscribeToOpenedFiles(listener: (file: IncomingFile) => void): () => void;
   /** Opens the share sheet. It does not report whether the user completed or cancelled. */
   shareFile(file: OutgoingFile): Promise<void>;
   /** Renders `html` to a PDF called `name` and opens the share sheet for it. */

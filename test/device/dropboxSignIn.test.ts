@@ -39,7 +39,11 @@ beforeEach(() => {
     refresh_token: 'refresh',
     expires_in: 14_400,
   });
-  global.fetch = jest.fn(async () => ({ status: 200, text: async () => body, headers: new Map() }));
+  global.fetch = jest.fn(async () => ({
+    status: 200,
+    arrayBuffer: async () => Buffer.from(body),
+    headers: new Map(),
+  }));
 });
 
 test('the sign-in asks for offline access with PKCE', async () => {
@@ -87,4 +91,10 @@ test('NetInfo’s reachability ping is turned off before its first use', async (
   await connectWithRedirect(approveAccess);
   expect(configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
   expect(configure.mock.invocationCallOrder[0]).toBeLessThan(refresh.mock.invocationCallOrder[0]);
+});
+
+test('the unknown network state at the start of an Android launch is not offline', async () => {
+  refresh.mockResolvedValueOnce({ type: 'unknown', isConnected: false });
+  await connectWithRedirect(approveAccess);
+  expect(fetch).toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import '../support/deviceMocks';
 import { File, Paths } from 'expo-file-system';
 import { composeAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
 import { deviceDocuments } from '../../src/services/device/documentStorage';
 import { deviceFiles } from '../../src/services/device/files';
 import { deviceMailer } from '../../src/services/device/mailer';
@@ -31,4 +32,33 @@ test('a document can be overwritten and read back', async () => {
 
 test('an absent document reads as null', async () => {
   expect(await deviceDocuments.readDocument('absent.json')).toBeNull();
+});
+
+describe('a file that another app opens', () => {
+  async function launchWithUrl(url: string | null) {
+    const listener = jest.fn();
+    Linking.getInitialURL.mockResolvedValueOnce(url);
+    deviceFiles.subscribeToOpenedFiles(listener);
+    await Promise.resolve();
+    return listener;
+  }
+
+  test('is reported while the app is running', async () => {
+    const listener = await launchWithUrl(null);
+    Linking.addEventListener.mock.lastCall[1]({ url: 'content://chat.provider/item/17' });
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('is read at launch, and then leaves the Inbox', async () => {
+    const file = new File(Paths.document, 'Inbox', 'Maya.inchling');
+    file.create({ intermediates: true });
+    await file.write('{}');
+    const [openedFile] = (await launchWithUrl(file.uri)).mock.lastCall;
+    expect(await openedFile.readBytes()).toHaveLength(2);
+    expect(file.exists).toBe(false);
+  });
+
+  test('is not the redirect of the Dropbox sign-in', async () => {
+    expect(await launchWithUrl('inchling://dropbox?code=1')).not.toHaveBeenCalled();
+  });
 });

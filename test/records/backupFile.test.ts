@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { serializeRecords } from '../../dev/samples/serializeRecords';
-import { createBackupName, parseBackup, serializeBackup } from '../../src/records/backupFile';
+import {
+  parseBackup,
+  serializeBackup,
+  serializePortableBackup,
+} from '../../src/records/backupFile';
+import { createBackupName, parseBackupName } from '../../src/records/backupNames';
+import { serializeCanonically } from '../../src/records/canonicalRecords';
 import { AppError } from '../../src/records/errors';
 import { MAX_FILE_BYTES } from '../../src/records/limits';
+import { updateSettings } from '../../src/records/records';
+import { MEASUREMENT_FIELDS } from '../../src/records/schemas';
 import { measurementSpecsArbitrary } from '../support/arbitraries';
 import {
   createBaby,
@@ -120,5 +128,91 @@ test('a damaged file is either refused with a message or still valid in full', a
 
 test('a backup is named by its local time', () => {
   setTimeZone('America/New_York');
-  expect(createBackupName(exportedAt)).toBe('inchling-backup-2027-01-08-100405.json');
+  expect(createBackupName(exportedAt, { isAutomatic: false })).toBe(
+    'inchling-backup-2027-01-08-100405.json',
+  );
+});
+
+test('a name gives its phone and kind, also after Dropbox has numbered it', () => {
+  const origin = { isAutomatic: true, phoneId: randomUUID() };
+  expect(
+    parseBackupName(createBackupName(exportedAt, origin).replace('.json', ' (1).json')),
+  ).toEqual(origin);
+});
+
+test.each(['[', '0,', '{},', '{"a":'])('20 MB of %s is refused without being parsed', (unit) => {
+  const parseSpy = jest.spyOn(JSON, 'parse');
+  const json = `{"version":2,"babies":[${unit.repeat(MAX_FILE_BYTES / unit.length)}`;
+  expect(() => parseBackup(json)).toThrow('notBackup');
+  expect(parseSpy).not.toHaveBeenCalled();
+  parseSpy.mockRestore();
+});
+
+test('brackets and escaped quotes in a note do not count as nesting', () => {
+  const records = createRecords([[baby, createWeighings(1, `\\"${'['.repeat(100)}\\`)]]);
+  expect(parseBackup(serializeBackup({ exportedAt, records })).records).toEqual(records);
+});
+
+describe('records with every list at its limit', () => {
+  function createFullRecords(note: string) {
+    const deletedAt = exportedAt.toISOString();
+    const stamps = Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, deletedAt]));
+    const records = createRecords([
+      [baby, Array(20_000).fill({ weightKg: 5, heightCm: 60, headCm: 40, note, stamps })],
+    ]);
+    const createTombstone = () => ({ id: randomUUID(), deletedAt });
+    return {
+      ...records,
+      recentlyDeleted: records.measurementsByBaby[baby.id].map((measurement) => ({
+        ...createTombstone(),
+        fields: MEASUREMENT_FIELDS,
+        measurement,
+      })),
+      measurementTombstones: Array.from({ length: 40_000 }, () => ({
+        ...createTombstone(),
+        joinedTo: baby.id,
+      })),
+    };
+  }
+
+  test('are within the JSON limits, so their snapshot can be read', () => {
+    const json = serializeBackup({ exportedAt, records: createFullRecords('a') });
+    expect(parseBackup(json).records.recentlyDeleted).toHaveLength(20_000);
+  });
+
+  test('leave the phone without Recently deleted, to stay within the file limit', () => {
+    const json = serializePortableBackup({ exportedAt, records: createFullRecords('a') });
+    expect(Buffer.byteLength(json)).toBeLessThan(MAX_FILE_BYTES);
+    expect(JSON.parse(json).measurements).toHaveLength(20_000);
+  });
+
+  test('are refused if they exceed the file limit even so', () => {
+    const records = createFullRecords('重'.repeat(200));
+    expect(() => serializePortableBackup({ exportedAt, records })).toThrow('backupTooLarge');
+  });
+});
+
+describe('the canonical text of records', () => {
+  const records = createRecords([[baby, createWeighings(2)]]);
+
+  test.each([
+    [
+      'the key order that a load gives',
+      parseBackup(serializeBackup({ exportedAt, records })).records,
+    ],
+    ['the log grouping', updateSettings(records, { logGrouping: 'type' })],
+    [
+      'the order of measurements',
+      {
+        ...records,
+        measurementsByBaby: { [baby.id]: records.measurementsByBaby[baby.id].toReversed() },
+      },
+    ],
+  ])('ignores %s', (_difference, otherRecords) => {
+    expect(serializeCanonically(otherRecords)).toBe(serializeCanonically(records));
+  });
+
+  test('changes with a reminder', () => {
+    expect(serializeCanonically({ ...records, reminders })).not.toBe(serializeCanonically(records));
+  });
 });

@@ -1,25 +1,14 @@
-import { createDropboxBackupStore } from '../../src/services/device/dropbox/backupStore';
-import { APP_KEY, createApiError, DropboxServer, sendReply } from '../support/dropboxServer';
+import { createApiError, DropboxServer, sendReply } from '../support/dropboxServer';
 import { createTestServices } from '../support/testServices';
 
 const UPLOAD_PATH = '/2/files/upload';
 const TOKEN_PATH = '/oauth2/token';
 
 let server: DropboxServer;
-let origin: string;
+
 let secureStorage;
 
-/** Each store starts without an access token, like a new launch. */
-function createStore({ signIn = async () => server.authorizeApp(), ...config } = {}) {
-  const defaults = {
-    appKey: APP_KEY,
-    apiOrigin: origin,
-    contentOrigin: origin,
-    timeoutMs: 30_000,
-    isOffline: async () => false,
-  };
-  return createDropboxBackupStore({ ...defaults, ...config }, secureStorage, signIn);
-}
+const createStore = (options?) => server.createClient(secureStorage, options);
 
 async function createConnectedStore() {
   const store = createStore();
@@ -28,13 +17,9 @@ async function createConnectedStore() {
   return store;
 }
 
-function interceptOnce(path, ...reply) {
-  server.interceptors.push({ path, handleRequest: (response) => sendReply(response, ...reply) });
-}
-
 beforeEach(async () => {
   server = new DropboxServer();
-  origin = await server.startListening();
+  await server.startListening();
   ({ secureStorage } = createTestServices());
 });
 
@@ -70,7 +55,7 @@ describe('disconnecting', () => {
 
   test('removes the token even if Dropbox fails', async () => {
     const store = await createConnectedStore();
-    interceptOnce('/2/auth/token/revoke', 500, 'Internal error');
+    server.interceptOnce('/2/auth/token/revoke', 500, 'Internal error');
     await store.disconnect();
     expect(await store.isConnected()).toBe(false);
   });
@@ -101,7 +86,7 @@ describe('files', () => {
 
   test('are listed again from the start after a cursor reset', async () => {
     const store = await createConnectedStore();
-    interceptOnce('/2/files/list_folder/continue', 409, createApiError('reset'));
+    server.interceptOnce('/2/files/list_folder/continue', 409, createApiError('reset'));
     expect(await store.list()).toHaveLength(4);
   });
 
@@ -112,7 +97,57 @@ describe('files', () => {
   });
 });
 
+describe('content', () => {
+  test('of more than one 4 MiB block is verified', async () => {
+    const store = await createConnectedStore();
+    expect(await store.upload('a.json', 'x'.repeat(5_000_000))).toBe('a.json');
+  });
+
+  test.each([
+    ['a page that is not Dropbox’s', '<html>Welcome</html>'],
+    ['another hash', { name: 'a.json', content_hash: '0'.repeat(64) }],
+  ])('is not uploaded if the 200 reply is %s', async (_kind, body) => {
+    const store = await createConnectedStore();
+    server.interceptOnce(UPLOAD_PATH, 200, body);
+    await expect(store.upload('a.json', '{}')).rejects.toThrow('uploadUnconfirmed');
+  });
+
+  test('that arrives truncated with status 200 is a lost connection', async () => {
+    const store = await createConnectedStore();
+    server.files.set('/a.json', '{"version":2}');
+    server.interceptOnce(
+      '/2/files/download',
+      200,
+      '{"ver',
+      server.createDownloadHeaders('/a.json'),
+    );
+    await expect(store.download('a.json')).rejects.toThrow('interrupted');
+  });
+
+  test('of a list that arrives truncated is a lost connection', async () => {
+    const store = await createConnectedStore();
+    server.interceptOnce('/2/files/list_folder', 200, '{"entries":[');
+    await expect(store.list()).rejects.toThrow('interrupted');
+  });
+
+  test('that resolves after its abort, as on Android, is a timeout', async () => {
+    await createConnectedStore();
+    jest.spyOn(global, 'fetch').mockImplementationOnce(async (_url, { signal }) => ({
+      status: 200,
+      arrayBuffer: () =>
+        new Promise((resolve) => (signal.onabort = () => resolve(new ArrayBuffer(1)))),
+    }));
+    await expect(createStore({ timeoutMs: 10 }).list()).rejects.toThrow('timeout');
+  });
+});
+
 describe('tokens', () => {
+  test('are removed after a 401 with an unknown tag', async () => {
+    const store = await createConnectedStore();
+    server.interceptOnce(UPLOAD_PATH, 401, createApiError('route_access_denied'));
+    await expect(store.upload('a.json', '{}')).rejects.toThrow('unauthorized');
+    expect(await store.isConnected()).toBe(false);
+  });
   test('are refreshed and the call repeated when Dropbox reports expiry', async () => {
     const store = await createConnectedStore();
     server.accessTokens.forEach((token) => (token.isExpired = true));
@@ -200,7 +235,7 @@ describe('failures that keep the connection', () => {
 
 test('a short rate limit is waited out', async () => {
   const store = await createConnectedStore();
-  interceptOnce(UPLOAD_PATH, 429, '', { 'Retry-After': '0' });
+  server.interceptOnce(UPLOAD_PATH, 429, '', { 'Retry-After': '0' });
   await store.upload('a.json', '{}');
   expect([...server.files.keys()]).toEqual(['/a.json']);
 });

@@ -3,12 +3,24 @@ import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import { text as readBody } from 'node:stream/consumers';
 
-export const APP_KEY = 'test-app-key';
+import { createDropboxBackupStore } from '../../src/services/device/dropbox/backupStore';
+
+const APP_KEY = 'test-app-key';
 const REDIRECT_URI = 'inchling://dropbox';
 const PAGE_SIZE = 2;
 
 const computeChallenge = (verifier: string) =>
   createHash('sha256').update(verifier).digest('base64url');
+
+const digestSha256 = (bytes: Uint8Array) => createHash('sha256').update(bytes).digest();
+
+function computeContentHash(text: string) {
+  const bytes = Buffer.from(text);
+  const digests = Array.from({ length: Math.ceil(bytes.length / 2 ** 22) }, (_, index) =>
+    digestSha256(bytes.subarray(index * 2 ** 22, (index + 1) * 2 ** 22)),
+  );
+  return digestSha256(Buffer.concat(digests)).toString('hex');
+}
 
 export const createApiError = (tag: string, details = {}) => ({
   error_summary: `${tag}/`,
@@ -28,6 +40,8 @@ export class DropboxServer {
   /** Each handler answers one request to its path in place of the normal route. */
   readonly interceptors: { path: string; handleRequest(response: ServerResponse): void }[] = [];
   tokenLifetimeSeconds = 14_400;
+  private origin: string;
+  private readonly uploadTimes = new Map<string, string>();
   private readonly challengesByCode = new Map<string, string>();
 
   private readonly server = createServer(async (request, response) => {
@@ -43,9 +57,26 @@ export class DropboxServer {
     );
   });
 
-  async startListening(): Promise<string> {
+  async startListening() {
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    return `http://127.0.0.1:${this.server.address().port}`;
+    this.origin = `http://127.0.0.1:${this.server.address().port}`;
+  }
+
+  /** The app's real client, pointed at this server. It starts without an access token, like a launch. */
+  createClient(secureStorage, { signIn = async () => this.authorizeApp(), ...overrides } = {}) {
+    const config = {
+      appKey: APP_KEY,
+      apiOrigin: this.origin,
+      contentOrigin: this.origin,
+      timeoutMs: 30_000,
+      isOffline: async () => false,
+      digestBytes: async (bytes) => Uint8Array.from(digestSha256(bytes)).buffer,
+    };
+    return createDropboxBackupStore({ ...config, ...overrides }, secureStorage, signIn);
+  }
+
+  interceptOnce(path: string, ...reply) {
+    this.interceptors.push({ path, handleRequest: (response) => sendReply(response, ...reply) });
   }
 
   stopListening() {
@@ -97,23 +128,31 @@ export class DropboxServer {
     const argumentHeader = headers['dropbox-api-arg'] ?? '{}';
     if (/[^\x20-\x7e]/.test(argumentHeader))
       return [400, 'Dropbox-API-Arg: could not decode input as JSON'];
-    const { path, mode = 'add', autorename = false } = JSON.parse(argumentHeader);
+    const {
+      path,
+      mode = 'add',
+      autorename = false,
+      content_hash: contentHash,
+    } = JSON.parse(argumentHeader);
     switch (`${method} ${url} ${headers['content-type'] ?? ''}`.trim()) {
       case 'POST /2/auth/token/revoke':
         this.accessTokens.clear();
         this.refreshTokens.clear();
         return [200, null];
       case 'POST /2/files/upload application/octet-stream': {
+        if (contentHash && contentHash !== computeContentHash(body))
+          return [409, createApiError('content_hash_mismatch')];
         const isConflict = this.files.has(path) && (mode['.tag'] ?? mode) !== 'overwrite';
         if (isConflict && !autorename)
           return [409, createApiError('path', { reason: { '.tag': 'conflict' } })];
         const storedPath = isConflict ? path.replace('.json', ' (1).json') : path;
         this.files.set(storedPath, body);
+        this.uploadTimes.set(storedPath, new Date().toISOString().replace(/\.\d+/, ''));
         return [200, this.describeFile(storedPath)];
       }
       case 'POST /2/files/download':
         return this.files.has(path)
-          ? [200, this.files.get(path)]
+          ? [200, this.files.get(path), this.createDownloadHeaders(path)]
           : [409, createApiError('path', { path: { '.tag': 'not_found' } })];
       case 'POST /2/files/list_folder application/json':
         return JSON.parse(body).path === ''
@@ -126,11 +165,23 @@ export class DropboxServer {
     }
   }
 
+  createDownloadHeaders(path: string) {
+    const escapeCharacter = (character) =>
+      `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+    return {
+      'Dropbox-API-Result': JSON.stringify(this.describeFile(path)).replace(
+        /[^ -~]/g,
+        escapeCharacter,
+      ),
+    };
+  }
+
   private describeFile(path: string) {
     return {
       '.tag': 'file',
       name: path.slice(1),
-      server_modified: '2027-01-08T15:00:00Z',
+      server_modified: this.uploadTimes.get(path) ?? '2027-01-01T15:00:00Z',
+      content_hash: computeContentHash(this.files.get(path)),
       size: Buffer.byteLength(this.files.get(path)),
     };
   }

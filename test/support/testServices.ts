@@ -33,6 +33,7 @@ export function createTestServices(values = new Map<string, string>()) {
     documents: createMemoryDocuments(),
     files: {
       pickFile: createAsyncMock(),
+      subscribeToOpenedFiles: jest.fn(() => () => undefined),
       shareFile: createAsyncMock(),
       sharePdf: createAsyncMock(),
       clearTemporaryFiles: createAsyncMock(),

@@ -5,7 +5,7 @@ export type LoadStatus = 'ready' | 'damaged' | 'newerVersion';
 
 /** Loads the records. Never rejects. */
 export async function openRecords(
-  { store, snapshots, errorLog }: Controllers,
+  { store, snapshots, automaticBackup, errorLog }: Controllers,
   regionCode?: string | null,
 ): Promise<LoadStatus> {
   try {
@@ -16,6 +16,7 @@ export async function openRecords(
     if (state.status === 'empty' && (await snapshots.hasFiles()))
       throw new Error('Storage is empty, but snapshots exist');
     void snapshots.resumeErasures();
+    automaticBackup.startWatching();
     return 'ready';
   } catch (error) {
     errorLog.logError('load', error);

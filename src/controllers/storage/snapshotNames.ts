@@ -1,6 +1,6 @@
-import { formatFileTimestamp } from '../../records/backupFile';
+import { formatFileTimestamp } from '../../records/backupNames';
 
-export type SnapshotKind = 'automatic' | 'beforeRestore';
+export type SnapshotKind = 'automatic' | 'beforeRestore' | 'beforeMerge';
 
 export interface SnapshotIdentity {
   kind: SnapshotKind;
@@ -12,7 +12,8 @@ export interface SnapshotIdentity {
   revision?: string;
 }
 
-const NAME_PATTERN = /^snapshot-(\d+)\.(\d+)-(automatic|beforeRestore)-[\d-]+(?:_(.+))?\.json$/;
+const NAME_PATTERN =
+  /^snapshot-(\d+)\.(\d+)-(automatic|beforeRestore|beforeMerge)-[\d-]+(?:_(.+))?\.json$/;
 
 export const VERSION_1_UNDO_NAME = 'before-restore.json';
 

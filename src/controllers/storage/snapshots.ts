@@ -1,6 +1,14 @@
 import { deleteBaby } from '../../records/babyChanges';
 import type { Backup } from '../../records/backupFile';
-import { differOnlyInSettings, EMPTY_RECORDS, type Records } from '../../records/records';
+import { AppError } from '../../records/errors';
+import type { MergeAnswer } from '../../records/merge/matchBabies';
+import { mergeRecords } from '../../records/merge/mergeRecords';
+import {
+  differOnlyInSettings,
+  EMPTY_RECORDS,
+  type Records,
+  type RecordsChange,
+} from '../../records/records';
 import type { DocumentStorage } from '../../services/documentStorage';
 import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
@@ -12,12 +20,18 @@ import type { SnapshotKind } from './snapshotNames';
 
 /** Keeps the snapshot off the save path, and covers a run of quick saves with one file. */
 const SNAPSHOT_DELAY_MS = 3000;
-const RETAINED_COUNTS: Record<SnapshotKind, number> = { automatic: 3, beforeRestore: 10 };
+const RETAINED_COUNTS: Record<SnapshotKind, number> = {
+  automatic: 3,
+  beforeRestore: 10,
+  beforeMerge: 10,
+};
 
 /** Takes and prunes the snapshots, and runs the changes that must keep them in step. */
 export class Snapshots {
   /** Rises whenever the list of snapshots may have changed. */
   readonly changeCount = new ObservableValue(0);
+  /** The records before the last merge, until the next change. */
+  readonly recordsBeforeMerge = new ObservableValue<Records | undefined>(undefined);
   private readonly queue = new TaskQueue();
   private readonly files: SnapshotFiles;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -32,6 +46,7 @@ export class Snapshots {
     this.files = new SnapshotFiles(documents, logError);
     store.subscribeToCommits((previous, next) => {
       if (differOnlyInSettings(previous, next)) return;
+      this.recordsBeforeMerge.setValue(undefined);
       this.isSnapshotDue = true;
       clearTimeout(this.timer);
       this.timer = setTimeout(() => void this.takeDueSnapshot(), SNAPSHOT_DELAY_MS);
@@ -49,7 +64,7 @@ export class Snapshots {
   listSnapshots(): Promise<Snapshot[]> {
     return this.queue.enqueue(async () =>
       (await this.files.scanFiles()).snapshots.filter(
-        (snapshot) => !this.precedesFailedRestore(snapshot),
+        (snapshot) => !this.precedesFailedChange(snapshot),
       ),
     );
   }
@@ -77,15 +92,27 @@ export class Snapshots {
 
   /** Replaces all records after taking a snapshot of them. If that fails, nothing is replaced. */
   restoreRecords(records: Records): Promise<void> {
+    return this.enqueueChange(() => this.commitAfterSnapshot('beforeRestore', () => records));
+  }
+
+  /** Merges `remote` in one commit, after taking a snapshot. If that fails, nothing is merged. */
+  commitMerge(remote: Records, answers: readonly MergeAnswer[]): Promise<void> {
     return this.enqueueChange(async () => {
-      await completeErasures(this.documents, this.files, this.store.getRecords());
-      // Inside the commit queue, no save can fall between the snapshot and the replacement.
-      await this.store.commitChange(async (currentRecords) => {
-        const { snapshots } = await this.files.scanFiles();
-        if (!snapshots.some((snapshot) => this.precedesFailedRestore(snapshot)))
-          await this.takeSnapshot('beforeRestore', currentRecords);
-        return records;
+      let previousRecords: Records | undefined;
+      await this.commitAfterSnapshot('beforeMerge', (records, context) => {
+        previousRecords = records;
+        return mergeRecords(records, remote, answers, context);
       });
+      this.recordsBeforeMerge.setValue(previousRecords);
+    });
+  }
+
+  /** Records no deletion. Rejects with `AppError` if anything but a setting has changed since. */
+  async undoMerge(): Promise<void> {
+    await this.store.commitChange(({ settings }) => {
+      const records = this.recordsBeforeMerge.getValue();
+      if (!records) throw new AppError('changedSinceMerge');
+      return { ...records, settings };
     });
   }
 
@@ -127,11 +154,23 @@ export class Snapshots {
       .finally(() => this.changeCount.setValue(this.changeCount.getValue() + 1));
   }
 
+  private async commitAfterSnapshot(kind: SnapshotKind, change: RecordsChange): Promise<void> {
+    await completeErasures(this.documents, this.files, this.store.getRecords());
+    // Inside the commit queue, no save can fall between the snapshot and the change.
+    await this.store.commitChange(async (currentRecords, context) => {
+      const records = change(currentRecords, context);
+      const { snapshots } = await this.files.scanFiles();
+      if (
+        !snapshots.some((snapshot) => snapshot.kind === kind && this.precedesFailedChange(snapshot))
+      )
+        await this.takeSnapshot(kind, currentRecords);
+      return records;
+    });
+  }
+
   /** Such a snapshot equals the stored records, so there is nothing to undo with it. */
-  private precedesFailedRestore({ kind, revision }: Snapshot): boolean {
-    return (
-      kind === 'beforeRestore' && revision !== undefined && revision === this.store.getRevision()
-    );
+  private precedesFailedChange({ kind, revision }: Snapshot): boolean {
+    return kind !== 'automatic' && revision !== undefined && revision === this.store.getRevision();
   }
 
   private async takeSnapshot(kind: SnapshotKind, records: Records): Promise<void> {

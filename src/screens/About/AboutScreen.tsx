@@ -38,7 +38,8 @@ export function AboutScreen() {
       <Topic
         label={t`Privacy`}
         paragraphs={[
-          t`Your records stay on this phone: Inchling has no account, no server and no analytics. They leave it only when you export them or make a backup.`,
+          t`Inchling has no account, no server and no analytics. Your records leave this phone only when you export them, send them to another phone or back them up.`,
+          t`While Dropbox is connected and “Back up automatically” is on, Inchling saves changes to its own folder there when you open or leave the app, and looks in that folder for entries from another phone. Nothing is merged until you say so.`,
         ]}
       />
       <Topic

@@ -5,43 +5,36 @@ import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useControllers } from '../../contexts/ControllersContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useShowToast } from '../../contexts/ToastContext';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { createBackupName, serializeBackup } from '../../records/backupFile';
+import { useRecords } from '../../hooks/useRecords';
 import { DropboxSection } from './DropboxSection';
+import { RemoteBackupLists } from './RemoteBackupLists';
 import { SnapshotSection } from './SnapshotSection';
-import { useRestore } from './useRestore';
+import { useBackupDialog } from './useBackupDialog';
+import { useShareBackup } from './useShareBackup';
+import { useStoreTarget } from './useStoreTarget';
 
 export function BackupScreen() {
   const navigation = useNavigation();
-  const { backupStore, files, haptics } = useServices();
-  const { store, snapshots } = useControllers();
-  const showToast = useShowToast();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask('export');
-
-  const restore = useRestore(store.getRecords, async (records) => {
-    await snapshots.restoreRecords(records);
-    haptics.playFeedback('success');
-    showToast({ message: t`Restored` });
-  });
-
-  function saveBackupFile() {
-    const exportedAt = new Date();
-    const content = serializeBackup({ exportedAt, records: store.getRecords() });
-    return files.shareFile({
-      name: createBackupName(exportedAt),
-      mimeType: 'application/json',
-      content,
-      encoding: 'utf8',
-    });
-  }
+  const { backupStore } = useServices();
+  const hasBabies = useRecords((records) => records.babies.length > 0);
+  const { shareAllRecords, isSharing, errorMessage: shareError } = useShareBackup();
+  const { openBackup, pickBackupFile, errorMessage: pickError } = useBackupDialog(useStoreTarget());
 
   return (
     <Screen title={t`Backup`} onBack={navigation.goBack}>
+      {backupStore && !hasBabies && (
+        <Banner
+          tone="info"
+          title={t`Bring your records to this phone`}
+          message={t`Choose a backup from your Dropbox, or a file that you saved or were sent.`}
+        />
+      )}
       {backupStore ? (
-        <DropboxSection backupStore={backupStore} onRestore={restore.requestRestore} />
+        <>
+          <DropboxSection hasBabies={hasBabies} />
+          <RemoteBackupLists prefersMerge={hasBabies} onOpen={openBackup} />
+        </>
       ) : (
         <Banner
           tone="info"
@@ -53,22 +46,29 @@ export function BackupScreen() {
         label={t`Backup file`}
         hint={t`A backup holds every baby, entry, reminder and setting, but not your passcode. Anyone who has it can read it.`}
       >
-        <Banner tone="error" message={errorMessage ?? restore.errorMessage} />
+        <Banner tone="error" message={shareError ?? pickError} />
         <ListCard>
-          <ListRow
-            icon="document-outline"
-            title={t`Save a backup file`}
-            isBusy={runningTaskName === 'save'}
-            onPress={() => runTask(saveBackupFile, 'save')}
-          />
+          {hasBabies && (
+            <ListRow
+              icon="document-outline"
+              title={t`Save a backup file`}
+              isBusy={isSharing}
+              onPress={shareAllRecords}
+            />
+          )}
           <ListRow
             icon="folder-open-outline"
             title={t`Restore from a file`}
-            onPress={restore.requestFileRestore}
+            onPress={() => pickBackupFile('restore')}
+          />
+          <ListRow
+            icon="git-merge-outline"
+            title={t`Merge another phone’s file`}
+            onPress={() => pickBackupFile('merge')}
           />
         </ListCard>
       </Section>
-      <SnapshotSection onRestore={restore.requestRestore} />
+      <SnapshotSection onOpen={openBackup} />
     </Screen>
   );
 }

@@ -1,122 +1,135 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
 import { Section } from '../../components/Section';
+import { Toggle } from '../../components/Toggle';
+import { useControllers } from '../../contexts/ControllersContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { BackupStore } from '../../services/backupStore';
-import { useDropbox } from './useDropbox';
-import type { RequestRestore } from './useRestore';
+import { useShowToast } from '../../contexts/ToastContext';
+import type { BackupState } from '../../controllers/backup/backupState';
+import { useObservable } from '../../hooks/useObservable';
+import { useRecords } from '../../hooks/useRecords';
+import { AppError } from '../../records/errors';
+import { describeError } from '../../text/errorText';
 
-export function RemoteBackupList({ dropbox }: { dropbox: ReturnType<typeof useDropbox> }) {
+function LastBackupRow({ state: { lastBackupAt, contentHash } }: { state: BackupState }) {
+  const { dropbox } = useControllers();
   const formatter = useFormatter();
-  const { backups, listError } = dropbox.connection ?? {};
-  if (backups?.length) {
-    return (
-      <PagedList
-        items={backups}
-        renderItem={(backup) => (
-          <ListRow
-            key={backup.name}
-            icon="cloud-download-outline"
-            title={formatter.formatInstant(backup.modifiedAt)}
-            subtitle={t`Restore · ${{ size: formatter.formatNumber(Math.ceil(backup.size / 1000)) }} kB`}
+  const records = useRecords((current) => current);
+  const [currentHash, setCurrentHash] = useState<string>();
 
-            onPress={() => dropbox.restoreRemoteBackup(backup)}
-          />
-        )}
+  useEffect(() => {
+    dropbox.computeContentHash(records).then(setCurrentHash, (error) => dropbox.logFailure(error));
+  }, [dropbox, records]);
+
+  if (!lastBackupAt)
+    return (
+      <ListRow
+        icon="logo-dropbox"
+        title={t`Connected`}
+        subtitle={t`No backup from this phone yet.`}
       />
     );
-  }
+  const changeText =
+    currentHash === contentHash ? t`Nothing has changed since.` : t`There are changes since then.`;
   return (
-    <Card>
-      {listError ? (
-        <ListRow
-          icon="refresh"
-          title={t`Load the list again`}
-          onPress={dropbox.refreshConnection}
-        />
-      ) : (
-        <ListRow
-          icon="cloud-outline"
-          title={backups ? t`No backups yet` : t`Looking for backups…`}
-          isBusy={!backups}
-        />
-      )}
-    </Card>
+    <ListRow
+      icon="logo-dropbox"
+      title={t`Last backup ${{ time: formatter.formatInstant(new Date(lastBackupAt)) }}`}
+      subtitle={currentHash && contentHash && changeText}
+    />
   );
 }
 
-interface DropboxSectionProps {
-  backupStore: BackupStore;
-  onRestore: RequestRestore;
-}
-
-export function DropboxSection({ backupStore, onRestore }: DropboxSectionProps) {
+export function DropboxSection({ hasBabies }: { hasBabies: boolean }) {
+  const navigation = useNavigation();
+  const { dropbox, backupState } = useControllers();
+  const { isConnected, backups, runningAction, actionError } = useObservable(dropbox.status);
+  const state = useObservable(backupState.state);
   const formatter = useFormatter();
-  const dropbox = useDropbox(backupStore, onRestore);
-  const { connection, lastBackupAt, hasChanges, runningTaskName } = dropbox;
-  if (!connection) return null;
+  const showToast = useShowToast();
+  if (isConnected === undefined || !state) return null;
 
+  async function backUpRecords() {
+    if (await dropbox.backUpNow()) showToast({ message: t`Backed up to Dropbox` });
+    const failure = dropbox.status.getValue().actionError;
+    if (failure && !navigation.isFocused())
+      showToast({ message: describeError(failure, 'dropbox', formatter), isError: true });
+  }
+
+  const error = actionError ?? (state.isTokenRefused ? new AppError('unauthorized') : undefined);
   const errorBanner = (
-    <Banner tone="error" message={dropbox.errorMessage ?? connection.listError} />
+    <Banner tone="error" message={error ? describeError(error, 'dropbox', formatter) : undefined} />
   );
-  if (!connection.isConnected) {
+  if (!isConnected) {
     return (
       <Section label={t`Dropbox`}>
         <Card>
           <ListRow
             icon="logo-dropbox"
             title={t`Not connected`}
-            subtitle={t`Inchling can see only its own folder in your Dropbox.`}
+            subtitle={t`Once connected, Inchling backs up automatically; you can turn that off. It sees only its own folder in your Dropbox.`}
           />
         </Card>
         {errorBanner}
         <Button
           label={t`Connect Dropbox`}
-          isBusy={runningTaskName === 'connect'}
-          onPress={dropbox.connectAccount}
+          isBusy={runningAction === 'connect'}
+          onPress={() => dropbox.connectAccount()}
         />
       </Section>
     );
   }
 
-  const isUploading = runningTaskName === 'upload';
-  const changeText = hasChanges ? t`There are changes since then.` : t`Nothing has changed since.`;
+  const isUploading = runningAction === 'upload';
   return (
-    <>
-      <Section label={t`Dropbox`}>
-        <Card>
-          <ListRow
-            icon="logo-dropbox"
-            title={
-              lastBackupAt
-                ? t`Last backup ${{ time: formatter.formatInstant(lastBackupAt) }}`
-                : t`Connected`
-            }
-            subtitle={lastBackupAt ? changeText : t`No backup from this phone yet.`}
-          />
-        </Card>
-        {errorBanner}
+    <Section label={t`Dropbox`}>
+      <ListCard>
+        <LastBackupRow state={state} />
+        <ListRow
+          icon="sync-outline"
+          title={t`Back up automatically`}
+          subtitle={t`When you open or leave the app, at most once an hour`}
+          trailing={
+            <Toggle
+              label={t`Back up automatically`}
+              isOn={state.isAutomatic === true}
+              onChange={(isAutomatic) => backupState.updateState({ isAutomatic })}
+            />
+          }
+        />
+      </ListCard>
+      {hasBabies && backups && state.isReviewPending && (
+        <Banner
+          tone="info"
+          title={t`Your Dropbox already has backups`}
+          message={t`Choose one below to merge or restore. Automatic backup waits until you do, or skip this.`}
+          action={{
+            label: t`Skip`,
+            onPress: () => backupState.updateState({ isReviewPending: false }),
+          }}
+        />
+      )}
+      {errorBanner}
+      {hasBabies && (
         <Button
           label={isUploading ? t`Backing up…` : t`Back up now`}
           icon="cloud-upload-outline"
           isBusy={isUploading}
-          onPress={dropbox.backUpRecords}
+          onPress={backUpRecords}
         />
-        <Button
-          label={t`Disconnect Dropbox`}
-          variant="plain"
-          isCompact
-          isBusy={runningTaskName === 'disconnect'}
-          onPress={dropbox.disconnectAccount}
-        />
-      </Section>
-      <Section label={t`In your Dropbox`}>
-        <RemoteBackupList dropbox={dropbox} />
-      </Section>
-    </>
+      )}
+      <Button
+        label={t`Disconnect Dropbox`}
+        variant="plain"
+        isCompact
+        isBusy={runningAction === 'disconnect'}
+        onPress={() => dropbox.disconnectAccount()}
+      />
+    </Section>
   );
 }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
+import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -12,10 +13,13 @@ import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useObservable } from '../../hooks/useObservable';
 import { AppError } from '../../records/errors';
 import { describeRecords } from '../../text/recordsText';
-import type { RequestRestore } from './useRestore';
+import type { OpenBackup } from './useBackupDialog';
+import { useUndoMerge } from './useStoreTarget';
 
-export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
-  const { snapshots } = useControllers();
+export function SnapshotSection({ onOpen }: { onOpen: OpenBackup }) {
+  const { snapshots, errorLog } = useControllers();
+  const canUndoMerge = useObservable(snapshots.recordsBeforeMerge) !== undefined;
+  const undoMerge = useUndoMerge();
   const changeCount = useObservable(snapshots.changeCount);
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
@@ -23,8 +27,8 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
   const [list, setList] = useState<Snapshot[]>([]);
 
   useEffect(() => {
-    snapshots.listSnapshots().then(setList, () => setList([]));
-  }, [snapshots, changeCount]);
+    snapshots.listSnapshots().then(setList, (error) => errorLog.logError('snapshot', error));
+  }, [snapshots, errorLog, changeCount]);
 
   async function loadSnapshot(snapshot: Snapshot) {
     const backup = await snapshots.readSnapshot(snapshot);
@@ -47,12 +51,16 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
   function renderSnapshot(snapshot: Snapshot) {
     const time = formatter.formatInstant(new Date(snapshot.takenAt));
     const isUndo = snapshot === undoSnapshot;
-    const title = snapshot.kind === 'automatic' ? time : t`Before a restore, ${time}`;
+    const titles = {
+      automatic: time,
+      beforeRestore: t`Before a restore, ${time}`,
+      beforeMerge: t`Before a merge, ${time}`,
+    };
     return (
       <ListRow
         key={snapshot.name}
         icon={isUndo ? 'arrow-undo-outline' : 'time-outline'}
-        title={isUndo ? t`Undo restore of ${time}` : title}
+        title={isUndo ? t`Undo restore of ${time}` : titles[snapshot.kind]}
         subtitle={describeRecords(snapshot.summary, formatter)}
         trailing={
           <IconButton
@@ -62,19 +70,33 @@ export function SnapshotSection({ onRestore }: { onRestore: RequestRestore }) {
             onPress={() => runTask(() => deleteSnapshot(snapshot))}
           />
         }
-        onPress={() => onRestore(() => loadSnapshot(snapshot))}
+        onPress={() =>
+          onOpen({
+            loadBackup: () => loadSnapshot(snapshot),
+            initialMode: 'restore',
+            isOnThisPhone: true,
+          })
+        }
       />
     );
   }
 
-  if (list.length === 0) return null;
+  if (list.length === 0 && !canUndoMerge) return null;
   return (
     <Section
       label={t`On this phone`}
-      hint={t`Inchling keeps a snapshot of your last three changes and from before your last ten restores. Snapshots are lost with the phone.`}
+      hint={t`Inchling keeps a snapshot of your last three changes and from before your last ten restores and merges. Snapshots are lost with the phone.`}
       error={errorMessage}
     >
-      <PagedList items={list} renderItem={renderSnapshot} />
+      {canUndoMerge && (
+        <Button
+          label={t`Undo the merge`}
+          icon="arrow-undo-outline"
+          variant="secondary"
+          onPress={() => runTask(undoMerge)}
+        />
+      )}
+      {list.length > 0 && <PagedList items={list} renderItem={renderSnapshot} />}
     </Section>
   );
 }

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { Card, ListCard } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
-import { Section } from '../../components/Section';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -16,12 +15,10 @@ import {
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { EMPTY_RECORDS, type Records } from '../../records/records';
 import { summarizeRecords } from '../../records/summary';
-import type { BackupStore } from '../../services/backupStore';
 import { Formatter } from '../../text/formatter';
 import { describeRecords } from '../../text/recordsText';
-import { RemoteBackupList } from '../Backup/DropboxSection';
-import { useDropbox } from '../Backup/useDropbox';
-import { useRestore, type RequestRestore } from '../Backup/useRestore';
+import { RemoteBackupLists } from '../Backup/RemoteBackupLists';
+import { useBackupDialog } from '../Backup/useBackupDialog';
 
 function describeRecoverable(
   { records, snapshotTakenAt, lostCount }: RecoverableRecords,
@@ -42,25 +39,9 @@ function describeRecoverable(
   return lines.join('\n');
 }
 
-function DropboxBackups({
-  backupStore,
-  onRestore,
-}: {
-  backupStore: BackupStore;
-  onRestore: RequestRestore;
-}) {
-  const dropbox = useDropbox(backupStore, onRestore);
-  if (!dropbox.connection?.isConnected) return null;
-  return (
-    <Section label={t`In your Dropbox`} error={dropbox.connection.listError}>
-      <RemoteBackupList dropbox={dropbox} />
-    </Section>
-  );
-}
-
 export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
   const { snapshots } = useControllers();
-  const { storage, backupStore } = useServices();
+  const { storage } = useServices();
   const formatter = useFormatter();
   const requestConfirmation = useConfirm();
   const { runTask, runningTaskName, errorMessage } = useAsyncTask('restore');
@@ -75,7 +56,10 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
     await snapshots.recoverRecords(records, recoverableRecords);
     onRecovered();
   }
-  const restore = useRestore(() => recoverableRecords, replaceRecords);
+  const dialog = useBackupDialog({
+    getRecords: () => recoverableRecords,
+    restoreBackup: ({ records }) => replaceRecords(records),
+  });
 
   async function eraseEverything() {
     const isConfirmed = await requestConfirmation({
@@ -98,7 +82,7 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
   }
   return (
     <>
-      <Banner tone="error" message={errorMessage ?? restore.errorMessage} />
+      <Banner tone="error" message={errorMessage ?? dialog.errorMessage} />
       <ListCard>
         {recoverableRecords.babies.length > 0 && (
           <ListRow
@@ -113,12 +97,10 @@ export function RecoveryOptions({ onRecovered }: { onRecovered(): void }) {
           icon="folder-open-outline"
           title={t`Restore from a file`}
           subtitle={t`A backup file that you saved`}
-          onPress={restore.requestFileRestore}
+          onPress={() => dialog.pickBackupFile('restore')}
         />
       </ListCard>
-      {backupStore && (
-        <DropboxBackups backupStore={backupStore} onRestore={restore.requestRestore} />
-      )}
+      <RemoteBackupLists prefersMerge={false} onOpen={dialog.openBackup} />
       <Button
         label={t`Start with an empty app`}
         variant="plain"

@@ -2,13 +2,17 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { FileExchange, OutgoingFile } from '../files';
+import { Linking } from 'react-native';
+import type { FileExchange, IncomingFile, OutgoingFile } from '../files';
 
 const OUTGOING_DIRECTORY = 'Outgoing';
 /** Where expo-document-picker and expo-print put their copies. */
 const PICKER_DIRECTORY = 'DocumentPicker';
 const PRINT_DIRECTORY = 'Print';
 const TEMPORARY_DIRECTORIES = [OUTGOING_DIRECTORY, PICKER_DIRECTORY, PRINT_DIRECTORY];
+/** Excludes the app's own scheme, on which the Dropbox sign-in returns. */
+const FILE_URL_PATTERN = /^(file|content):\/\//;
+const INBOX_URL_PATTERN = /^file:.*Inbox\/[^/]+$/;
 /** In points. iOS takes page margins from this option, and Android from the page's CSS. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
@@ -32,6 +36,23 @@ export async function writeOutgoingFile({
   return file.uri;
 }
 
+/** iOS hands over a copy in an Inbox directory, which is the app's to delete. Android grants a `content://` URI. */
+function createOpenedFile(url: string): IncomingFile {
+  const file = new File(url);
+  return {
+    name: file.name,
+    // A getter, so that a revoked grant throws where the file is read and the failure is shown.
+    get size() {
+      return file.size;
+    },
+    async readBytes() {
+      const bytes = await file.bytes();
+      if (INBOX_URL_PATTERN.test(url)) file.delete();
+      return bytes;
+    },
+  };
+}
+
 export const deviceFiles: FileExchange = {
   async pickFile() {
     // Android labels CSV files inconsistently, so any type is accepted and the content is checked.
@@ -39,6 +60,15 @@ export const deviceFiles: FileExchange = {
     if (!asset) return undefined;
     const file = new File(asset.uri);
     return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
+  },
+
+  subscribeToOpenedFiles(listener) {
+    function handleUrl(url: string | null | undefined) {
+      if (url && FILE_URL_PATTERN.test(url)) listener(createOpenedFile(url));
+    }
+    void Linking.getInitialURL().then(handleUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
   },
 
   async shareFile(file) {

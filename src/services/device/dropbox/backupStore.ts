@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { AppError } from '../../../records/errors';
+import { parseChecked } from '../../../records/json';
 import { TimestampSchema } from '../../../records/schemas';
 import type { BackupStore, RemoteBackup } from '../../backupStore';
 import type { SecureStorage } from '../../secureStorage';
+import { computeDropboxHash } from './contentHash';
 import {
   assertOnline,
   assertSuccess,
@@ -24,6 +26,8 @@ const BackupEntrySchema = v.object({
   server_modified: TimestampSchema,
   size: v.number(),
 });
+
+const MetadataSchema = v.object({ name: v.string(), content_hash: v.string() });
 
 /** An HTTP header must be ASCII, so Dropbox takes other characters as JSON escapes. */
 function createArgumentHeader(argument: object): Record<string, string> {
@@ -82,16 +86,26 @@ export function createDropboxBackupStore(
     },
 
     async upload(name, json) {
+      // With a string body, Android can append a charset that Dropbox rejects.
+      const body = new TextEncoder().encode(json);
+      const contentHash = await computeDropboxHash(config, body);
       const response = await session.sendAuthorized({
         url: `${config.contentOrigin}/2/files/upload`,
         headers: {
           'Content-Type': 'application/octet-stream',
-          ...createArgumentHeader({ path: `/${name}`, mode: 'add', autorename: true }),
+          ...createArgumentHeader({
+            path: `/${name}`,
+            mode: 'add',
+            autorename: true,
+            content_hash: contentHash,
+          }),
         },
-        // With a string body, Android can append a charset that Dropbox rejects.
-        body: new TextEncoder().encode(json),
+        body,
       });
       assertSuccess(response);
+      const metadata = parseChecked(MetadataSchema, response.text);
+      if (metadata?.content_hash !== contentHash) throw new AppError('uploadUnconfirmed');
+      return metadata.name;
     },
 
     async list() {
@@ -112,6 +126,12 @@ export function createDropboxBackupStore(
         headers: createArgumentHeader({ path: `/${name}` }),
       });
       assertSuccess(response);
+      // On Android a body that is cut off still resolves, with status 200.
+      const metadata = parseChecked(MetadataSchema, response.headers.get('Dropbox-API-Result'));
+      if (metadata?.content_hash !== (await computeDropboxHash(config, response.bytes)))
+        throw new AppError('interrupted', {
+          cause: new Error('The body does not match content_hash'),
+        });
       return response.text;
     },
   };

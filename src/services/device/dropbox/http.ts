@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AppError } from '../../../records/errors';
-import { parseChecked } from '../../../records/json';
+import { parseChecked, parseJson } from '../../../records/json';
 
 const DEFAULT_RETRY_DELAY_SECONDS = 1;
 const MAX_RETRY_DELAY_SECONDS = 5;
@@ -12,6 +12,8 @@ export interface DropboxConfig {
   /** Applies to each request, including its response body. */
   timeoutMs: number;
   isOffline(): Promise<boolean>;
+  /** Returns the binary SHA-256 of `bytes`. */
+  digestBytes(bytes: Uint8Array<ArrayBuffer>): Promise<ArrayBuffer>;
 }
 
 export interface HttpRequest {
@@ -22,8 +24,9 @@ export interface HttpRequest {
 
 export interface HttpResponse {
   status: number;
+  headers: Headers;
+  bytes: Uint8Array<ArrayBuffer>;
   text: string;
-  retryAfterHeader: string | null;
 }
 
 const TagSchema = v.object({ '.tag': v.optional(v.string()) });
@@ -55,10 +58,14 @@ async function sendOnce(
   const timer = setTimeout(() => controller.abort(), config.timeoutMs);
   try {
     const response = await fetch(url, { method: 'POST', headers, body, signal: controller.signal });
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    // On Android an aborted body still resolves, truncated.
+    if (controller.signal.aborted) throw new Error('The response body was aborted');
     return {
       status: response.status,
-      text: await response.text(),
-      retryAfterHeader: response.headers.get('Retry-After'),
+      headers: response.headers,
+      bytes,
+      text: new TextDecoder().decode(bytes),
     };
   } catch (cause) {
     // Expo's fetch throws the same error for an abort and for a network failure.
@@ -76,7 +83,7 @@ export async function sendRequest(
   const response = await sendOnce(config, request);
   if (response.status !== 429) return response;
   const delaySeconds = Number(
-    response.retryAfterHeader ??
+    response.headers.get('Retry-After') ??
       parseChecked(ApiErrorSchema, response.text)?.error.retry_after ??
       DEFAULT_RETRY_DELAY_SECONDS,
   );
@@ -88,9 +95,9 @@ export async function sendRequest(
 export function assertSuccess(response: HttpResponse): void {
   if (response.status === 200) return;
   const tag = getErrorTag(response);
-  const cause = new Error(`Dropbox answered with the tag ${tag}`);
+  const cause = new Error(`Dropbox answered with status ${response.status} and tag ${tag}`);
   if (response.status === 429 || response.status >= 500 || tag === 'too_many_write_operations')
-    throw new AppError('dropboxBusy');
+    throw new AppError('dropboxBusy', { cause });
   if (tag === 'insufficient_space') throw new AppError('dropboxFull');
   throw new AppError(tag === 'not_found' ? 'backupNotFound' : 'dropboxRefused', { cause });
 }
@@ -100,7 +107,10 @@ export function parseResponse<Schema extends v.GenericSchema>(
   response: HttpResponse,
 ): v.InferOutput<Schema> {
   assertSuccess(response);
-  const output = parseChecked(schema, response.text);
-  if (output === undefined) throw new AppError('dropboxRefused');
-  return output;
+  try {
+    return parseJson(schema, response.text);
+  } catch (cause) {
+    // On Android a body that is cut off still resolves, and so shows only as malformed JSON.
+    throw new AppError(v.isValiError(cause) ? 'dropboxRefused' : 'interrupted', { cause });
+  }
 }

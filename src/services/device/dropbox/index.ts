@@ -1,6 +1,7 @@
 import { configure, refresh } from '@react-native-community/netinfo';
 import { AuthRequest } from 'expo-auth-session';
 import Constants from 'expo-constants';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { AppError } from '../../../records/errors';
 import type { BackupStore } from '../../backupStore';
 import type { SecureStorage } from '../../secureStorage';
@@ -38,7 +39,8 @@ async function signIn(appKey: string): Promise<Authorization | undefined> {
 async function isOffline(): Promise<boolean> {
   // By default NetInfo polls a Google address; the app must contact nothing but Dropbox.
   configure({ reachabilityShouldRun: () => false });
-  return (await refresh()).isConnected === false;
+  // On Android the first state of a launch is "unknown", for which `isConnected` is false.
+  return (await refresh()).type === 'none';
 }
 
 /** Returns undefined in a build without a Dropbox app key. */
@@ -51,6 +53,7 @@ export function createDeviceBackupStore(secureStorage: SecureStorage): BackupSto
     contentOrigin: 'https://content.dropboxapi.com',
     timeoutMs: 30_000,
     isOffline,
+    digestBytes: (bytes: Uint8Array<ArrayBuffer>) => digest(CryptoDigestAlgorithm.SHA256, bytes),
   };
   return createDropboxBackupStore(config, secureStorage, signIn);
 }

@@ -12,7 +12,7 @@ import {
 } from './http';
 
 const EXPIRY_MARGIN_MS = 60_000;
-const REFUSED_TOKEN_TAGS: unknown[] = ['invalid_access_token', 'missing_scope', 'user_suspended'];
+const EXPIRED_TOKEN_TAG = 'expired_access_token';
 
 const AccessTokenSchema = v.object({ access_token: v.string(), expires_in: v.number() });
 const GrantSchema = v.object({ ...AccessTokenSchema.entries, refresh_token: v.string() });
@@ -59,11 +59,13 @@ export class DropboxSession {
   /** Sends `request` with an access token, refreshing it once if Dropbox reports it expired. */
   async sendAuthorized(request: HttpRequest): Promise<HttpResponse> {
     let response = await this.sendWithToken(request);
-    if (response.status === 401 && getErrorTag(response) === 'expired_access_token') {
+    if (response.status === 401 && getErrorTag(response) === EXPIRED_TOKEN_TAG) {
       this.accessToken = undefined;
       response = await this.sendWithToken(request);
     }
-    const isRefused = response.status === 401 && REFUSED_TOKEN_TAGS.includes(getErrorTag(response));
+    // A 401 without a tag is not from Dropbox, but from a proxy.
+    const tag = getErrorTag(response);
+    const isRefused = response.status === 401 && tag !== undefined && tag !== EXPIRED_TOKEN_TAG;
     return isRefused ? this.endRefusedSession() : response;
   }
 
