@@ -8,6 +8,8 @@ import {
   getLatestValues,
   getLogRows,
   getRadio,
+  getSheet,
+  NOW,
   openApp,
   openBaby,
   openBabyEditor,
@@ -16,6 +18,8 @@ import {
   submitDate,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { emulateFontScale } from './support/fontScale';
+import { getCenter } from './support/touch';
 
 const records = createRecords([
   [
@@ -101,4 +105,29 @@ test('the sample family leaves stored data alone', async ({ page }) => {
   await deleteCurrentBaby(page, 'Theo');
   await expect(getButton(page, /^Add measurement for/)).toHaveCount(3);
   expect(await readRecords(page)).toEqual(records);
+});
+
+test('an error below the fold scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 600 });
+  await emulateFontScale(page, 1.3);
+  await openApp(page, records);
+  await getButton(page, 'Edit Maya').click();
+  await fillFields(page, { 'Gestation weeks': '38.5', Name: 'Mia' });
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('the second tap of a double tap on Save does not reach the Dashboard’s "+"', async ({
+  page,
+}) => {
+  await openDashboard(page, records);
+  await openBabyEditor(page, 'Maya');
+  await getButton(page, 'Save').hover();
+  const { x, y } = await getCenter(getButton(page, 'Save'));
+  await page.clock.pauseAt(new Date(NOW.getTime() + 600_000));
+  await page.touchscreen.tap(x, y);
+  await getButton(page, 'Add measurement').waitFor();
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1000);
+  expect(await getSheet(page).count()).toBe(0);
 });

@@ -24,6 +24,14 @@ export const LOGGING_SCREENS: ScreenOpeners = {
     await openBaby(page, LONGEST_NAME);
     await getRadio(page, 'By type').click();
   },
+  'recently deleted': async (page) => {
+    await openBaby(page, 'Theo');
+    await getButton(page, /^Entry: /)
+      .first()
+      .click();
+    await getButton(page, 'Delete entry').click();
+    await getButton(page, /^Recently deleted/).click();
+  },
   'baby switcher': async (page) => {
     await openBaby(page, 'Isla');
     await getButton(page, /Switch or edit baby/).click();

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { useRecords } from '../hooks/useRecords';
 import type { Baby } from '../records/schemas';
 import { THEMES } from '../styles/themes';
 import { RADII } from '../styles/tokens';
+import { getInitials } from '../text/babyNames';
 import { AppText } from './AppText';
 
-/** The baby's initial in the baby's own theme. */
+/** The baby's initials in the baby's own theme. */
 export function Avatar({ baby, isLarge }: { baby: Baby; isLarge?: boolean }) {
   const theme = THEMES[baby.theme];
-  const [initial = ''] = baby.name;
+  const babies = useRecords((records) => records.babies);
   const backgroundColor = isLarge ? theme.headerEnd : theme.primary;
   return (
     <View aria-hidden style={[styles.avatar, isLarge && styles.large, { backgroundColor }]}>
@@ -17,7 +19,7 @@ export function Avatar({ baby, isLarge }: { baby: Baby; isLarge?: boolean }) {
         allowFontScaling={false}
         style={{ color: isLarge ? theme.primary : theme.onPrimary }}
       >
-        {initial.toUpperCase()}
+        {getInitials(baby, babies)}
       </AppText>
     </View>
   );

@@ -1,8 +1,8 @@
-import { type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useOverlay } from '../contexts/OverlayContext';
 import { useToday } from '../contexts/TodayContext';
 import type { Baby } from '../records/schemas';
-import { formatAge } from '../text/ageText';
+import { formatCurrentAges } from '../text/ageText';
 import { Avatar } from './Avatar';
 import { ListCard } from './Card';
 import { ListRow } from './ListRow';
@@ -37,7 +37,7 @@ export function BabyChooserSheet({
           <ListRow
             key={baby.id}
             title={baby.name}
-            subtitle={formatAge(baby.birthDate, today)}
+            subtitle={formatCurrentAges(baby, today)}
             leading={<Avatar baby={baby} />}
             trailing={renderTrailing?.(baby)}
             onPress={() => selectBaby(baby)}

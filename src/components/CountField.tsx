@@ -7,6 +7,7 @@ interface CountFieldProps {
   label: string;
   unit: string;
   value: string;
+  isInvalid: boolean;
   onChangeText(text: string): void;
 }
 

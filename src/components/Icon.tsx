@@ -1,15 +1,17 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../contexts/ThemeContext';
 import type { Indicator } from '../growth/types';
+import { DRAWN_ICONS } from '../styles/drawnIcons';
 import type { ColorRole } from '../styles/themes';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap | keyof typeof DRAWN_ICONS;
 
 export const INDICATOR_ICONS: Record<Indicator, IconName> = {
   weight: 'scale-outline',
-  height: 'resize-outline',
-  head: 'happy-outline',
+  height: 'ruler',
+  head: 'tape',
   bmi: 'body-outline',
 };
 
@@ -21,5 +23,19 @@ interface IconProps {
 
 /** Decorative; the enclosing control carries the accessible name. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={useTheme()[color]} />;
+  const colorValue = useTheme()[color];
+  if (name !== 'ruler' && name !== 'tape')
+    return <Ionicons aria-hidden name={name} size={size} color={colorValue} />;
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={DRAWN_ICONS[name]}
+        fill="none"
+        stroke={colorValue}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
 });

@@ -1,26 +1,22 @@
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { OverlayContext, OverlayHostContext } from '../contexts/OverlayContext';
+import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
+import { CurrentBabyContext } from '../contexts/CurrentBabyContext';
+import {
+  HasOpenOverlayContext,
+  OverlayContext,
+  OverlayHostContext,
+  type OverlayRequest,
+} from '../contexts/OverlayContext';
 import { ThemeContext } from '../contexts/ThemeContext';
 import { useAnimation } from '../hooks/useAnimation';
-import type { ThemeName } from '../styles/themes';
 import { Layer } from './Layer';
 
-/** An overlay absorbs touches this long after it opens or closes, so a double tap acts once. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+/** Longer than the closing animation. */
+const REMOVAL_DELAY_MS = 300;
 
-interface OverlayEntry {
+interface OverlayEntry extends OverlayRequest {
   id: number;
-  content: ReactNode;
-  themeName: ThemeName;
   isClosing: boolean;
 }
 
@@ -31,7 +27,7 @@ interface OverlayLayerProps {
 }
 
 function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
-  const { id, content, themeName, isClosing } = entry;
+  const { id, content, themeName, baby, isClosing } = entry;
   const [progress, animateTo] = useAnimation(0);
   const overlay = useMemo(
     () => ({ progress, isClosing, closeOverlay: () => onClose(id) }),
@@ -39,18 +35,14 @@ function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
   );
   useEffect(() => animateTo(isClosing ? 0 : 1), [animateTo, isClosing]);
 
-  const [isOpening, setIsOpening] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <Layer isCovered={!isTopmost}>
-      <ThemeContext value={themeName}>
-        <OverlayContext value={overlay}>{content}</OverlayContext>
-      </ThemeContext>
-      {(isOpening || isClosing) && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <CurrentBabyContext value={baby}>
+        <ThemeContext value={themeName}>
+          <OverlayContext value={overlay}>{content}</OverlayContext>
+        </ThemeContext>
+      </CurrentBabyContext>
+      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Layer>
   );
 }
@@ -63,12 +55,18 @@ export function OverlayHost({ children }: PropsWithChildren) {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const lastIdRef = useRef(0);
 
-  const openOverlay = useCallback((content: ReactNode, themeName: ThemeName) => {
-    Keyboard.dismiss();
-    lastIdRef.current += 1;
-    const entry = { id: lastIdRef.current, content, themeName, isClosing: false };
-    setEntries((current) => [...current, entry]);
-  }, []);
+  const blockRepeatTap = useBlockRepeatTap();
+
+  const openOverlay = useCallback(
+    (request: OverlayRequest) => {
+      Keyboard.dismiss();
+      blockRepeatTap();
+      lastIdRef.current += 1;
+      const entry = { ...request, id: lastIdRef.current, isClosing: false };
+      setEntries((current) => [...current, entry]);
+    },
+    [blockRepeatTap],
+  );
 
   const closeOverlay = useCallback((id: number) => {
     Keyboard.dismiss();
@@ -81,14 +79,16 @@ export function OverlayHost({ children }: PropsWithChildren) {
     if (!entries.some((entry) => entry.isClosing)) return undefined;
     const removeClosedEntries = () =>
       setEntries((current) => current.filter((entry) => !entry.isClosing));
-    const timer = setTimeout(removeClosedEntries, DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(removeClosedEntries, REMOVAL_DELAY_MS);
     return () => clearTimeout(timer);
   }, [entries]);
 
   const topmostEntry = entries.findLast((entry) => !entry.isClosing);
   return (
     <OverlayHostContext value={openOverlay}>
-      <Layer isCovered={topmostEntry !== undefined}>{children}</Layer>
+      <HasOpenOverlayContext value={topmostEntry !== undefined}>
+        <Layer isCovered={topmostEntry !== undefined}>{children}</Layer>
+      </HasOpenOverlayContext>
       {entries.map((entry) => (
         <OverlayLayer
           key={entry.id}

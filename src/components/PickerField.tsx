@@ -10,17 +10,25 @@ interface PickerFieldProps {
   valueText: string | undefined;
   placeholder?: string;
   icon: IconName;
+  isInvalid?: boolean;
   onPress(): void;
 }
 
 /** A form field that shows a value and opens a picker. */
-export function PickerField({ label, valueText, placeholder, icon, onPress }: PickerFieldProps) {
+export function PickerField({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  isInvalid,
+  onPress,
+}: PickerFieldProps) {
   const fieldStyles = useFieldStyles();
   return (
     <Touchable
       aria-label={valueText ? `${label}, ${valueText}` : label}
       onPress={onPress}
-      style={[fieldStyles.outline, styles.field]}
+      style={[fieldStyles.outline, isInvalid && fieldStyles.invalidOutline, styles.field]}
     >
       <AppText size="label" color={valueText ? 'ink' : 'softInk'} style={styles.value}>
         {valueText ?? placeholder}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { COLORS } from '../styles/themes';
@@ -8,6 +8,7 @@ import { CONTENT_COLUMN, SPACING, TOUCH_TARGET } from '../styles/tokens';
 import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
+import { RevealingScrollView } from './RevealingScrollView';
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -15,11 +16,19 @@ interface ScreenProps extends PropsWithChildren {
   headerAction?: ReactNode;
   /** Stays in view below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  /** Each increase scrolls the first error into view. */
+  submitCount?: number;
 }
 
 /** A titled screen with scrolling content. */
-export function Screen({ title, onBack, headerAction, footer, scrollRef, children }: ScreenProps) {
+export function Screen({
+  title,
+  onBack,
+  headerAction,
+  footer,
+  submitCount,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const bottomPadding = {
     paddingBottom: SPACING.md + (useIsKeyboardVisible() ? 0 : insets.bottom),
@@ -43,13 +52,12 @@ export function Screen({ title, onBack, headerAction, footer, scrollRef, childre
           {headerAction}
         </View>
       </Header>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
+      <RevealingScrollView
+        submitCount={submitCount}
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
       >
         {children}
-      </ScrollView>
+      </RevealingScrollView>
       {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </KeyboardAvoidingView>
   );

@@ -1,8 +1,9 @@
-import type { PropsWithChildren } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { ErrorText } from './ErrorText';
+import { useRevealOnError } from './RevealingScrollView';
 
 export function SectionLabel({ label, style }: { label: string; style?: StyleProp<TextStyle> }) {
   return (
@@ -25,8 +26,11 @@ interface SectionProps extends PropsWithChildren {
 }
 
 export function Section({ label, hint, error, children }: SectionProps) {
+  const ref = useRef<View>(null);
+  useRevealOnError(ref, error);
+
   return (
-    <View style={styles.section}>
+    <View ref={ref} style={styles.section}>
       <SectionLabel label={label} />
       {children}
       <ErrorText message={error} />

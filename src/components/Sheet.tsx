@@ -1,49 +1,50 @@
-import { t } from '@lingui/core/macro';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { useAnimation } from '../hooks/useAnimation';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { COLORS } from '../styles/themes';
-import { CONTENT_COLUMN, RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
-import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
+import { CONTENT_COLUMN, RADII, SPACING } from '../styles/tokens';
 import { Backdrop } from './Backdrop';
-import { IconButton } from './IconButton';
+import { RevealingScrollView } from './RevealingScrollView';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const SLIDE_DISTANCE = 240;
+const DRAG_ACTIVATION_DISTANCE = 10;
+const DISMISS_DISTANCE = 100;
+/** In points a second. A flick dismisses the sheet short of `DISMISS_DISTANCE`. */
+const DISMISS_VELOCITY = 800;
 
-interface SheetProps extends PropsWithChildren {
-  title: string;
-  subtitle?: string;
-  /** A control opposite the close button. */
-  headerAction?: ReactNode;
+interface SheetProps extends SheetHeaderProps, PropsWithChildren {
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
+  /** Each increase scrolls the first error into view. */
+  submitCount?: number;
   scrollRef?: Ref<ScrollView>;
   /** Replaces the default of closing the overlay. */
   onDismiss?(): void;
 }
 
 /** A bottom sheet; render it through `useOpenOverlay`. It fills the space above an open keyboard. */
-export function Sheet({
-  title,
-  subtitle,
-  headerAction,
-  footer,
-  scrollRef,
-  onDismiss,
-  children,
-}: SheetProps) {
+export function Sheet({ footer, submitCount, onDismiss, children, ...headerProps }: SheetProps) {
+  const styles = useStyles();
   const { progress, closeOverlay } = useOverlay();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const dismissSheet = useDismissHandler(onDismiss ?? closeOverlay);
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  const [dragOffset, dragGesture] = useDragToDismiss(dismissSheet);
+
+  const slideOffset = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [SLIDE_DISTANCE, 0],
+  });
   const dynamicStyle = {
     marginTop: insets.top + SPACING.xs,
     paddingBottom: isKeyboardVisible ? SPACING.sm : Math.max(insets.bottom, SPACING.md),
     opacity: progress,
-    transform: [{ translateY }],
+    transform: [{ translateY: Animated.add(slideOffset, dragOffset) }],
   };
 
   return (
@@ -53,43 +54,23 @@ export function Sheet({
         <Animated.View
           role="dialog"
           aria-modal
-          aria-label={title}
+          aria-label={headerProps.title}
           onAccessibilityEscape={dismissSheet}
           style={[styles.sheet, isKeyboardVisible && styles.filled, dynamicStyle]}
         >
-          <View style={styles.header}>
-            <IconButton icon="close" label={t`Close`} variant="plain" onPress={dismissSheet} />
-            <View style={styles.titles}>
-              <AppText
-                role="heading"
-                size="title"
-                weight="bold"
-                align="center"
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {title}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText
-                  size="caption"
-                  color="softInk"
-                  align="center"
-                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                >
-                  {subtitle}
-                </AppText>
-              )}
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View style={styles.grabber} />
+              <SheetHeader {...headerProps} onClose={dismissSheet} />
             </View>
-            <View style={styles.headerAction}>{headerAction}</View>
-          </View>
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+          </GestureDetector>
+          <RevealingScrollView
+            submitCount={submitCount}
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </RevealingScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -97,25 +78,45 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+/** The sheet follows a drag on its header, and slides back unless it closes. */
+function useDragToDismiss(dismissSheet: () => void) {
+  const { isClosing } = useOverlay();
+  const [dragOffset, animateTo] = useAnimation(0);
+  const [releaseCount, setReleaseCount] = useState(0);
+
+  useEffect(() => {
+    if (releaseCount > 0 && !isClosing) animateTo(0);
+  }, [releaseCount, isClosing, animateTo]);
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(DRAG_ACTIVATION_DISTANCE)
+    .onUpdate(({ translationY }) => dragOffset.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) dismissSheet();
+      setReleaseCount((count) => count + 1);
+    });
+  return [dragOffset, gesture] as const;
+}
+
+const useStyles = createThemedStyles((theme) => ({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none', overflow: 'hidden' },
   sheet: {
     ...CONTENT_COLUMN,
     flexShrink: 1,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
   filled: { flexGrow: 1 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 6,
+    borderRadius: RADII.pill,
+    backgroundColor: theme.border,
   },
-  titles: { flex: 1 },
-  headerAction: { width: TOUCH_TARGET },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-});
+}));

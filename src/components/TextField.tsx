@@ -1,31 +1,38 @@
-import { useState, type Ref } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import { FONT_FAMILIES, RADII, SPACING, TEXT_SIZES } from '../styles/tokens';
 import { MAX_FONT_SCALE } from './AppText';
+import { useRevealOnFocus } from './RevealingScrollView';
 
 export function TextField({
   label,
+  isInvalid,
   style,
-  onFocus,
   ...inputProps
-}: TextInputProps & { label: string; ref?: Ref<TextInput> }) {
+}: TextInputProps & { label: string; isInvalid?: boolean }) {
   const styles = useFieldStyles();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const ref = useRef<TextInput>(null);
+  useRevealOnFocus(ref, isFocused);
   return (
     <TextInput
+      ref={ref}
       aria-label={label}
       placeholderTextColor={theme.softInk}
       cursorColor={theme.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      onFocus={(event) => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
+      onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       {...inputProps}
-      style={[styles.outline, styles.input, isFocused && styles.focusedOutline, style]}
+      style={[
+        styles.outline,
+        styles.input,
+        isFocused && styles.focusedOutline,
+        isInvalid && styles.invalidOutline,
+        style,
+      ]}
     />
   );
 }
@@ -38,14 +45,12 @@ export const useFieldStyles = createThemedStyles((theme) => ({
     borderColor: theme.controlBorder,
     borderRadius: RADII.control,
     backgroundColor: theme.card,
-  },
-  focusedOutline: {
-    borderColor: theme.primary,
-    outlineColor: theme.primary,
+    // Adding the first outline property to a focused Android input drops its padding for good.
     outlineStyle: 'solid',
-    outlineWidth: 1,
+    outlineWidth: 0,
   },
-  invalidOutline: { borderColor: theme.error, outlineColor: theme.error },
+  focusedOutline: { borderColor: theme.primary, outlineColor: theme.primary, outlineWidth: 1 },
+  invalidOutline: { borderColor: theme.error, outlineColor: theme.error, outlineWidth: 1 },
   input: {
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

@@ -1,10 +1,19 @@
-import { useCallback, useContext, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, type ReactNode } from 'react';
 import type { Animated } from 'react-native';
+import type { Baby } from '../records/schemas';
 import type { ThemeName } from '../styles/themes';
 import { createRequiredContext } from './createRequiredContext';
+import { CurrentBabyContext } from './CurrentBabyContext';
 import { ThemeContext } from './ThemeContext';
 
-type OpenOverlay = (content: ReactNode, themeName: ThemeName) => void;
+/** An overlay, with the contexts that it inherits from its opener. */
+export interface OverlayRequest {
+  content: ReactNode;
+  themeName: ThemeName;
+  baby: Baby | undefined;
+}
+
+type OpenOverlay = (request: OverlayRequest) => void;
 
 const [OverlayHostContext, useOverlayHost] =
   createRequiredContext<OpenOverlay>('OverlayHostContext');
@@ -14,11 +23,14 @@ export { OverlayHostContext };
 export function useOpenOverlay() {
   const openOverlay = useOverlayHost();
   const currentThemeName = useContext(ThemeContext);
+  const baby = useContext(CurrentBabyContext);
   return useCallback(
-    (content: ReactNode, themeName = currentThemeName) => openOverlay(content, themeName),
-    [openOverlay, currentThemeName],
+    (content: ReactNode, themeName = currentThemeName) => openOverlay({ content, themeName, baby }),
+    [openOverlay, currentThemeName, baby],
   );
 }
+
+export const HasOpenOverlayContext = createContext(false);
 
 /** The enclosing sheet or dialog. */
 interface Overlay {

@@ -1,21 +1,43 @@
-import { createContext, useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createRequiredContext } from './createRequiredContext';
+import { CurrentBabyContext } from './CurrentBabyContext';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 10_000;
 
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 interface Toast {
   message: string;
   isError?: boolean;
-  action?: { label: string; onPress(): void };
+  action?: ToastAction;
+  secondaryAction?: ToastAction;
+  /** Limits the toast to this baby's Dashboard. */
+  babyId?: string;
 }
 
 /** Replaces the current toast; undefined dismisses it. */
 type ShowToast = (toast: Toast | undefined) => void;
 
-const [ShowToastContext, useShowToast] = createRequiredContext<ShowToast>('ShowToastContext');
-export { useShowToast };
+const [ShowToastContext, useSetToast] = createRequiredContext<ShowToast>('ShowToastContext');
+
+/** A toast that is shown from a Dashboard, or from one of its overlays, belongs to that baby. */
+export function useShowToast(): ShowToast {
+  const setToast = useSetToast();
+  const babyId = useContext(CurrentBabyContext)?.id;
+  return useCallback((toast) => setToast(toast && { babyId, ...toast }), [setToast, babyId]);
+}
 
 export const CurrentToastContext = createContext<Toast | undefined>(undefined);
 

@@ -1,4 +1,5 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { ControllersContext } from '../contexts/ControllersContext';
 import { DisplayProvider } from '../contexts/DisplayContext';
 import { FormatterContext } from '../contexts/FormatterContext';
@@ -30,7 +31,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
           <TodayProvider>
             <FormatterProvider>
               <ToastProvider>
-                <HighlightProvider>{children}</HighlightProvider>
+                <HighlightProvider>
+                  <DoubleTapGuard>{children}</DoubleTapGuard>
+                </HighlightProvider>
               </ToastProvider>
             </FormatterProvider>
           </TodayProvider>

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { Platform, StyleSheet } from 'react-native';
 import { OverlayHost } from '../components/OverlayHost';
 import { ToastView } from '../components/ToastView';
+import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
 import { useDisplay } from '../contexts/DisplayContext';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { BabyEditorScreen } from '../screens/BabyEditor/BabyEditorScreen';
@@ -24,6 +25,7 @@ const NAVIGATION_THEME = {
 /** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
 export function RootNavigator() {
   const { prefersReducedMotion } = useDisplay();
+  const blockRepeatTap = useBlockRepeatTap();
   // Without transitions the stack hides a covered screen at once. With them, that screen must keep
   // rendering, because a back swipe reveals it.
   const hasTransitions = !prefersReducedMotion && Platform.OS !== 'web';
@@ -33,7 +35,13 @@ export function RootNavigator() {
       <OverlayHost>
         <Stack.Navigator
           layout={provideCurrentRoute}
-          screenLayout={(props) => <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />}
+          screenLayout={(props) => (
+            <>
+              <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />
+              {props.route.name !== 'Dashboard' && <ToastView />}
+            </>
+          )}
+          screenListeners={{ focus: blockRepeatTap }}
           screenOptions={{
             headerShown: false,
 
@@ -48,7 +56,6 @@ export function RootNavigator() {
           <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
         </Stack.Navigator>
-        <ToastView />
         <BackgroundTasks />
       </OverlayHost>
     </NavigationContainer>

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
+import { ToastView } from '../components/ToastView';
 import { Touchable } from '../components/Touchable';
 import { useCurrentBaby } from '../contexts/CurrentBabyContext';
 import { useDisplay } from '../contexts/DisplayContext';
@@ -83,20 +84,23 @@ const AddButton = memo(function AddButton() {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
-      <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <Tab
-            key={key}
-            name={name as keyof DashboardTabParams}
-            isSelected={index === state.index}
-            isAfterGap={index === state.routes.length / 2}
-            onSelect={navigation.navigate}
-          />
-        ))}
+    <>
+      <ToastView isAboveTabBar />
+      <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => (
+            <Tab
+              key={key}
+              name={name as keyof DashboardTabParams}
+              isSelected={index === state.index}
+              isAfterGap={index === state.routes.length / 2}
+              onSelect={navigation.navigate}
+            />
+          ))}
+        </View>
+        <AddButton />
       </View>
-      <AddButton />
-    </View>
+    </>
   );
 }
 

@@ -81,12 +81,13 @@ export function formatGestation(totalDays: number): string {
 
 /**
  * Labels the corrected age on `date` ("6 weeks corrected"), or the gestational age before the due
- * date ("34+0 weeks"). Returns undefined where the actual age is used.
+ * date ("34+0 weeks gestation"). Returns undefined where the actual age is used.
  */
 export function formatCorrectedAge(baby: GrowthBaby, date: CalendarDate, style?: AgeStyle) {
   const age = getScoringAge(baby, date);
   if (!age.isCorrected) return undefined;
-  if (age.days < 0) return formatGestation(TERM_GESTATION_DAYS + age.days);
+  if (age.days < 0)
+    return t`${{ weeksAndDays: formatGestation(TERM_GESTATION_DAYS + age.days) }} gestation`;
   const correctedAge = formatAge(addDays(date, -age.days), date, style);
   return t`${correctedAge} corrected`;
 }
@@ -101,4 +102,11 @@ export function listAges(
     formatMeasurementAge(baby.birthDate, date, style),
     formatCorrectedAge(baby, date, 'short'),
   ].filter((age) => age !== undefined);
+}
+
+/** The age `today`, with the corrected or gestational age where one is used. */
+export function formatCurrentAges(baby: GrowthBaby, today: CalendarDate): string {
+  return [formatAge(baby.birthDate, today), formatCorrectedAge(baby, today, 'short')]
+    .filter(Boolean)
+    .join(' · ');
 }

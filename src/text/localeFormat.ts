@@ -5,6 +5,7 @@ const DATE_STYLES = {
   weekdayMonthDay: { weekday: 'short', month: 'short', day: 'numeric' },
   monthDayYear: { year: 'numeric', month: 'short', day: 'numeric' },
   monthYear: { year: 'numeric', month: 'long' },
+  year: { year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
   long: { year: 'numeric', month: 'long', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

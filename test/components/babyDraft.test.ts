@@ -1,5 +1,9 @@
 import { getMeasurements } from '../../src/records/records';
-import { createBabyDraft, validateBabyDraft } from '../../src/screens/BabyEditor/babyDraft';
+import {
+  createBabyDraft,
+  getDraftTheme,
+  validateBabyDraft,
+} from '../../src/screens/BabyEditor/babyDraft';
 import { createBaby, createRecords } from '../support/builders';
 import { SI_FORMATTER } from '../support/formatters';
 
@@ -36,4 +40,11 @@ test.each([
 
 test('the theme defaults from the sex', () => {
   expect(validateDraft({ sex: 'male', theme: undefined }).details.theme).toBe('blue');
+});
+
+test.each([
+  ['pink', 'blue'],
+  ['blue', 'blue'],
+])('a girl stored in %s is %s once corrected to a boy', (theme, expected) => {
+  expect(getDraftTheme({ ...createBabyDraft({ ...baby, theme }), sex: 'male' })).toBe(expected);
 });

@@ -34,11 +34,6 @@ test.each(['4.3.5', '4,3,5', '4 35', '4kg', '-4', '1e1', '0x10', '.', '201/4', '
   (text) => expect(parseNumber(text)).toBeUndefined(),
 );
 
-test('grams typed as kilograms get a one-tap correction', () => {
-  const { suggestion } = parseDraft('weight', 'SI', '3450').error;
-  expect(suggestion).toMatchObject({ label: 'Use 3.45 kg', draft: { text: '3.45' } });
-});
-
 test('decimal pounds are echoed as pounds and ounces', () => {
   const draft = createDraft('weight', 'US', '7.5');
   expect(describeEquivalent(draft, parseField(draft, US_FORMATTER).value, US_FORMATTER)).toBe(
@@ -69,7 +64,11 @@ test.each(['weight', 'height', 'head'])(
 test('an unedited value survives any display unit exactly', () => {
   fc.assert(
     fc.property(fc.double({ min: 0.3, max: 150, noNaN: true }), (weightKg) => {
-      const draft = toggleFieldUnits(createFieldDraft('weight', 'SI', weightKg, '.'), '.');
+      const draft = toggleFieldUnits(
+        createFieldDraft('weight', 'SI', weightKg, '.'),
+        weightKg,
+        '.',
+      );
       expect(parseField(draft, US_FORMATTER).value).toBe(weightKg);
     }),
     PROPERTY_OPTIONS,
@@ -88,12 +87,14 @@ test('pounds and ounces reopen as they were typed', () => {
 });
 
 test('switching the unit converts a stored value', () => {
-  expect(toggleFieldUnits(createFieldDraft('height', 'SI', 51.435, '.'), '.').text).toBe('20.25');
+  expect(toggleFieldUnits(createFieldDraft('height', 'SI', 51.435, '.'), 51.435, '.').text).toBe(
+    '20.25',
+  );
 });
 
 test('switching the unit keeps typed digits', () => {
   const draft = editFieldDraft(createFieldDraft('height', 'SI', 50, '.'), { text: '21' });
-  expect(toggleFieldUnits(draft, '.')).toMatchObject({ units: 'US', text: '21' });
+  expect(toggleFieldUnits(draft, 21, '.')).toMatchObject({ units: 'US', text: '21' });
 });
 
 test.each([
@@ -113,4 +114,29 @@ test.each([
 ])('the %s range accepts only the inner two of %j', (measure, texts) => {
   const acceptedTexts = texts.filter((text) => !parseDraft(measure, 'SI', text).error);
   expect(acceptedTexts).toEqual(texts.slice(1, 3));
+});
+
+test.each([
+  ['3450', false, 3.45],
+  ['30000', false, 30],
+  ['30001', false, undefined],
+  ['720', false, undefined],
+  ['720', true, 0.72],
+  ['3.2', false, 3.2],
+])(
+  '"%s" typed as kg (before the due date: %s) is read as %s kg',
+  (text, isBeforeDueDate, expected) => {
+    expect(parseField(createDraft('weight', 'SI', text), SI_FORMATTER, isBeforeDueDate).value).toBe(
+      expected,
+    );
+  },
+);
+
+test('the first three digits of a weight in grams are no error yet', () => {
+  expect(parseDraft('weight', 'SI', '314').error.isIncomplete).toBe(true);
+});
+
+test('switching the unit converts pounds with ounces', () => {
+  const draft = createDraft('weight', 'US', '7', '9');
+  expect(toggleFieldUnits(draft, parseField(draft, US_FORMATTER).value, '.').text).toBe('3.43');
 });

@@ -61,7 +61,7 @@ test.each([
 });
 
 test.each([
-  [21, '34+0 weeks'],
+  [21, '34+0 weeks gestation'],
   [91, '28 days corrected'],
   [730, '21 months corrected'],
   [731, undefined],

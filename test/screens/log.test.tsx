@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { readStoredRecords } from '../../src/controllers/storage/readStoredRecords';
 import { createBaby, createRecords } from '../support/builders';
 import {
   advanceTime,
@@ -42,6 +43,31 @@ describe('by type', () => {
     const services = await openLog([{ weightKg: 3.3 }], { logGrouping: 'type' });
     await deleteRow(0);
     expect(await readStoredMeasurements(services)).toEqual([]);
+  });
+
+  describe('after two deletions', () => {
+    let services;
+
+    beforeEach(async () => {
+      services = await openLog([visit], { logGrouping: 'type' });
+      await deleteRow(HEAD_ROW_INDEX);
+      await deleteRow(0);
+      await advanceTime(60_000);
+      await pressControl('Recently deleted (2)');
+    });
+
+    test('the first is restored in a tap', async () => {
+      await pressControl(/^Restore:.*Head 44/);
+      expect(await readStoredMeasurements(services)).toMatchObject([{ headCm: 44 }]);
+    });
+
+    test('one can be erased for good', async () => {
+      await pressControl(/^Erase:.*Head 44/);
+      await pressControl('Erase');
+      expect(JSON.stringify((await readStoredRecords(services.storage)).records)).not.toContain(
+        '"headCm":44',
+      );
+    });
   });
 
   test('a BMI cannot be deleted', async () => {
@@ -109,4 +135,22 @@ describe('latest values', () => {
     await openLog([{ date, weightKg: 8.5 }]);
     expect(within(getHeader()).queryAllByText(/Dec 1/)).toHaveLength(expectedCount);
   });
+});
+
+test('measurements that were logged on one day show their times', async () => {
+  await openLog(
+    [7, 9].map((hour) => ({
+      date: '2027-01-08',
+      weightKg: 8.4,
+      createdAt: new Date(2027, 0, 8, hour).toISOString(),
+    })),
+  );
+  expect(screen.getByText(/^Today, 7:00\sAM$/)).toBeOnTheScreen();
+});
+
+test('the grouping changes on a full disk', async () => {
+  const services = await openLog([{ weightKg: 3.3 }]);
+  jest.spyOn(services.storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+  await pressControl('By type', 'radio');
+  expect(screen.getByRole('radio', { name: 'By type' })).toBeChecked();
 });

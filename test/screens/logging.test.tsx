@@ -61,6 +61,17 @@ describe('a new measurement', () => {
     expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 
+  test('says when its date already has that measure', async () => {
+    typeText('Weight', '8.6');
+    await pressControl('Save and add another');
+    expect(screen.getByText('This date already has 8.6 kg')).toBeOnTheScreen();
+  });
+
+  test('counts down near the limit of the note', () => {
+    typeText('Note', 'x'.repeat(190));
+    expect(screen.getByText('10 characters left')).toBeOnTheScreen();
+  });
+
   test('announces a field’s error', () => {
     typeText('Height', '250');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(

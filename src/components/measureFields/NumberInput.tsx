@@ -1,13 +1,18 @@
+import { t } from '@lingui/core/macro';
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useTheme } from '../../contexts/ThemeContext';
-import { COLORS } from '../../styles/themes';
-import { FONT_FAMILIES, SPACING, TEXT_SIZES, TOUCH_TARGET } from '../../styles/tokens';
-import { AppText, MAX_FONT_SCALE } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { FONT_FAMILIES, TEXT_SIZES } from '../../styles/tokens';
+import { MAX_FONT_SCALE } from '../AppText';
 
-export function NumberInput({ style, ...inputProps }: TextInputProps & { ref?: Ref<TextInput> }) {
+interface NumberInputProps extends TextInputProps {
+  ref: Ref<TextInput>;
+  /** Gives the keyboard a next key; without it, the key closes the keyboard. */
+  onNext: (() => void) | undefined;
+}
+
+export function NumberInput({ onNext, ...inputProps }: NumberInputProps) {
+  const styles = useStyles();
   return (
     <TextInput
       inputMode="decimal"
@@ -15,49 +20,26 @@ export function NumberInput({ style, ...inputProps }: TextInputProps & { ref?: R
       autoCorrect={false}
       cursorColor={useTheme().primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      enterKeyHint={onNext ? 'next' : 'done'}
+      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+      inputAccessoryViewButtonLabel={onNext ? t`Next` : t`Done`}
+      onSubmitEditing={onNext}
       {...inputProps}
-      style={[styles.input, style]}
+      style={styles.input}
     />
   );
 }
 
-interface UnitButtonProps {
-  unit: string;
-  accessibleName: string;
-  /** A narrow unit between two inputs, which duplicates the main unit button. */
-  isInline?: boolean;
-  onPress(): void;
-}
-
-export function UnitButton({ unit, accessibleName, isInline, onPress }: UnitButtonProps) {
-  return (
-    <Touchable
-      aria-label={accessibleName}
-      aria-hidden={isInline}
-      tabIndex={isInline ? -1 : 0}
-      onPress={onPress}
-      style={[styles.unit, !isInline && styles.mainUnit]}
-    >
-      <AppText size="caption" weight="semibold" color="primary">
-        {unit}
-      </AppText>
-      {!isInline && <Icon name="swap-vertical" size={11} />}
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   input: {
     flex: 1,
     minWidth: 0,
     padding: 0,
     outlineWidth: 0,
     outlineStyle: 'solid',
-    color: COLORS.ink,
+    color: theme.ink,
     fontFamily: FONT_FAMILIES.bold,
     fontSize: TEXT_SIZES.title.fontSize,
     textAlign: 'right',
   },
-  unit: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingHorizontal: SPACING.xs },
-  mainUnit: { minWidth: TOUCH_TARGET },
-});
+}));

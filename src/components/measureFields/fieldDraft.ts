@@ -11,6 +11,7 @@ import {
   roundToDecimals,
   splitPoundsAndOunces,
 } from '../../growth/units';
+import type { Settings } from '../../records/schemas';
 
 /** The editable state of one measure's input. */
 export interface FieldDraft {
@@ -60,12 +61,17 @@ export function createFieldDraft(
 }
 
 export function createFieldDrafts(
-  units: UnitSystem,
+  { units, fieldUnits }: Pick<Settings, 'units' | 'fieldUnits'>,
   storedValues: MeasureValues,
   decimalSeparator: string,
 ): FieldDrafts {
   const createDraft = (measure: Measure) =>
-    createFieldDraft(measure, units, storedValues[MEASURE_KEYS[measure]], decimalSeparator);
+    createFieldDraft(
+      measure,
+      fieldUnits[measure] ?? units,
+      storedValues[MEASURE_KEYS[measure]],
+      decimalSeparator,
+    );
   return {
     weight: createDraft('weight'),
     height: createDraft('height'),
@@ -80,11 +86,21 @@ export function editFieldDraft(
   return { ...draft, ...texts, storedValue: undefined };
 }
 
-/** Typed digits stay as they are; an unedited stored value is converted. */
-export function toggleFieldUnits(draft: FieldDraft, decimalSeparator: string): FieldDraft {
+/**
+ * Typed digits stay as they are. An unedited stored value is converted, and so are pounds with
+ * ounces, whose digits mean nothing in kilograms. `value` is the draft's SI value, if it is valid.
+ */
+export function toggleFieldUnits(
+  draft: FieldDraft,
+  value: number | undefined,
+  decimalSeparator: string,
+): FieldDraft {
   const units = getOtherUnitSystem(draft.units);
-  if (draft.storedValue === undefined) return { ...draft, units };
-  return createFieldDraft(draft.measure, units, draft.storedValue, decimalSeparator);
+  const hasOunces = hasOuncesInput(draft) && draft.ouncesText.trim() !== '';
+  const isConverted = value !== undefined && (draft.storedValue !== undefined || hasOunces);
+  return isConverted
+    ? createFieldDraft(draft.measure, units, value, decimalSeparator)
+    : { ...draft, units };
 }
 
 /** Replaces the fractional part with the character `fraction`, or removes it if it is the same. */

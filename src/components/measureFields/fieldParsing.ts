@@ -1,29 +1,28 @@
 import { t } from '@lingui/core/macro';
 import { parseNumber } from '../../growth/parseNumber';
-import {
-  convertToSi,
-  GRAMS_PER_KILOGRAM,
-  OUNCES_PER_POUND,
-  trimFloatError,
-} from '../../growth/units';
+import { convertToSi, GRAMS_PER_KILOGRAM, OUNCES_PER_POUND } from '../../growth/units';
 import { isInRange, MEASURE_RANGES } from '../../records/limits';
 import type { Formatter } from '../../text/formatter';
 import { getRangeError } from '../../text/validationText';
-import { editFieldDraft, hasOuncesInput, type FieldDraft } from './fieldDraft';
+import { hasOuncesInput, type FieldDraft } from './fieldDraft';
 
 export interface FieldError {
   message: string;
   /** True if typing more characters could make the text valid. */
   isIncomplete: boolean;
-  /** A corrected draft that can be applied with one tap. */
-  suggestion?: { label: string; draft: FieldDraft };
 }
 
 /** Has `value` (SI) if the draft is valid, `error` if it is invalid, and neither if it is empty. */
 export interface ParsedField {
   value?: number;
+  /** True if a weight in SI units was read as grams. */
+  isInGrams?: boolean;
   error?: FieldError;
 }
+
+/** Whole numbers in this range are grams. Below it, `720` is more likely 7.20 kg without its point. */
+const GRAMS_RANGE = { min: 1000, max: 30_000 };
+const PRETERM_GRAMS_RANGE = { ...GRAMS_RANGE, min: 300 };
 
 function parseText(text: string, formatter: Formatter): ParsedField {
   if (text.trim() === '') return {};
@@ -52,14 +51,11 @@ function parsePoundsAndOunces(draft: FieldDraft, formatter: Formatter): ParsedFi
   return { value: poundCount + ounces.value / OUNCES_PER_POUND };
 }
 
-function suggestKilograms(draft: FieldDraft, grams: number, formatter: Formatter) {
-  const kilograms = trimFloatError(grams / GRAMS_PER_KILOGRAM);
-  if (draft.measure !== 'weight' || !isInRange(kilograms, MEASURE_RANGES.weight)) return undefined;
-  const text = String(kilograms).replace('.', formatter.getDecimalSeparator());
-  return { label: t`Use ${text} kg`, draft: editFieldDraft(draft, { text }) };
-}
-
-export function parseField(draft: FieldDraft, formatter: Formatter): ParsedField {
+export function parseField(
+  draft: FieldDraft,
+  formatter: Formatter,
+  isBeforeDueDate = false,
+): ParsedField {
   const { measure, units, storedValue } = draft;
   if (storedValue !== undefined) return { value: storedValue };
 
@@ -68,11 +64,16 @@ export function parseField(draft: FieldDraft, formatter: Formatter): ParsedField
     : parseText(draft.text, formatter);
   if (typed.value === undefined) return typed;
 
+  const mayBeGrams = measure === 'weight' && units === 'SI' && Number.isInteger(typed.value);
+  if (mayBeGrams && isInRange(typed.value, isBeforeDueDate ? PRETERM_GRAMS_RANGE : GRAMS_RANGE))
+    return { value: typed.value / GRAMS_PER_KILOGRAM, isInGrams: true };
+
   const value = convertToSi(measure, typed.value, units);
   const message = getRangeError(measure, value, formatter.withOptions({ units }));
   if (!message) return { value };
-  const suggestion = units === 'SI' ? suggestKilograms(draft, value, formatter) : undefined;
-  return { error: { message, isIncomplete: value < MEASURE_RANGES[measure].min, suggestion } };
+  const isIncomplete =
+    value < MEASURE_RANGES[measure].min || (mayBeGrams && value < GRAMS_RANGE.min);
+  return { error: { message, isIncomplete } };
 }
 
 /**

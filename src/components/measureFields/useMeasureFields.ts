@@ -1,19 +1,40 @@
 import { useState } from 'react';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { MEASURE_KEYS, MEASURES, type Measure, type MeasureValues } from '../../growth/types';
-import { createFieldDrafts, editFieldDraft, type FieldDraft } from './fieldDraft';
+import { getScoringAge, isBornPreterm } from '../../growth/age';
+import type { CalendarDate } from '../../growth/calendarDate';
+import {
+  MEASURE_KEYS,
+  MEASURES,
+  type GrowthBaby,
+  type Measure,
+  type MeasureValues,
+  type UnitSystem,
+} from '../../growth/types';
+import { useSetting } from '../../hooks/useRecords';
+import { createFieldDrafts, editFieldDraft, toggleFieldUnits, type FieldDraft } from './fieldDraft';
 import { parseField } from './fieldParsing';
 
+/** Whether `date` precedes the due date of a preterm baby, with or without corrected age. */
+export function isBeforeDueDate(baby: GrowthBaby, date: CalendarDate): boolean {
+  return isBornPreterm(baby) && getScoringAge({ ...baby, usesCorrectedAge: true }, date).days < 0;
+}
+
 /** Holds the weight, height and head inputs, and the SI values parsed from them. */
-export function useMeasureFields(storedValues: MeasureValues = {}) {
+export function useMeasureFields(acceptsPretermGrams: boolean, storedValues: MeasureValues = {}) {
   const formatter = useFormatter();
+  const fieldUnits = useSetting('fieldUnits');
+  const decimalSeparator = formatter.getDecimalSeparator();
   const [drafts, setDrafts] = useState(() =>
-    createFieldDrafts(formatter.options.units, storedValues, formatter.getDecimalSeparator()),
+    createFieldDrafts(
+      { units: formatter.options.units, fieldUnits },
+      storedValues,
+      decimalSeparator,
+    ),
   );
   const [typingMeasure, setTypingMeasure] = useState<Measure>();
 
   const parsedFields = {
-    weight: parseField(drafts.weight, formatter),
+    weight: parseField(drafts.weight, formatter, acceptsPretermGrams),
     height: parseField(drafts.height, formatter),
     head: parseField(drafts.head, formatter),
   };
@@ -32,10 +53,18 @@ export function useMeasureFields(storedValues: MeasureValues = {}) {
     setTypingMeasure(draft.measure);
   }
 
+  function toggleUnits(measure: Measure) {
+    updateDraft(toggleFieldUnits(drafts[measure], parsedFields[measure].value, decimalSeparator));
+  }
+
+  function setUnits(units: UnitSystem) {
+    MEASURES.filter((measure) => drafts[measure].units !== units).forEach(toggleUnits);
+  }
+
   /** An error that more digits could resolve is withheld until typing in that field ends. */
-  function getVisibleError(measure: Measure) {
+  function getVisibleError(measure: Measure): string | undefined {
     const { error } = parsedFields[measure];
-    return error?.isIncomplete && measure === typingMeasure ? undefined : error;
+    return error?.isIncomplete && measure === typingMeasure ? undefined : error?.message;
   }
 
   /** Empties the fields and keeps their units. */
@@ -47,10 +76,13 @@ export function useMeasureFields(storedValues: MeasureValues = {}) {
   return {
     drafts,
     values,
+    isWeightInGrams: parsedFields.weight.isInGrams === true,
     hasErrors,
     changedMeasures,
     isDirty: hasErrors || changedMeasures.length > 0,
     updateDraft,
+    toggleUnits,
+    setUnits,
     getVisibleError,
     revealErrors: () => setTypingMeasure(undefined),
     clearFields,

@@ -6,7 +6,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useRef } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -17,10 +17,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { TextField } from '../../components/TextField';
+import { UnitSegments } from '../../components/UnitSegments';
 import { useControllers } from '../../contexts/ControllersContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useSetting } from '../../hooks/useRecords';
+import { useRecords, useSetting } from '../../hooks/useRecords';
 import type { Baby } from '../../records/schemas';
 import { formatMeasurementCount } from '../../text/labels';
 import { getDraftTheme } from './babyDraft';
@@ -35,7 +36,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   const appTheme = useSetting('theme');
   const { runTask, errorMessage } = useAsyncTask('save');
   const form = useBabyForm(route.params.babyId);
-  const scrollRef = useRef<ScrollView>(null);
+  const isFirstBaby = useRecords((records) => records.babies.length === 0);
   const isFinishedRef = useRef(false);
   const { draft, updateDraft, errors, storedBaby } = form;
 
@@ -47,11 +48,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
   async function saveAndLeave() {
     if (isFinishedRef.current) return;
     const babyId = await form.submitBaby();
-    if (!babyId) {
-      if (form.hasValidDetails) scrollRef.current?.scrollToEnd();
-      else scrollRef.current?.scrollTo({ y: 0 });
-      return;
-    }
+    if (!babyId) return;
     isFinishedRef.current = true;
     AccessibilityInfo.announceForAccessibility(t`Saved`);
     navigation.dispatch(
@@ -77,7 +74,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
       <Screen
         title={route.params.babyId ? t`Edit baby` : t`New baby`}
         onBack={navigation.goBack}
-        scrollRef={scrollRef}
+        submitCount={form.submitCount}
         footer={
           <>
             <Banner tone="error" message={errorMessage} />
@@ -92,6 +89,7 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
             autoComplete="off"
             autoCorrect={false}
             value={draft.name}
+            isInvalid={errors.name !== undefined}
             onChangeText={(name) => updateDraft({ name })}
           />
         </Section>
@@ -105,13 +103,20 @@ export function BabyEditorScreen({ route }: StaticScreenProps<{ babyId?: string 
         </Section>
         <BirthDateSection form={form} />
         <GestationSection form={form} />
+        {isFirstBaby && (
+          <Section label={t`Units`}>
+            <UnitSegments onChange={form.birthFields.setUnits} />
+          </Section>
+        )}
         {!route.params.babyId && (
-          <Section
-            label={t`At birth (optional)`}
-            hint={t`Saved as the first entry. Height is the length lying down.`}
-          >
+          <Section label={t`At birth (optional)`} hint={t`Saved as the first entry.`}>
             <Card>
-              <MeasureFields fields={form.birthFields} />
+              <MeasureFields
+                fields={form.birthFields}
+                getAnnotation={(measure) => ({
+                  instruction: measure === 'height' ? t`lying down` : undefined,
+                })}
+              />
             </Card>
           </Section>
         )}

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { PickerField } from '../../components/PickerField';
 import { Section } from '../../components/Section';
 import { useDateTimePicker } from '../../components/useDateTimePicker';
@@ -37,25 +36,27 @@ export function BirthDateSection({ form }: { form: BabyForm }) {
   }
 
   return (
-    <Section label={t`Birth date`}>
-      <PickerField
-        label={t`Birth date`}
-        icon="calendar-outline"
-        placeholder={t`Choose a date`}
-        valueText={birthDate && formatter.formatDate(birthDate, 'long')}
-        onPress={chooseBirthDate}
-      />
-      <ErrorText message={form.errors.birthDate} />
-      <BirthDateMeasurements form={form} />
-      {!form.storedBaby && babies.length > 0 && (
-        <Button
-          label={t`Twin of…`}
-          icon="people-outline"
-          variant="secondary"
-          isCompact
-          onPress={chooseTwin}
+    <>
+      <Section label={t`Birth date`} error={form.errors.birthDate}>
+        <PickerField
+          label={t`Birth date`}
+          icon="calendar-outline"
+          placeholder={t`Choose a date`}
+          valueText={birthDate && formatter.formatDate(birthDate, 'long')}
+          onPress={chooseBirthDate}
+          isInvalid={form.errors.birthDate !== undefined}
         />
-      )}
-    </Section>
+        {!form.storedBaby && babies.length > 0 && (
+          <Button
+            label={t`Twin of…`}
+            icon="people-outline"
+            variant="secondary"
+            isCompact
+            onPress={chooseTwin}
+          />
+        )}
+      </Section>
+      <BirthDateMeasurements form={form} />
+    </>
   );
 }

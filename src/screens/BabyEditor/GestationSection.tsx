@@ -25,12 +25,14 @@ export function GestationSection({ form: { draft, updateDraft, errors } }: { for
           label={t`Gestation weeks`}
           unit={t`weeks`}
           value={draft.gestationWeeksText}
+          isInvalid={errors.gestationWeeks !== undefined}
           onChangeText={(gestationWeeksText) => updateDraft({ gestationWeeksText })}
         />
         <CountField
           label={t`Gestation days`}
           unit={t`days`}
           value={draft.gestationDaysText}
+          isInvalid={errors.gestationDays !== undefined}
           onChangeText={(gestationDaysText) => updateDraft({ gestationDaysText })}
         />
       </ResponsiveRow>

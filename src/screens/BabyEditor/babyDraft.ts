@@ -59,7 +59,7 @@ export function createBabyDraft(baby: Baby | undefined): BabyDraft {
   return {
     name: baby?.name ?? '',
     sex: baby?.sex,
-    theme: baby?.theme,
+    theme: baby && baby.theme !== DEFAULT_THEMES[baby.sex] ? baby.theme : undefined,
     movedMeasurementIds: [],
     ...getBirthDraft(baby),
   };

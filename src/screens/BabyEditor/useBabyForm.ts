@@ -1,4 +1,8 @@
 import { useState } from 'react';
+import {
+  rememberInputPreferences,
+  usePrecisionNotice,
+} from '../../components/measureFields/inputPreferences';
 import { useMeasureFields } from '../../components/measureFields/useMeasureFields';
 import { usePlausibilityCheck } from '../../components/measureFields/usePlausibilityCheck';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -10,7 +14,14 @@ import { MEASURES } from '../../growth/types';
 import { useRecords, useRecordStore } from '../../hooks/useRecords';
 import { addBaby, editBaby } from '../../records/babyChanges';
 import { findBaby, getMeasurements } from '../../records/records';
-import { createBabyDraft, validateBabyDraft, type BabyDraft, type BabyErrors } from './babyDraft';
+import {
+  createBabyDraft,
+  isDraftPreterm,
+  validateBabyDraft,
+  type BabyDraft,
+  type BabyErrors,
+} from './babyDraft';
+import { useDetailsCheck } from './useDetailsCheck';
 
 /** The Baby Editor's input and its save. Without `babyId` it adds a baby. */
 export function useBabyForm(babyId: string | undefined) {
@@ -23,8 +34,10 @@ export function useBabyForm(babyId: string | undefined) {
   const measurements = useRecords((records) => getMeasurements(records, babyId ?? ''));
   const [initialDraft] = useState(() => createBabyDraft(storedBaby));
   const [draft, setDraft] = useState(initialDraft);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const birthFields = useMeasureFields();
+  const [submitCount, setSubmitCount] = useState(0);
+  const confirmDetails = useDetailsCheck(storedBaby);
+  const showPrecisionNotice = usePrecisionNotice();
+  const birthFields = useMeasureFields(isDraftPreterm(draft));
 
   const { details, errors } = validateBabyDraft(draft, {
     today,
@@ -32,31 +45,35 @@ export function useBabyForm(babyId: string | undefined) {
     storedBaby,
     measurements,
   });
-  const visibleErrors: BabyErrors = wasSubmitted
-    ? errors
-    : { birthDate: draft.birthDate && errors.birthDate };
+  const visibleErrors: BabyErrors =
+    submitCount > 0 ? errors : { birthDate: draft.birthDate && errors.birthDate };
 
   /** Resolves to the saved baby's id, or to undefined if the input is invalid or unconfirmed. */
   async function submitBaby(): Promise<string | undefined> {
-    setWasSubmitted(true);
+    setSubmitCount(submitCount + 1);
     birthFields.revealErrors();
     if (!details || birthFields.hasErrors) {
       haptics.playFeedback('error');
       return undefined;
     }
 
+    if (!(await confirmDetails(details))) return undefined;
     const birthDraft = { id: '', date: details.birthDate, ...birthFields.values };
     const { points } = previewMeasurement(buildSeries(details, [], 'auto'), birthDraft);
     const birthValues = await confirmValues(points, birthFields, MEASURES);
     if (!birthValues) return undefined;
 
-    const { babies } = await store.commitChange((records, context) =>
+    const savedRecords = await store.commitChange((records, context) =>
       babyId === undefined
-        ? addBaby(records, details, birthValues, context)
+        ? rememberInputPreferences(addBaby(records, details, birthValues, context), birthFields)
         : editBaby(records, { ...details, id: babyId }, draft.movedMeasurementIds, context),
     );
     haptics.playFeedback('success');
-    return babyId ?? babies.at(-1)?.id;
+    if (babyId !== undefined) return babyId;
+
+    const newBabyId = savedRecords.babies.at(-1)?.id ?? '';
+    getMeasurements(savedRecords, newBabyId).forEach(showPrecisionNotice);
+    return newBabyId;
   }
 
   return {
@@ -66,7 +83,7 @@ export function useBabyForm(babyId: string | undefined) {
     updateDraft: (changes: Partial<BabyDraft>) =>
       setDraft((current) => ({ ...current, ...changes })),
     errors: visibleErrors,
-    hasValidDetails: details !== undefined,
+    submitCount,
     birthFields,
     isDirty: birthFields.isDirty || JSON.stringify(draft) !== JSON.stringify(initialDraft),
     submitBaby,

@@ -1,130 +1,74 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { ValueText } from '../../components/ValueText';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
-import { MEASURES } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
-import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
-import { formatAge } from '../../text/ageText';
-import { getIndicatorLabel } from '../../text/labels';
-import { describeNewestDate, describeOlderDate } from '../../text/latestValueText';
+import { SPACING, TOUCH_TARGET } from '../../styles/tokens';
+import { formatCurrentAges } from '../../text/ageText';
+import { describeNewestDate } from '../../text/latestValueText';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
+import { CardValues } from './CardValues';
 
 export function BabyCard({ baby }: { baby: Baby }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const openEditor = useMeasurementEditor();
   const formatter = useFormatter();
   const today = useToday();
-  const { hasLargeText } = useDisplay();
+  const { isNarrow, hasLargeText } = useDisplay();
   const series = useSeries(baby);
-  const { name } = baby;
+  const { id: babyId, name } = baby;
 
   return (
     <Card>
       <Touchable
-        onPress={() => navigation.navigate('Dashboard', { babyId: baby.id })}
+        onPress={() => navigation.navigate('Dashboard', { babyId })}
         style={styles.content}
       >
-        <View style={styles.identity}>
-          {!hasLargeText && <Avatar baby={baby} isLarge />}
-          <View style={styles.identityText}>
+        <View style={hasLargeText ? styles.stackedIdentity : styles.identity}>
+          <Avatar baby={baby} isLarge={!isNarrow} />
+          <View style={!hasLargeText && styles.identityText}>
             <AppText size="title" weight="bold">
-              {baby.name}
+              {name}
             </AppText>
             <AppText size="caption" color="softInk">
-              {formatAge(baby.birthDate, today)}
+              {formatCurrentAges(baby, today)}
             </AppText>
             <AppText size="caption" color="softInk">
               {describeNewestDate(series, formatter, today)}
             </AppText>
           </View>
         </View>
-        <View style={styles.values}>
-          {MEASURES.map((measure) => {
-            const point = series.points[measure].at(-1);
-            const dateText = point && describeOlderDate(point, series, formatter, today);
-            return (
-              <View key={measure} style={styles.value}>
-                <AppText size="caption" color="softInk">
-                  {getIndicatorLabel(measure)}
-                </AppText>
-                <ValueText indicator={measure} value={point?.value} />
-                {dateText !== undefined && (
-                  <AppText size="caption" color="softInk">
-                    {dateText}
-                  </AppText>
-                )}
-              </View>
-            );
-          })}
-        </View>
+        <CardValues series={series} />
       </Touchable>
-      {!hasLargeText && (
-        <Touchable
-          aria-label={t`Edit ${name}`}
-          onPress={() => navigation.navigate('BabyEditor', { babyId: baby.id })}
-          style={styles.editButton}
-        >
-          <View style={styles.editBadge}>
-            <Icon name="pencil" size={11} />
-          </View>
-        </Touchable>
-      )}
-      <IconButton
-        icon="add"
-        label={t`Add measurement for ${name}`}
-        onPress={() => openEditor(baby.id)}
-        style={styles.addButton}
-      />
+      <View style={styles.buttons}>
+        <IconButton
+          icon="create-outline"
+          label={t`Edit ${name}`}
+          variant="plain"
+          onPress={() => navigation.navigate('BabyEditor', { babyId })}
+        />
+        <IconButton
+          icon="add"
+          label={t`Add measurement for ${name}`}
+          onPress={() => openEditor(babyId)}
+        />
+      </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
-  identity: { flexDirection: 'row', gap: SPACING.md, marginRight: TOUCH_TARGET + SPACING.sm },
+  identity: { flexDirection: 'row', gap: SPACING.md, marginRight: 2 * TOUCH_TARGET - SPACING.md },
+  stackedIdentity: { gap: SPACING.md },
   identityText: { flex: 1 },
-  // Covers the lower right of the avatar.
-  editButton: {
-    position: 'absolute',
-    top: SPACING.xxl,
-    left: SPACING.xxl,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-  },
-  editBadge: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: theme.border,
-    backgroundColor: theme.card,
-  },
-  addButton: { position: 'absolute', top: SPACING.xl, right: SPACING.lg },
-  values: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
-    borderRadius: RADII.control,
-    backgroundColor: theme.tint,
-  },
-  value: { flexGrow: 1 },
-}));
+  buttons: { position: 'absolute', top: SPACING.lg, right: SPACING.md, flexDirection: 'row' },
+});

@@ -15,10 +15,8 @@ import { useToday } from '../../contexts/TodayContext';
 import { useRecords } from '../../hooks/useRecords';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
-import { formatAge } from '../../text/ageText';
-
-/** Of a longer name the pill shows the first word; the sheet that it opens shows all of it. */
-const MAX_PILL_NAME_LENGTH = 16;
+import { formatAge, formatCorrectedAge } from '../../text/ageText';
+import { getShortName } from '../../text/babyNames';
 
 function BabySwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
   const navigation = useNavigation();
@@ -55,7 +53,9 @@ export function BabyPill() {
   const baby = useCurrentBaby();
   const openOverlay = useOpenOverlay();
   const { isNarrow } = useDisplay();
-  const age = formatAge(baby.birthDate, useToday());
+  const babies = useRecords((records) => records.babies);
+  const today = useToday();
+  const age = formatCorrectedAge(baby, today, 'short') ?? formatAge(baby.birthDate, today);
   return (
     <Touchable
       aria-label={t`${{ name: baby.name }}, ${age}. Switch or edit baby`}
@@ -65,7 +65,7 @@ export function BabyPill() {
       {!isNarrow && <Avatar baby={baby} />}
       <View style={styles.text}>
         <AppText weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {baby.name.length > MAX_PILL_NAME_LENGTH ? baby.name.split(' ')[0] : baby.name}
+          {getShortName(baby, babies)}
         </AppText>
         <AppText size="caption" color="softInk" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {age}

@@ -9,6 +9,9 @@ import type { GrowthSeries } from '../../growth/series';
 import type { Indicator } from '../../growth/types';
 import type { Settings } from '../../records/schemas';
 import { SPACING, TAB_BUTTON_CLEARANCE } from '../../styles/tokens';
+import { describeGain } from '../../text/changeText';
+import type { DateStyle } from '../../text/localeFormat';
+import { LogHeader } from './LogHeader';
 import {
   DEFAULT_EXTENTS,
   expandToMeasurement,
@@ -30,13 +33,8 @@ const FIRST_BATCHES = { date: { initialDrawBatchSize: 8 }, type: { initialDrawBa
 
 const getItemType = (item: LogItem) => item.type;
 
-function MonthHeading({ date }: { date: CalendarDate }) {
-  return (
-    <SectionLabel
-      label={useFormatter().formatDate(date, 'monthYear')}
-      style={styles.monthHeading}
-    />
-  );
+function DateHeading({ date, dateStyle }: { date: CalendarDate; dateStyle: DateStyle }) {
+  return <SectionLabel label={useFormatter().formatDate(date, dateStyle)} style={styles.heading} />;
 }
 
 interface LogListProps {
@@ -47,6 +45,7 @@ interface LogListProps {
 
 export const LogList = memo(function LogList({ babyId, series, grouping }: LogListProps) {
   const highlightedId = useContext(HighlightedIdContext);
+  const formatter = useFormatter();
   const listRef = useRef<FlashListRef<LogItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const [extents, setExtents] = useState(DEFAULT_EXTENTS);
@@ -87,20 +86,36 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
       const isHighlighted = getItemMeasurementId(item) === highlightedId;
       switch (item.type) {
         case 'month':
-          return <MonthHeading date={item.date} />;
+          return <DateHeading date={item.date} dateStyle="monthYear" />;
+        case 'year':
+          return <DateHeading date={item.date} dateStyle="year" />;
         case 'measurement':
-          return <MeasurementCard row={item.row} isHighlighted={isHighlighted} />;
+          return (
+            <MeasurementCard
+              row={item.row}
+              sharesDate={item.sharesDate}
+              isHighlighted={isHighlighted}
+            />
+          );
         case 'sectionHeader':
           return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
         case 'value':
           return (
-            <SectionValue point={item.point} isLast={item.isLast} isHighlighted={isHighlighted} />
+            <SectionValue
+              point={item.point}
+              gainText={describeGain(item.point, formatter)}
+              sharesDate={[item.point.previous, item.point.next].some(
+                (other) => other?.date === item.point.date,
+              )}
+              isLast={item.isLast}
+              isHighlighted={isHighlighted}
+            />
           );
         case 'sectionFooter':
           return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
       }
     },
-    [highlightedId],
+    [highlightedId, formatter],
   );
 
   return (
@@ -108,6 +123,7 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
       ref={listRef}
 
       data={items}
+      ListHeaderComponent={LogHeader}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
@@ -122,5 +138,5 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: TAB_BUTTON_CLEARANCE },
-  monthHeading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { arePointsEqual, type SeriesPoint, type SeriesRow } from '../../growth/series';
+import { arePointsEqual, type SeriesRow } from '../../growth/series';
 import { INDICATORS } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { describeBirthWeightChange, describeChange } from '../../text/changeText';
@@ -18,63 +18,80 @@ import { RowRemark } from './RowRemark';
 import { SwipeRow } from './SwipeRow';
 import { ValueLine } from './ValueLine';
 
-function ValueGrid({ points }: { points: SeriesPoint[] }) {
+/** Each indicator keeps its column, whether or not the row has it. */
+function ValueGrid({ row }: { row: SeriesRow }) {
   const formatter = useFormatter();
-  const { hasLargeText } = useDisplay();
+  const { hasLargeText, isNarrow } = useDisplay();
+
   return (
     <View style={hasLargeText ? styles.wrappingGrid : styles.grid}>
-      {points.map((point) => (
-        <View
-          key={point.indicator}
-          style={[styles.cell, point.indicator === 'weight' && styles.weightCell]}
-        >
-          <AppText size="caption" color="softInk">
-            {getIndicatorLabel(point.indicator)}
-          </AppText>
-          <ValueText indicator={point.indicator} value={point.value} />
-          <PercentileBadge point={point} variant="plain" isStacked />
-          {point.previous && (
+      {INDICATORS.map((indicator) => {
+        const point = row[indicator];
+        if (!point)
+          return hasLargeText ? null : <View key={indicator} style={COLUMN_STYLES[indicator]} />;
+        return (
+          <View key={indicator} style={[styles.cell, !hasLargeText && COLUMN_STYLES[indicator]]}>
             <AppText size="caption" color="softInk">
-              {describeChange(point, formatter)}
+              {getIndicatorLabel(indicator)}
             </AppText>
-          )}
-        </View>
-      ))}
+            <ValueText
+              indicator={indicator}
+              value={point.value}
+              size={isNarrow ? 'body' : 'label'}
+            />
+            <PercentileBadge point={point} variant="plain" isStacked />
+            {point.previous && (
+              <AppText size="caption" color="softInk">
+                {describeChange(point, formatter)}
+              </AppText>
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
-function MeasurementCardContent({
-  row,
-  isHighlighted,
-}: {
+interface MeasurementCardProps {
   row: SeriesRow;
+  sharesDate: boolean;
   isHighlighted: boolean;
-}) {
+}
+
+function MeasurementCardContent({ row, sharesDate, isHighlighted }: MeasurementCardProps) {
   const formatter = useFormatter();
   const { isNarrow } = useDisplay();
   const points = INDICATORS.flatMap((indicator) => row[indicator] ?? []);
   const onlyPoint = points.length === 1 ? points[0] : undefined;
   const title = (
-    <MeasurementTitle measurement={row.measurement} isUnderMonthHeading isInline={!onlyPoint} />
+    <MeasurementTitle
+      measurement={row.measurement}
+      sharesDate={sharesDate}
+      isUnderHeading
+      isInline={!onlyPoint}
+    />
   );
   return (
     <Card testID="log-row" style={styles.card}>
       <SwipeRow measurementId={row.measurement.id} isHighlighted={isHighlighted}>
         <View style={styles.content}>
           {onlyPoint ? (
-            <ValueLine point={onlyPoint} changeText={describeChange(onlyPoint, formatter)}>
+            <ValueLine
+              point={onlyPoint}
+              isNamed={isNarrow || onlyPoint.indicator !== 'weight'}
+              changeText={describeChange(onlyPoint, formatter)}
+            >
               {!isNarrow && <IconTile name={INDICATOR_ICONS[onlyPoint.indicator]} />}
               {title}
             </ValueLine>
           ) : (
             <>
               {title}
-              <ValueGrid points={points} />
+              <ValueGrid row={row} />
             </>
           )}
           <RowRemark
-            icon="scale-outline"
+            icon="flag-outline"
             text={row.weight && describeBirthWeightChange(row.weight, formatter)}
           />
           <RowRemark icon="chatbubble-outline" text={row.measurement.note} />
@@ -88,16 +105,22 @@ function MeasurementCardContent({
 export const MeasurementCard = memo(
   MeasurementCardContent,
   (previous, next) =>
+    previous.sharesDate === next.sharesDate &&
     previous.isHighlighted === next.isHighlighted &&
     INDICATORS.every((indicator) => arePointsEqual(previous.row[indicator], next.row[indicator])),
 );
 
+const COLUMN_STYLES = StyleSheet.create({
+  weight: { width: '31%' },
+  height: { width: '27%' },
+  head: { width: '24%' },
+  bmi: { width: '18%' },
+});
+
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.md },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.md },
-  grid: { flexDirection: 'row', gap: SPACING.xs },
+  grid: { flexDirection: 'row' },
   wrappingGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cell: { flexGrow: 1, alignItems: 'flex-start' },
-  // Pounds and ounces can take two lines.
-  weightCell: { flexShrink: 1 },
 });

@@ -6,6 +6,8 @@ import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useToday } from '../../contexts/TodayContext';
+import { isLoggedOnItsDate } from '../../growth/measurementOrder';
+import { toTimeOfDay } from '../../growth/timeOfDay';
 import type { GrowthMeasurement, Indicator } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { listAges } from '../../text/ageText';
@@ -17,30 +19,37 @@ interface MeasurementTitleProps {
   measurement: GrowthMeasurement;
   /** Set if the row shows only this value of the measurement. */
   indicator?: Indicator;
-  /** Shows the weekday and omits the year, which the month heading gives. */
-  isUnderMonthHeading?: boolean;
+  /** True if the log has another row of this date; the time then tells them apart. */
+  sharesDate: boolean;
+  /** Shows the weekday and omits the year, which the heading gives. */
+  isUnderHeading?: boolean;
   /** Puts the age beside the date instead of below it. */
   isInline?: boolean;
 }
 
 /** A row's date and age. For screen readers it carries the row's Edit and Delete actions. */
 export function MeasurementTitle({
-  measurement: { id, date },
+  measurement,
+  sharesDate,
   indicator,
-  isUnderMonthHeading,
+  isUnderHeading,
   isInline,
 }: MeasurementTitleProps) {
+  const { id, date, createdAt } = measurement;
   const baby = useCurrentBaby();
   const formatter = useFormatter();
   const today = useToday();
   const { isNarrow } = useDisplay();
   const { editMeasurement } = useMeasurementActions();
   const actions = useRowActions(id, indicator);
-  const dateText =
+  const dayText =
     getRelativeDayName(date, today) ??
-    (isUnderMonthHeading
+    (isUnderHeading
       ? formatter.formatDate(date, 'weekdayMonthDay')
       : formatter.formatShortDate(date, today));
+  const time =
+    sharesDate && createdAt && isLoggedOnItsDate(measurement) && toTimeOfDay(new Date(createdAt));
+  const dateText = time ? `${dayText}, ${formatter.formatTime(time)}` : dayText;
   const ageTexts = listAges(baby, date, isNarrow && !isInline ? 'short' : 'long');
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent) {

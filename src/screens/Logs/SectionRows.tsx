@@ -11,11 +11,7 @@ import { arePointsEqual, type SeriesPoint } from '../../growth/series';
 import type { Indicator } from '../../growth/types';
 import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
-import {
-  describeBirthWeightChange,
-  describeGain,
-  describeTotalChange,
-} from '../../text/changeText';
+import { describeBirthWeightChange, describeTotalChange } from '../../text/changeText';
 import { formatMeasurementCount, getIndicatorLabel } from '../../text/labels';
 import type { LogSection, SectionExtent } from './logItems';
 import { MeasurementTitle } from './MeasurementTitle';
@@ -66,11 +62,19 @@ export function SectionHeader({
 
 interface SectionValueProps {
   point: SeriesPoint;
+  gainText: string | undefined;
+  sharesDate: boolean;
   isLast: boolean;
   isHighlighted: boolean;
 }
 
-function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps) {
+function SectionValueContent({
+  point,
+  gainText,
+  sharesDate,
+  isLast,
+  isHighlighted,
+}: SectionValueProps) {
   const formatter = useFormatter();
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
@@ -81,8 +85,12 @@ function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps
         isHighlighted={isHighlighted}
       >
         <View style={styles.value}>
-          <ValueLine point={point} changeText={describeGain(point, formatter)}>
-            <MeasurementTitle measurement={point.measurement} indicator={point.indicator} />
+          <ValueLine point={point} changeText={gainText}>
+            <MeasurementTitle
+              measurement={point.measurement}
+              sharesDate={sharesDate}
+              indicator={point.indicator}
+            />
           </ValueLine>
           {birthWeightText !== undefined && (
             <AppText size="caption" color="softInk">
@@ -98,6 +106,8 @@ function SectionValueContent({ point, isLast, isHighlighted }: SectionValueProps
 export const SectionValue = memo(
   SectionValueContent,
   (previous, next) =>
+    previous.gainText === next.gainText &&
+    previous.sharesDate === next.sharesDate &&
     previous.isLast === next.isLast &&
     previous.isHighlighted === next.isHighlighted &&
     arePointsEqual(previous.point, next.point),

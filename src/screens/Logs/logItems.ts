@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../growth/calendarDate';
 import type { GrowthSeries, SeriesPoint, SeriesRow } from '../../growth/series';
 import { INDICATORS, type Indicator } from '../../growth/types';
+import { findSparseYears, getYear } from './dateHeadings';
 
 /** The number of values that a section lists until "Show all" is pressed. */
 const RECENT_COUNT = 4;
@@ -22,8 +23,8 @@ export interface LogSection {
 }
 
 export type LogItem =
-  | { type: 'month'; date: CalendarDate }
-  | { type: 'measurement'; row: SeriesRow }
+  | { type: 'month' | 'year'; date: CalendarDate }
+  | { type: 'measurement'; row: SeriesRow; sharesDate: boolean }
   | { type: 'sectionHeader' | 'sectionFooter'; section: LogSection }
   | { type: 'value'; point: SeriesPoint; isLast: boolean };
 
@@ -33,6 +34,8 @@ export function getItemKey(item: LogItem): string {
   switch (item.type) {
     case 'month':
       return getMonth(item.date);
+    case 'year':
+      return getYear(item.date);
     case 'measurement':
       return item.row.measurement.id;
     case 'value':
@@ -47,18 +50,23 @@ export function getItemMeasurementId(item: LogItem): string | undefined {
   return item.type === 'value' ? item.point.measurement.id : undefined;
 }
 
-/** Newest first, with a heading before each month. */
+/** Newest first, with a heading before each month, or before each year where the log is sparse. */
 export function listItemsByDate({ rows }: GrowthSeries): LogItem[] {
+  const sparseYears = findSparseYears(rows);
   const items: LogItem[] = [];
-  let month: string | undefined;
-  for (const row of [...rows].reverse()) {
+  let period: string | undefined;
+  [...rows].reverse().forEach((row, index, newestFirst) => {
     const { date } = row.measurement;
-    if (month === undefined || !date.startsWith(month)) {
-      month = getMonth(date);
-      items.push({ type: 'month', date });
+    if (period === undefined || !date.startsWith(period)) {
+      const heading: LogItem = { type: sparseYears.has(getYear(date)) ? 'year' : 'month', date };
+      period = getItemKey(heading);
+      items.push(heading);
     }
-    items.push({ type: 'measurement', row });
-  }
+    const sharesDate = [index - 1, index + 1].some(
+      (other) => newestFirst[other]?.measurement.date === date,
+    );
+    items.push({ type: 'measurement', row, sharesDate });
+  });
   return items;
 }
 

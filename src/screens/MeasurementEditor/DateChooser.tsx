@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import type { Option } from '../../components/options';
+import { useRevealOnError } from '../../components/RevealingScrollView';
 import { Segments } from '../../components/Segments';
 import { useDateTimePicker } from '../../components/useDateTimePicker';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -26,6 +28,8 @@ export function DateChooser({ form, hasSteps, onDateChosen }: DateChooserProps) 
   const formatter = useFormatter();
   const { pickDate } = useDateTimePicker();
   const { date, baby } = form;
+  const ref = useRef<View>(null);
+  useRevealOnError(ref, form.dateError);
   const yesterday = addDays(today, -1);
   const isOtherDate = date !== today && date !== yesterday;
   const otherDateText = formatter.formatShortDate(date, today);
@@ -56,7 +60,7 @@ export function DateChooser({ form, hasSteps, onDateChosen }: DateChooserProps) 
   }
 
   return (
-    <View style={styles.container}>
+    <View ref={ref} style={styles.container}>
       <Segments
         label={t`Date`}
         options={options}

@@ -1,29 +1,29 @@
 import { t } from '@lingui/core/macro';
-import { useRef, useState } from 'react';
-import { AccessibilityInfo, Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { useRef } from 'react';
+import { BabyChooserSheet } from '../../components/BabyChooserSheet';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { getDiscardConfirmation, useConfirm } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
-import { MeasureFields } from '../../components/measureFields/MeasureFields';
+import {
+  MeasureFields,
+  type MeasureFieldsHandle,
+} from '../../components/measureFields/MeasureFields';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { useOverlay } from '../../contexts/OverlayContext';
+import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useDeleteMeasurement } from '../../hooks/useDeleteMeasurement';
+import { useToday } from '../../contexts/TodayContext';
 import type { Baby, Measurement } from '../../records/schemas';
 import { listAges } from '../../text/ageText';
+import { getShortName } from '../../text/babyNames';
 import { BmiRow } from './BmiRow';
 import { DateChooser } from './DateChooser';
-import { MeasureHint } from './MeasureHint';
-import { MoveMeasurementButton } from './MoveMeasurementButton';
+import { annotateMeasure } from './measureAnnotation';
 import { NoteField } from './NoteField';
 import { SaveButtons } from './SaveButtons';
+import { useEditorActions } from './useEditorActions';
 import { useMeasurementForm } from './useMeasurementForm';
-import { usePrecisionOffer } from './usePrecisionOffer';
-import { useShowSavedMeasurement } from './useShowSavedMeasurement';
 
 interface MeasurementEditorSheetProps {
   initialBaby: Baby;
@@ -34,83 +34,49 @@ export function MeasurementEditorSheet({
   initialBaby,
   storedMeasurement,
 }: MeasurementEditorSheetProps) {
-  const showSavedMeasurement = useShowSavedMeasurement();
-  const { closeOverlay } = useOverlay();
   const formatter = useFormatter();
-  const requestConfirmation = useConfirm();
-  const offerPrecision = usePrecisionOffer();
-  const deleteMeasurement = useDeleteMeasurement();
-  const { runTask, errorMessage } = useAsyncTask('save');
+  const today = useToday();
+  const openOverlay = useOpenOverlay();
   const form = useMeasurementForm(initialBaby, storedMeasurement);
-  const [lastAddedMeasurement, setLastAddedMeasurement] = useState<Measurement>();
-  const weightInputRef = useRef<TextInput>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const isClosingRef = useRef(false);
+  const fieldsRef = useRef<MeasureFieldsHandle>(null);
+  const focusFirstField = () => fieldsRef.current?.focusMeasure(form.primaryMeasure);
+  const actions = useEditorActions(form, focusFirstField);
+  const { baby, babies, date, isNew } = form;
+  const { lastSaved, saveAndAddAction, saveAndSwitchAction } = actions;
+  const otherBabies = babies.filter(({ id }) => id !== baby.id);
 
-  const { baby, date, preview } = form;
-  const isBetweenMeasurements = lastAddedMeasurement !== undefined && !form.isDirty;
-  const savedTitle = isBetweenMeasurements
-    ? t`Saved ${{ date: formatter.formatDate(lastAddedMeasurement.date) }}`
-    : undefined;
-  const ageTexts = form.dateError ? [] : listAges(baby, date, 'long');
-  useAnnouncement(savedTitle);
-
-  function closeEditor(savedMeasurement = lastAddedMeasurement) {
-    isClosingRef.current = true;
-    closeOverlay();
-    if (savedMeasurement) showSavedMeasurement(savedMeasurement);
-  }
-
-  function submitMeasurement(onSaved: (measurement: Measurement) => void) {
-    if (isClosingRef.current || isBetweenMeasurements) return;
-    void runTask(async () => {
-      const measurement = await form.saveInput();
-      if (measurement) onSaved(measurement);
-      else scrollRef.current?.scrollTo({ y: 0 });
-    });
-  }
-
-  function finishEditing(measurement: Measurement) {
-    AccessibilityInfo.announceForAccessibility(t`Saved`);
-    closeEditor(measurement);
-    offerPrecision(measurement);
-  }
-
-  function focusWeight() {
-    // Android's back button hides the keyboard but keeps the focus, and `focus` would do nothing.
-    if (!Keyboard.isVisible()) weightInputRef.current?.blur();
-    weightInputRef.current?.focus();
-  }
-
-  function startNextMeasurement(measurement: Measurement) {
-    setLastAddedMeasurement(measurement);
-    form.clearInput();
-    focusWeight();
-  }
-
-  async function requestClose() {
-    if (!form.isDirty || (await requestConfirmation(getDiscardConfirmation()))) closeEditor();
-  }
-
-  function deleteAndClose({ id }: Measurement) {
-    closeEditor();
-    void deleteMeasurement(id);
+  function chooseBaby(title: string) {
+    const selectBaby = (selectedBaby: Baby) => {
+      form.setBaby(selectedBaby);
+      focusEmptyForm();
+    };
+    openOverlay(
+      <BabyChooserSheet title={title} babies={otherBabies} onSelect={selectBaby} />,
+      baby.theme,
+    );
   }
 
   function focusEmptyForm() {
-    if (!storedMeasurement && !form.isDirty) focusWeight();
+    if (isNew && !form.isDirty) focusFirstField();
+  }
+
+  function describeSaved(saved: Measurement): string {
+    const values = formatter.withOptions({ preciseWeights: true }).formatValues(saved);
+    const name = otherBabies.find(({ id }) => id === saved.babyId)?.name;
+    return name === undefined
+      ? t`Saved ${values} on ${{ date: formatter.formatDate(saved.date) }}`
+      : t`Saved ${values} for ${name}`;
   }
 
   const footer = (
     <>
-      <Banner tone="error" message={errorMessage ?? form.emptyError} />
-      {baby.id !== initialBaby.id && (
+      <Banner tone="error" message={actions.errorMessage ?? form.emptyError} />
+      {!isNew && baby.id !== initialBaby.id && (
         <Banner tone="notice" message={t`Save to move this entry to ${{ name: baby.name }}.`} />
       )}
       <SaveButtons
-        isBetweenMeasurements={isBetweenMeasurements}
-        onSave={() => (isBetweenMeasurements ? closeEditor() : submitMeasurement(finishEditing))}
-        onSaveAndAdd={storedMeasurement ? undefined : () => submitMeasurement(startNextMeasurement)}
+        primary={actions.saveAction}
+        secondary={saveAndSwitchAction ?? saveAndAddAction}
       />
     </>
   );
@@ -118,44 +84,58 @@ export function MeasurementEditorSheet({
   return (
     <ThemeContext value={baby.theme}>
       <Sheet
-        title={savedTitle ?? (storedMeasurement ? t`Edit measurement` : t`New measurement`)}
-        subtitle={[baby.name, ...ageTexts].filter(Boolean).join(' · ')}
+        title={isNew ? t`New measurement` : t`Edit measurement`}
+        subtitle={[
+          getShortName(baby, babies),
+          ...(form.dateError ? [] : listAges(baby, date, 'long')),
+        ].join(' · ')}
+        titleAction={
+          isNew && otherBabies.length > 0
+            ? { label: t`Switch baby`, onPress: () => chooseBaby(t`Measurement for`) }
+            : undefined
+        }
         headerAction={
           storedMeasurement && (
             <IconButton
               icon="trash-outline"
               label={t`Delete entry`}
               variant="plain"
-              onPress={() => deleteAndClose(storedMeasurement)}
+              onPress={() => actions.deleteAndClose(storedMeasurement)}
             />
           )
         }
         footer={footer}
-        scrollRef={scrollRef}
-        onDismiss={requestClose}
+        submitCount={form.failedSubmitCount}
+        onDismiss={actions.requestClose}
       >
+        <Banner tone="good" message={lastSaved && describeSaved(lastSaved)} />
         <DateChooser
           form={form}
-          hasSteps={lastAddedMeasurement !== undefined}
+          hasSteps={lastSaved?.babyId === baby.id}
           onDateChosen={focusEmptyForm}
         />
         <Card>
           <MeasureFields
+            ref={fieldsRef}
             fields={form.fields}
-            autoFocus={!storedMeasurement}
-            weightInputRef={weightInputRef}
-            points={preview?.points}
-            renderHint={(measure) => (
-              <MeasureHint
-                point={preview?.points[measure]}
-                previous={preview?.previousPoints[measure]}
-              />
-            )}
+            autoFocusMeasure={isNew ? form.primaryMeasure : undefined}
+            getAnnotation={(measure) => annotateMeasure(form, measure, formatter, today)}
           />
-          <BmiRow points={preview?.points} />
+          <BmiRow points={form.preview?.points} />
         </Card>
-        <NoteField form={form} scrollRef={scrollRef} />
-        {storedMeasurement && <MoveMeasurementButton form={form} />}
+        <NoteField note={form.note} onChange={form.setNote} />
+        {saveAndSwitchAction && saveAndAddAction && (
+          <Button {...saveAndAddAction} variant="secondary" isCompact />
+        )}
+        {!isNew && otherBabies.length > 0 && (
+          <Button
+            label={t`Move to another baby`}
+            icon="swap-horizontal"
+            variant="secondary"
+            isCompact
+            onPress={() => chooseBaby(t`Move to`)}
+          />
+        )}
       </Sheet>
     </ThemeContext>
   );

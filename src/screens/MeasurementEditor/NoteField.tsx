@@ -1,40 +1,38 @@
-import { t } from '@lingui/core/macro';
-import { useEffect, useRef, type RefObject } from 'react';
-import { Keyboard, StyleSheet, type ScrollView, type TextInput } from 'react-native';
+import { plural, t } from '@lingui/core/macro';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../records/limits';
 import { TEXT_SIZES } from '../../styles/tokens';
-import type { MeasurementForm } from './useMeasurementForm';
 
-interface NoteFieldProps {
-  form: MeasurementForm;
-  /** The scroll view at whose end the field lies. */
-  scrollRef: RefObject<ScrollView | null>;
-}
+/** The remaining length is shown from this value down. */
+const COUNTDOWN_LENGTH = 30;
 
-export function NoteField({ form, scrollRef }: NoteFieldProps) {
-  const inputRef = useRef<TextInput>(null);
-
-  useEffect(() => {
-    // The sheet shrinks after the focus event if the keyboard was not already open.
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (inputRef.current?.isFocused()) scrollRef.current?.scrollToEnd();
-    });
-    return () => subscription.remove();
-  }, [scrollRef]);
+export function NoteField({ note, onChange }: { note: string; onChange(note: string): void }) {
+  const remainingCount = MAX_NOTE_LENGTH - note.length;
 
   return (
-    <TextField
-      ref={inputRef}
-      label={t`Note`}
-      placeholder={t`Add a note`}
-      multiline
-      maxLength={MAX_NOTE_LENGTH}
-      value={form.note}
-      onChangeText={form.setNote}
-      onFocus={() => scrollRef.current?.scrollToEnd()}
-      style={styles.note}
-    />
+    <View>
+      <TextField
+        label={t`Note`}
+        placeholder={t`Add a note`}
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+        value={note}
+        onChangeText={onChange}
+        style={styles.note}
+      />
+      {remainingCount <= COUNTDOWN_LENGTH && (
+        <AppText
+          role="status"
+          size="caption"
+          color={remainingCount > 0 ? 'softInk' : 'notice'}
+          align="right"
+        >
+          {plural(remainingCount, { one: '# character left', other: '# characters left' })}
+        </AppText>
+      )}
+    </View>
   );
 }
 

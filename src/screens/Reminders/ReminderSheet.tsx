@@ -117,6 +117,7 @@ export function ReminderSheet({ reminder }: { reminder: ReminderInput }) {
             label={t`Days between reminders`}
             unit={t`days apart`}
             value={draft.daysText}
+            isInvalid={!result.success}
             onChangeText={(daysText) => updateDraft({ daysText })}
           />
         )}

@@ -2,13 +2,13 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Card, ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { createOptions, listThemeOptions } from '../../components/options';
+import { listThemeOptions } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
+import { UnitSegments } from '../../components/UnitSegments';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { UNIT_SYSTEMS } from '../../growth/types';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useRecords } from '../../hooks/useRecords';
 import { PasscodeSection } from './PasscodeSection';
@@ -25,12 +25,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t`Settings`} onBack={navigation.goBack}>
       <Section label={t`Units`}>
-        <Segments
-          label={t`Units`}
-          options={createOptions(UNIT_SYSTEMS, { SI: t`SI (kg, cm)`, US: t`US (lb, in)` })}
-          value={settings.units}
-          onSelect={(units) => changeSettings({ units })}
-        />
+        <UnitSegments />
         <Card>
           <ListRow
             icon="scale-outline"
@@ -40,7 +35,9 @@ export function SettingsScreen() {
               <Toggle
                 label={t`Precise weights`}
                 isOn={settings.preciseWeights}
-                onChange={(preciseWeights) => changeSettings({ preciseWeights })}
+                onChange={(preciseWeights) =>
+                  changeSettings({ preciseWeights, hasChosenPrecision: true })
+                }
               />
             }
           />
