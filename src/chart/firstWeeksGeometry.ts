@@ -6,17 +6,17 @@ import type { FirstWeeks } from '../growth/firstWeeks';
 /** Keeps the markers inside the view. */
 const MARGIN = 6;
 /** The percent range that is always in view, so that a small change looks small. */
-const MIN_DOMAIN = [-7, 3];
+const MIN_DOMAIN = [-7, 4];
 
-/** Lays out the weights as percent of birth weight, over whole weeks. */
+/** Lays out the weights as percent of birth weight, over at least one week. */
 export function computeFirstWeeksGeometry(
   { birth, weights, latest }: FirstWeeks,
   { width, height }: { width: number; height: number },
 ) {
   const allWeights = [birth, ...weights];
   const percents = [...MIN_DOMAIN, ...allWeights.map(({ percent }) => percent)];
-  const weekCount = Math.max(1, Math.ceil(latest.day / DAYS_PER_WEEK));
-  const scaleDay = scaleLinear([0, weekCount * DAYS_PER_WEEK], [MARGIN, width - MARGIN]);
+  const lastDay = Math.max(DAYS_PER_WEEK, latest.day);
+  const scaleDay = scaleLinear([0, lastDay], [MARGIN, width - MARGIN]);
   const scalePercent = scaleLinear(
     [Math.min(...percents), Math.max(...percents)],
     [height - MARGIN, MARGIN],
@@ -30,6 +30,6 @@ export function computeFirstWeeksGeometry(
     markers,
     linePath: line().curve(curveMonotoneX).digits(1)(markers) ?? '',
     birthWeightY: scalePercent(0),
-    lastDay: weekCount * DAYS_PER_WEEK,
+    lastDay,
   };
 }

@@ -8,7 +8,7 @@ import type { FirstWeeks } from '../growth/firstWeeks';
 import { useViewSize } from '../hooks/useViewSize';
 import { SPACING } from '../styles/tokens';
 import { describeFirstWeeks } from '../text/firstWeeksText';
-import { AppText } from './AppText';
+import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
 import { Banner } from './Banner';
 import { Card } from './Card';
 
@@ -46,12 +46,26 @@ function WeightCurve({ firstWeeks }: { firstWeeks: FirstWeeks }) {
             ))}
           </Svg>
         )}
+        {geometry && (
+          <AppText
+            size="caption"
+            color="primary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            // The label takes the side of its line that the weights leave free.
+            style={[
+              styles.lineLabel,
+              firstWeeks.lowest
+                ? { bottom: size.height - geometry.birthWeightY }
+                : { top: geometry.birthWeightY },
+            ]}
+          >
+            {t`Birth weight ${weight}`}
+          </AppText>
+        )}
       </View>
-      <View style={styles.axis}>
-        <AppText size="caption" color="primary" style={styles.shrinking}>
-          {t`Birth weight ${weight}`}
-        </AppText>
-        <AppText aria-hidden size="caption" color="softInk">
+      <View aria-hidden style={styles.axis}>
+        <AppText size="caption" color="softInk">{t`Birth`}</AppText>
+        <AppText size="caption" color="softInk">
           {geometry && t`Day ${{ day: geometry.lastDay }}`}
         </AppText>
       </View>
@@ -85,5 +99,5 @@ const styles = StyleSheet.create({
   card: { gap: 6, padding: SPACING.md },
   curveArea: { height: 76 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  shrinking: { flexShrink: 1 },
+  lineLabel: { position: 'absolute', left: SPACING.xl, paddingVertical: 2 },
 });

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { isBornPreterm } from '../growth/age';
-import { countDaysBetween } from '../growth/calendarDate';
 import type { FirstWeeks } from '../growth/firstWeeks';
 import { computeRate } from '../growth/rate';
 import { describePercentFromBirth, describeRate } from './changeText';
@@ -34,11 +33,7 @@ function listFacts({ birth, latest, lowest }: FirstWeeks, formatter: Formatter):
     facts.push(t`${{ amount: formatter.formatDifference('weight', missingKg) }} to regain.`);
 
   const dailyRate = computeRate(latest.point, 'day');
-  if (dailyRate) {
-    const rate = describeRate(dailyRate, formatter);
-    const day = countDaysBetween(birth.point.date, dailyRate.baseline.date);
-    facts.push(day === 0 ? t`Since birth: ${rate}.` : t`Since day ${day}: ${rate}.`);
-  }
+  if (dailyRate) facts.push(t`Lately ${{ rate: describeRate(dailyRate, formatter) }}.`);
   return facts;
 }
 

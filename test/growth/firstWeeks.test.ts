@@ -65,7 +65,7 @@ test('a regain names its day, the lowest point and the daily gain', () => {
     ]),
   ).toEqual({
     headline: 'Back to birth weight by day 12',
-    facts: ['Lowest: 7.8% below, on day 4.', 'Since day 12: +38 g a day.'],
+    facts: ['Lowest: 7.8% below, on day 4.', 'Lately +38 g a day.'],
   });
 });
 

@@ -93,7 +93,7 @@ export function MeasureRow({
         <View style={!hasLargeText && styles.label}>
           <View style={styles.title}>
             <AppText weight="semibold">{getIndicatorLabel(measure)}</AppText>
-            {point && <PercentileBadge point={point} variant="plain" />}
+            {point?.score.status === 'scored' && <PercentileBadge point={point} variant="plain" />}
             {!point && instruction !== undefined && (
               <AppText size="caption" color="softInk">
                 {instruction}

@@ -45,6 +45,7 @@ const useStyles = createThemedStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     backgroundColor: theme.tint,
