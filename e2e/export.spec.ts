@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { createBaby, createRecords } from '../test/support/builders';
-import { chooseFile, downloadFile, getButton, openDashboard, setCondition } from './support/app';
+import { downloadFile, getButton, openDashboard, setCondition } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const records = createRecords([
@@ -10,9 +9,6 @@ const records = createRecords([
     [{ day: 274, weightKg: 8.1, heightCm: 71.5, note: '=<b>café' }],
   ],
 ]);
-
-const importSample = (page: Page, name: string) =>
-  chooseFile(getButton(page, 'Import'), name, readFileSync(`test/fixtures/imports/${name}`));
 
 /** Counts the pixels in the color of the baby's line. */
 function countBabyLinePixels(page: Page, png: Buffer) {
@@ -58,15 +54,13 @@ test.describe('export', () => {
 
   test('the attached image shows the child’s point', async ({ page }) => {
     await getButton(page, 'Email the log').click();
-    const png = await downloadFile(getButton(page, /\.png$/));
+    const png = await downloadFile(getButton(page, 'Zoë-Weight-WHO-2027-01-08.png'));
     expect(await countBabyLinePixels(page, png)).toBeGreaterThan(30);
   });
 
-  test('without a mail account the user chooses a file to share', async ({ page }) => {
+  test('without a mail account the share sheet opens with the CSV', async ({ page }) => {
     await setCondition(page, 'mail', 'none');
-    await getButton(page, 'Email the log').click();
-    await expect(page.getByText('No mail account on this phone')).toBeVisible();
-    expect((await downloadFile(getButton(page, /^Spreadsheet/))).toString()).toContain(
+    expect((await downloadFile(getButton(page, 'Email the log'))).toString()).toContain(
       'Weight (kg)',
     );
   });
@@ -76,6 +70,6 @@ test.describe('export', () => {
       (await downloadFile(getButton(page, /^Report for the doctor/))).toString(),
     );
     await expect(page.locator('svg')).toHaveCount(4);
-    await expect(page.getByRole('table')).toContainText(/z -0\.86.*=<b>café/s);
+    await expect(page.getByRole('table').last()).toContainText(/z\s-0\.86.*=<b>café/s);
   });
 });

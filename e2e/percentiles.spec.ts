@@ -33,14 +33,25 @@ test.describe('percentiles', () => {
 
   test('follow the default standard', async ({ page }) => {
     await chooseSetting(page, 'CDC');
-    await expect(getLatestValues(page)).toContainText('outside reference range');
+    await expect(getLatestValues(page)).toContainText(
+      /outside reference range.*CDC starts at 2 years/,
+    );
   });
 
   test('the Standards table opens at the child’s age', async ({ page }) => {
     await getTab(page, 'Standards').click();
-    await expect(
-      page.getByRole('group', { name: /^12\smo, nearest age: P3 7.8/ }),
-    ).toBeInViewport();
+    await expect(page.getByRole('group', { name: /^1 yr, marked: P3 7.8/ })).toBeInViewport();
+  });
+
+  test('the marked row stays in view when the units change', async ({ page }) => {
+    await getTab(page, 'Standards').click();
+    await chooseSetting(page, /^US/);
+    await expect(page.getByRole('group', { name: /^1 yr, marked/ })).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test('the marked row shows where the latest value falls', async ({ page }) => {
+    await getTab(page, 'Standards').click();
+    await expect(page.getByRole('group', { name: /^1 yr, marked/ })).toContainText('P19.4');
   });
 
   test('the Standards table follows its pickers', async ({ page }) => {

@@ -2,14 +2,11 @@ import { getScoringAge } from '../../src/growth/age';
 import { addDays, type CalendarDate } from '../../src/growth/calendarDate';
 import { computeValueAtZScore } from '../../src/growth/lms';
 import { getLms } from '../../src/growth/reference';
-import { resolveStandard } from '../../src/growth/score';
+import { selectTable } from '../../src/growth/tableSelection';
 import type { Measure, Sex } from '../../src/growth/types';
 import { roundToDecimals } from '../../src/growth/units';
 import { EMPTY_RECORDS, type Records } from '../../src/records/records';
 import type { Baby, Measurement } from '../../src/records/schemas';
-
-/** Relative daily growth, used to extrapolate backward from the due date. */
-const FETAL_GROWTH_RATES: Record<Measure, number> = { weight: 0.0115, height: 0.003, head: 0.0028 };
 
 export interface Visit {
   ageDays: number;
@@ -50,12 +47,9 @@ function generateValue(
   z: number,
 ): number | undefined {
   const { days } = getScoringAge(baby, date);
-  const standard = resolveStandard('auto', measure, days);
-  const lms = getLms({ standard, indicator: measure, sex: baby.sex }, Math.max(0, days));
-  if (!lms) return undefined;
-  const value =
-    computeValueAtZScore(z, lms) * Math.exp(Math.min(0, days) * FETAL_GROWTH_RATES[measure]);
-  return roundToDecimals(value, measure === 'weight' ? 3 : 1);
+  const table = selectTable('auto', measure, days);
+  const lms = table && getLms(table, baby.sex, days);
+  return lms && roundToDecimals(computeValueAtZScore(z, lms), measure === 'weight' ? 3 : 1);
 }
 
 /** Generates fictional babies who follow the reference curves. Deterministic for a `seed`. */

@@ -1,124 +1,61 @@
 import { scaleLinear } from 'd3-scale';
-import { getCoverage } from '../growth/reference';
-import { computeReferenceValues } from '../growth/standardsTable';
-import type { UnitSystem } from '../growth/types';
-import { convertFromSi } from '../growth/units';
-import { computeAgeTicks } from './ageTicks';
-import type { AgeWindow, ChartModel, ChartPoint } from './model';
-import { isInWindow, listVisibleValues, sampleCurves, selectLinePoints } from './sampling';
+import type { Interval } from '../growth/interval';
+import { convertFromSi, countDecimals } from '../growth/units';
+import type { Formatter } from '../text/formatter';
+import type { ChartModel } from './model';
+import { computePlot } from './plot';
+import type { Size } from './rectangles';
+import { listXTicks } from './xTicks';
 
-const MARGINS = { top: 12, right: 36, bottom: 42, left: 38 };
-const MIN_AGE_TICK_SPACING = 38;
-const VALUE_TICK_SPACING = 55;
+export const LABEL_FONT_SIZE = 11;
+/** Labels follow the system text up to this factor; larger ones would leave no room for the plot. */
+export const MAX_LABEL_FONT_SCALE = 1.5;
 
-export interface Size {
-  width: number;
-  height: number;
+/** In multiples of the label font size. */
+const MARGINS = { top: 1.8, right: 3.3, bottom: 2.1, left: 3.5 };
+const VALUE_TICK_SPACING = 5;
+
+interface GeometryOptions {
+  size: Size;
+  formatter: Formatter;
+  fontScale?: number;
 }
 
-export interface Position {
-  x: number;
-  y: number;
-}
-
-export interface PlottedPoint extends Position {
-  point: ChartPoint;
-  isVisible: boolean;
-}
-
-/** Pads the range of `values`. With nothing in view, it uses the nearest end of the curves. */
-function computeValueDomain(
-  values: number[],
-  { tableKey }: ChartModel,
-  window: AgeWindow,
-): number[] {
-  const { firstDay, lastDay } = getCoverage(tableKey.standard, tableKey.indicator);
-  const shownValues =
-    values.length > 0
-      ? values
-      : computeReferenceValues(tableKey, window.end <= firstDay ? firstDay : lastDay);
-  const min = Math.min(...shownValues);
-  const max = Math.max(...shownValues);
-  const padding = Math.max((max - min) * 0.06, max * 0.02);
-  return [Math.max(0, min - padding), max + padding];
-}
-
-/** Lays out the part of `model` that lies in `window`, in the pixel space of `size`. */
+/** Lays out the part of `model` that lies in `window`, with its axes, in the pixels of `size`. */
 export function computeChartGeometry(
   model: ChartModel,
-  window: AgeWindow,
-  size: Size,
-  units: UnitSystem,
+  window: Interval,
+  { size, formatter, fontScale = 1 }: GeometryOptions,
 ) {
-  const plot = {
-    left: MARGINS.left,
-    right: size.width - MARGINS.right,
-    top: MARGINS.top,
-    bottom: size.height - MARGINS.bottom,
+  const fontSize = LABEL_FONT_SIZE * Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  const area = {
+    left: MARGINS.left * fontSize,
+    right: size.width - MARGINS.right * fontSize,
+    top: MARGINS.top * fontSize,
+    bottom: size.height - MARGINS.bottom * fontSize,
   };
-  const samples = sampleCurves(model.tableKey, window);
-  const babyPoints = selectLinePoints(model.points, window);
-  const siblingPoints = selectLinePoints(model.siblingPoints, window);
-  const visibleValues = [
-    ...samples.flatMap(({ values }) => values),
-    ...listVisibleValues(babyPoints, window),
-    ...listVisibleValues(siblingPoints, window),
-  ];
+  const plot = computePlot(model, window, area);
 
-  const siDomain = computeValueDomain(visibleValues, model, window);
-  const displayDomain = siDomain.map((value) =>
-    convertFromSi(model.tableKey.indicator, value, units),
+  const displayDomain = plot.valueDomain.map((value) =>
+    convertFromSi(model.quantity, value, formatter.options.units),
   );
-  const scaleAge = scaleLinear([window.start, window.end], [plot.left, plot.right]);
-  const scaleValue = scaleLinear(siDomain, [plot.bottom, plot.top]);
-  const scaleDisplayValue = scaleLinear(displayDomain, [plot.bottom, plot.top]);
-  const plotPoint = (point: ChartPoint): PlottedPoint => ({
-    x: scaleAge(point.ageDays),
-    y: scaleValue(point.value),
-    point,
-    isVisible: isInWindow(point, window),
-  });
-
-  const curves: Position[][] = [];
-  for (const { ageDays, values } of samples) {
-    const x = scaleAge(ageDays);
-    values.forEach((value, curveIndex) =>
-      (curves[curveIndex] ??= []).push({ x, y: scaleValue(value) }),
-    );
-  }
-  const ageAxis = computeAgeTicks(window, (plot.right - plot.left) / MIN_AGE_TICK_SPACING);
-  const valueTickCount = Math.max(4, (plot.bottom - plot.top) / VALUE_TICK_SPACING);
+  const scaleDisplayValue = scaleLinear(displayDomain, [area.bottom, area.top]);
+  const tickValues = scaleDisplayValue.ticks(
+    Math.max(4, (area.bottom - area.top) / (VALUE_TICK_SPACING * fontSize)),
+  );
+  const decimals = Math.max(...tickValues.map(countDecimals));
 
   return {
-    model,
-    window,
+    ...plot,
     size,
-    plot,
-    curves,
-    babyLine: babyPoints.map(plotPoint),
-    siblingLine: siblingPoints.map(plotPoint),
-    ageUnit: ageAxis.unit,
-    ageTicks: ageAxis.ticks.map(({ value, ageDays }) => ({ value, x: scaleAge(ageDays) })),
-    valueTicks: scaleDisplayValue
-      .ticks(valueTickCount)
-      .map((value) => ({ value, y: scaleDisplayValue(value) })),
+    formatter,
+    fontSize,
+    xTicks: listXTicks(plot, fontSize, formatter),
+    valueTicks: tickValues.map((value) => ({
+      text: formatter.formatNumber(value, decimals),
+      y: scaleDisplayValue(value),
+    })),
   };
 }
 
 export type ChartGeometry = ReturnType<typeof computeChartGeometry>;
-
-export function getDistance(first: Position, second: Position): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-/** Returns the baby's visible point nearest to `position`, if one lies within `maxDistance`. */
-export function findNearestPoint(
-  { babyLine }: ChartGeometry,
-  position: Position,
-  maxDistance: number,
-) {
-  return babyLine
-    .filter((plotted) => plotted.isVisible && getDistance(plotted, position) <= maxDistance)
-    .sort((first, second) => getDistance(first, position) - getDistance(second, position))[0]
-    ?.point;
-}

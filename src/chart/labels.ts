@@ -1,79 +1,192 @@
-import { CORRECTION_END_DAYS } from '../growth/age';
-import { REFERENCE_PERCENTILES } from '../growth/reference';
-import { countDecimals } from '../growth/units';
-import type { Formatter } from '../text/formatter';
-import type { ChartGeometry, Position } from './geometry';
+import { t } from '@lingui/core/macro';
+import { clampToInterval } from '../growth/interval';
+import { UNIT_SYMBOLS } from '../growth/units';
+import { getStandardName } from '../text/standardText';
+import type { ChartGeometry } from './geometry';
+import { traceLines, type CurveGroup } from './plot';
+import {
+  areOverlapping,
+  createRectangle,
+  isClearOf,
+  type Position,
+  type Rectangle,
+} from './rectangles';
+import { estimateTextWidth } from './textWidth';
 
-export const LABEL_FONT_SIZE = 11;
-export const LABEL_LINE_HEIGHT = 13;
-const LABEL_GAP = 7;
-const CURVE_LABEL_CLEARANCE = 50;
+/** In multiples of the font size. */
+const LABEL_LINE_HEIGHT = 1.2;
+export const LATEST_LABEL_SCALE = 1.1;
+export const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
+const LABEL_GAP = 6;
+const LINE_CLEARANCE = 5;
+const LATEST_MARKER_CLEARANCE = 11;
+const MIN_LABELLED_WIDTH = 70;
 
 /** `y` is the vertical center of the text, and `anchor` tells which part of it lies at `x`. */
 export interface ChartLabel extends Position {
-  kind: 'ageTick' | 'valueTick' | 'curve' | 'axisTitle';
+  kind: 'xTick' | 'valueTick' | 'unit' | 'curve' | 'innerCurve' | 'seam' | 'latest';
   text: string;
-  anchor: 'start' | 'middle' | 'end';
+  anchor: keyof typeof ANCHOR_FRACTIONS;
 }
 
-/** Pushes the labels outward from the median's until they no longer overlap. `ys` descends. */
-function spreadFromMedian(ys: number[]): number[] {
-  const medianIndex = Math.floor(ys.length / 2);
-  return ys.map((_y, index) => {
-    const [firstIndex, lastIndex] =
-      index < medianIndex ? [index, medianIndex] : [medianIndex, index];
-    const limits = ys
-      .map((otherY, otherIndex) => otherY + (otherIndex - index) * LABEL_LINE_HEIGHT)
-      .slice(firstIndex, lastIndex + 1);
-    return index < medianIndex ? Math.max(...limits) : Math.min(...limits);
+export function getLabelRectangle(
+  { kind, text, x, y, anchor }: ChartLabel,
+  fontSize: number,
+): Rectangle {
+  const height = kind === 'latest' ? fontSize * LATEST_LABEL_SCALE : fontSize;
+  const width = estimateTextWidth(text, height);
+  return createRectangle(x - width * ANCHOR_FRACTIONS[anchor], y - height / 2, { width, height });
+}
+
+/** Moves each of the descending `ys` up until it is `minGap` above the one before. */
+function separateLabels(ys: number[], minGap: number): number[] {
+  const separatedYs: number[] = [];
+  for (const y of ys) separatedYs.push(Math.min(y, (separatedYs.at(-1) ?? Infinity) - minGap));
+  return separatedYs;
+}
+
+function getMiddleValue(values: number[]): number {
+  return values[Math.floor(values.length / 2)] ?? 0;
+}
+
+function listEndYs({ curves }: CurveGroup): number[] {
+  return curves.flatMap((curve) => curve.slice(-1)).map(({ y }) => y);
+}
+
+/** Labels the end of each curve. The stack stays level with the median, and inside the plot. */
+function listCurveLabels(group: CurveGroup, { area, fontSize }: ChartGeometry): ChartLabel[] {
+  const endYs = listEndYs(group);
+  const ys = separateLabels(endYs, fontSize * LABEL_LINE_HEIGHT);
+  const shift = clampToInterval(getMiddleValue(endYs) - getMiddleValue(ys), {
+    start: area.top - Math.min(...ys),
+    end: area.bottom - Math.max(...ys),
   });
-}
-
-function listCurveLabels({ curves, model, plot }: ChartGeometry): ChartLabel[] {
-  const ends = curves.flatMap((curve) => curve.slice(-1));
-  const ys = spreadFromMedian(ends.map(({ y }) => y));
-  const shift =
-    Math.max(0, plot.top - Math.min(...ys)) + Math.min(0, plot.bottom - Math.max(...ys));
   // Curves that end just short of the edge are labelled in the margin, clear of later points.
-  const endX = ends[0]?.x ?? 0;
-  const x = (plot.right - endX < CURVE_LABEL_CLEARANCE ? plot.right : endX) + LABEL_GAP;
-  const percentiles = REFERENCE_PERCENTILES[model.tableKey.standard];
+  const endX = area.right - group.right < MIN_LABELLED_WIDTH ? area.right : group.right;
   return ys.map((y, index) => ({
     kind: 'curve',
-    text: `P${percentiles[index]}`,
-    x,
+    text: `P${group.table.percentiles[index]}`,
+    x: endX + LABEL_GAP,
     y: y + shift,
     anchor: 'start',
   }));
 }
 
-function getAxisTitle({ model, window, ageUnit }: ChartGeometry): string {
-  if (!model.usesCorrectedAge || window.start >= CORRECTION_END_DAYS) return `Age in ${ageUnit}`;
-  return window.end <= CORRECTION_END_DAYS
-    ? `Corrected age in ${ageUnit}`
-    : `Age in ${ageUnit}, corrected until two`;
+/** Before a seam, only the outermost curves are labelled, as the percentiles can differ across it. */
+function listInnerCurveLabels(group: CurveGroup, { fontSize }: ChartGeometry): ChartLabel[] {
+  if (group.right - group.left < MIN_LABELLED_WIDTH) return [];
+  const { percentiles } = group.table;
+  const endYs = listEndYs(group);
+  const label = { kind: 'innerCurve', x: group.right - LABEL_GAP / 2, anchor: 'end' } as const;
+  return [
+    { ...label, text: `P${Math.min(...percentiles)}`, y: Math.max(...endYs) + fontSize },
+    { ...label, text: `P${Math.max(...percentiles)}`, y: Math.min(...endYs) - fontSize / 2 },
+  ];
 }
 
-export function listChartLabels(geometry: ChartGeometry, formatter: Formatter): ChartLabel[] {
-  const { plot, model, ageTicks, valueTicks } = geometry;
-  const zeroLabel = model.usesCorrectedAge ? 'Due' : 'Birth';
-  const valueDecimals = Math.max(...valueTicks.map(({ value }) => countDecimals(value)));
+/** Names what lies on each side of the seam between `before` and `after`. */
+function listSeamLabels(before: CurveGroup, after: CurveGroup, y: number): ChartLabel[] {
+  const beforeName = getStandardName(before.table.standard);
+  const afterName = getStandardName(after.table.standard);
+  const isOneStandard = beforeName === afterName;
   return [
-    ...valueTicks.map(({ value, y }): ChartLabel => {
-      const text = formatter.formatNumber(value, valueDecimals);
-      return { kind: 'valueTick', text, x: plot.left - LABEL_GAP - 1, y, anchor: 'end' };
-    }),
-    ...ageTicks.map(({ value, x }): ChartLabel => {
-      const text = value === 0 ? zeroLabel : formatter.formatNumber(value, countDecimals(value));
-      return { kind: 'ageTick', text, x, y: plot.bottom + 14, anchor: 'middle' };
-    }),
-    ...listCurveLabels(geometry),
     {
-      kind: 'axisTitle',
-      text: getAxisTitle(geometry),
-      x: (plot.left + plot.right) / 2,
-      y: plot.bottom + 32,
-      anchor: 'middle',
+      kind: 'seam',
+      text: isOneStandard ? t`Actual age` : afterName,
+      x: after.left + LABEL_GAP,
+      y,
+      anchor: 'start',
+    },
+    {
+      kind: 'seam',
+      text: isOneStandard ? t`Corrected` : beforeName,
+      x: after.left - LABEL_GAP,
+      y,
+      anchor: 'end',
     },
   ];
+}
+
+function listTopLabels({
+  curveGroups,
+  model,
+  area,
+  fontSize,
+  formatter,
+}: ChartGeometry): ChartLabel[] {
+  const y = (fontSize * LABEL_LINE_HEIGHT) / 2;
+  const unit = UNIT_SYMBOLS[formatter.options.units][model.quantity];
+  const seamLabels = curveGroups.flatMap((group, index) => {
+    const nextGroup = curveGroups[index + 1];
+    return nextGroup ? listSeamLabels(group, nextGroup, y) : [];
+  });
+  return [
+    { kind: 'unit', text: unit, x: area.left - LABEL_GAP, y, anchor: 'end' },
+    ...seamLabels.reverse(),
+  ];
+}
+
+/** Lists the positions around the latest point at which its value may stand, best first. */
+function listLatestLabelCandidates({
+  latestMarker,
+  model,
+  fontSize,
+  formatter,
+}: ChartGeometry): ChartLabel[] {
+  if (!latestMarker) return [];
+  const { x, y, point } = latestMarker;
+  const text = formatter.formatValue(model.quantity, point.value);
+  const offset = LATEST_MARKER_CLEARANCE + fontSize / 2;
+  return [offset, -offset, 2 * offset, -2 * offset].flatMap((offsetY) =>
+    (['middle', 'end', 'start'] as const).map((anchor): ChartLabel => ({
+      kind: 'latest',
+      text,
+      x,
+      y: y + offsetY,
+      anchor,
+    })),
+  );
+}
+
+/** Lists the labels, leaving out any that would leave the chart or touch a line or an earlier label. */
+export function listChartLabels(geometry: ChartGeometry): ChartLabel[] {
+  const { area, size, fontSize, curveGroups, xTicks, valueTicks } = geometry;
+  const linePositions = traceLines(geometry);
+  const labels: ChartLabel[] = [];
+  const rectangles: Rectangle[] = [];
+
+  function tryAddLabel(label: ChartLabel): boolean {
+    const rectangle = getLabelRectangle(label, fontSize);
+    const isInside = rectangle.left >= 0 && rectangle.right <= size.width && rectangle.top >= 0;
+    if (!isInside || rectangles.some((other) => areOverlapping(rectangle, other))) return false;
+    if (areOverlapping(rectangle, area) && !isClearOf(rectangle, linePositions, LINE_CLEARANCE))
+      return false;
+    labels.push(label);
+    rectangles.push(rectangle);
+    return true;
+  }
+
+  const axisLabels = [
+    ...curveGroups.slice(-1).flatMap((group) => listCurveLabels(group, geometry)),
+    ...valueTicks.map(({ text, y }): ChartLabel => ({
+      kind: 'valueTick',
+      text,
+      x: area.left - LABEL_GAP,
+      y,
+      anchor: 'end',
+    })),
+    ...xTicks.map(({ text, x }): ChartLabel => ({
+      kind: 'xTick',
+      text,
+      x,
+      y: area.bottom + fontSize * 1.3,
+      anchor: 'middle',
+    })),
+    ...listTopLabels(geometry),
+  ];
+  for (const label of axisLabels) tryAddLabel(label);
+  for (const candidate of listLatestLabelCandidates(geometry)) if (tryAddLabel(candidate)) break;
+  for (const group of curveGroups.slice(0, -1))
+    listInnerCurveLabels(group, geometry).forEach(tryAddLabel);
+  return labels;
 }

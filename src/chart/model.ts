@@ -1,92 +1,118 @@
 import { getCorrectionDays } from '../growth/age';
-import { getCoverage, isAgeCovered, type TableKey } from '../growth/reference';
-import { resolveStandard } from '../growth/score';
+import { countDaysBetween, type CalendarDate } from '../growth/calendarDate';
+import { clipIntervals, isInInterval, type Interval } from '../growth/interval';
+import type { ReferenceTable } from '../growth/referenceTables';
+import { scorePoint, type Score } from '../growth/score';
 import { selectDailyPoints, type GrowthSeries, type SeriesPoint } from '../growth/series';
-import { getOtherStandard, type Indicator, type Standard } from '../growth/types';
+import { listTableSpans, selectNearestTable } from '../growth/tableSelection';
+import { getSourceIndicator, type ChartType, type Sex, type StandardChoice } from '../growth/types';
+import { getTableCoordinates, scoreWeightForHeight } from '../growth/weightForHeight';
+import { convertAgeToX, listAgeSegments, type CurveSegment } from './ageAxis';
+
+/** Leaves room after the last x, as a fraction of it. */
+const END_MARGIN = 0.05;
 
 export interface ChartPoint {
-  /** The scoring age, so that a point lies on the curve of its percentile. */
-  ageDays: number;
+  /** In days on the age axis, or in centimeters. */
+  x: number;
   /** In SI units. */
   value: number;
   source: SeriesPoint;
+  /** The actual age minus x. Where it changes, time jumps on the axis and the line is broken. */
+  timeOffset: number;
 }
 
-/** An age range in days. */
-export interface AgeWindow {
-  start: number;
-  end: number;
+export interface ChartOptions {
+  chartType: ChartType;
+  standardChoice: StandardChoice;
+  today: CalendarDate;
+  siblingSeries?: GrowthSeries;
 }
 
 /** What a chart shows, independent of its size and zoom. */
-export interface ChartModel {
-  tableKey: TableKey;
-  usesCorrectedAge: boolean;
+export interface ChartModel extends Pick<ReferenceTable, 'chartType' | 'quantity' | 'xAxis'> {
+  standardChoice: StandardChoice;
+  sex: Sex;
+  correctionDays: number;
+  /** Today's position on the age axis. */
+  todayX: number;
+  segments: CurveSegment[];
+  /** Ascending by x. */
   points: ChartPoint[];
+  latestPoint: ChartPoint | undefined;
   siblingPoints: ChartPoint[];
   /** The limits of panning and zooming. */
-  bounds: AgeWindow;
+  bounds: Interval;
 }
 
-function listChartPoints(series: GrowthSeries | undefined, indicator: Indicator): ChartPoint[] {
-  return selectDailyPoints(series?.points[indicator] ?? []).map((source) => ({
-    ageDays: source.age.days,
-    value: source.value,
-    source,
-  }));
+/** Lists the points of `series` that a chart of `table` plots, in date order. */
+function listChartPoints(
+  series: GrowthSeries | undefined,
+  table: ReferenceTable,
+  correctionDays: number,
+): ChartPoint[] {
+  const sources = selectDailyPoints(series?.points[getSourceIndicator(table.chartType)] ?? []);
+  if (table.xAxis === 'height') {
+    return sources
+      .filter(({ age }) => isInInterval(age.days, table.ageCoverage))
+      .map((source) => ({ ...getTableCoordinates(source, 'height'), source, timeOffset: 0 }));
+  }
+  return sources.map((source) => {
+    const x = convertAgeToX(source.age.days, correctionDays);
+    const timeOffset = countDaysBetween(source.context.baby.birthDate, source.date) - x;
+    return { x, value: source.value, source, timeOffset };
+  });
 }
 
-/** Returns the standard that scores the latest point, or that would score one at `currentAgeDays`. */
-export function getDefaultStandard(
-  series: GrowthSeries,
-  indicator: Indicator,
-  currentAgeDays: number,
-): Standard {
-  const ageDays = series.points[indicator].at(-1)?.age.days ?? currentAgeDays;
-  return resolveStandard(series.context.standardChoice, indicator, ageDays);
+function sortByX(points: readonly ChartPoint[]): ChartPoint[] {
+  return [...points].sort((first, second) => first.x - second.x);
 }
 
 export function buildChartModel(
   series: GrowthSeries,
-  indicator: Indicator,
-  standard: Standard,
-  siblingSeries?: GrowthSeries,
+  { chartType, standardChoice, today, siblingSeries }: ChartOptions,
 ): ChartModel {
   const { baby } = series.context;
-  const points = listChartPoints(series, indicator);
-  const siblingPoints = listChartPoints(siblingSeries, indicator);
-  const endAges = [points, siblingPoints].flatMap((line) => [
-    line[0]?.ageDays ?? 0,
-    line.at(-1)?.ageDays ?? 0,
-  ]);
+  const table = selectNearestTable(standardChoice, chartType, 0);
+  const { quantity, xAxis } = table;
+  const correctionDays = getCorrectionDays(baby);
+  const todayX = countDaysBetween(baby.birthDate, today) - correctionDays;
+  const points = listChartPoints(series, table, correctionDays);
+  const siblingPoints = listChartPoints(siblingSeries, table, correctionDays);
+
+  const isByAge = xAxis === 'age';
+  const segments = isByAge
+    ? listAgeSegments(listTableSpans(standardChoice, chartType), correctionDays)
+    : [{ ...table.xCoverage, table, xOffset: 0 }];
+  const requiredXs = [
+    ...(isByAge ? [-correctionDays, todayX] : [table.xCoverage.start]),
+    ...[...points, ...siblingPoints].map(({ x }) => x),
+  ];
+  const bounds = {
+    start: Math.min(...requiredXs),
+    end: Math.max(Math.max(...requiredXs) * (1 + END_MARGIN), ...segments.map(({ end }) => end)),
+  };
   return {
-    tableKey: { standard, indicator, sex: baby.sex },
-    usesCorrectedAge: getCorrectionDays(baby) > 0,
-    points,
-    siblingPoints,
-    bounds: {
-      start: Math.min(0, ...endAges),
-      end: Math.max(getCoverage(standard, indicator).lastDay, Math.max(...endAges) * 1.05),
-    },
+    chartType,
+    quantity,
+    xAxis,
+    standardChoice,
+    sex: baby.sex,
+    correctionDays,
+    todayX,
+    segments: clipIntervals(segments, bounds),
+    points: sortByX(points),
+    latestPoint: points.at(-1),
+    siblingPoints: sortByX(siblingPoints),
+    bounds,
   };
 }
 
-export function hasUncoveredPoints({ points, tableKey }: ChartModel): boolean {
-  return points.some(
-    ({ ageDays }) => ageDays >= 0 && !isAgeCovered(tableKey.standard, tableKey.indicator, ageDays),
-  );
-}
-
-/** Returns a chart, on the other standard, of the points of `model` that only that standard covers. */
-export function buildComplementModel(model: ChartModel): ChartModel | undefined {
-  const { standard, indicator } = model.tableKey;
-  const otherStandard = getOtherStandard(standard);
-  const points = model.points.filter(
-    ({ ageDays }) =>
-      !isAgeCovered(standard, indicator, ageDays) &&
-      isAgeCovered(otherStandard, indicator, ageDays),
-  );
-  return points.length > 0
-    ? { ...model, points, tableKey: { ...model.tableKey, standard: otherStandard } }
-    : undefined;
+/** Scores a point, the baby's or a sibling's, for that child's own sex and age. */
+export function scoreChartPoint(
+  { xAxis, standardChoice }: ChartModel,
+  { source }: ChartPoint,
+): Score {
+  const weightForHeight = xAxis === 'height' ? scoreWeightForHeight(source) : undefined;
+  return weightForHeight?.score ?? scorePoint(source, standardChoice);
 }

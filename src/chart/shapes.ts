@@ -1,6 +1,8 @@
 import { curveMonotoneX, line } from 'd3-shape';
 import type { Theme } from '../styles/themes';
-import { getDistance, type ChartGeometry, type PlottedPoint, type Position } from './geometry';
+import type { ChartGeometry } from './geometry';
+import type { CurveGroup, Plot, PlottedPoint } from './plot';
+import { getDistance, type Position } from './rectangles';
 
 const MIN_LINE_POINT_DISTANCE = 1.5;
 const MIN_MARKER_DISTANCE = 10;
@@ -43,9 +45,21 @@ function downsamplePositions(positions: Position[], minDistance: number): Positi
   });
 }
 
+function splitAtTimeJumps(plottedLine: PlottedPoint[]): PlottedPoint[][] {
+  const runs: PlottedPoint[][] = [];
+  for (const plotted of plottedLine) {
+    const run = runs.at(-1);
+    if (run && run[0]?.point.timeOffset === plotted.point.timeOffset) run.push(plotted);
+    else runs.push([plotted]);
+  }
+  return runs;
+}
+
 /** A monotone curve passes through its points and never overshoots them. */
-function createSmoothPath(positions: Position[]): string {
-  return generateMonotoneLine(downsamplePositions(positions, MIN_LINE_POINT_DISTANCE)) ?? '';
+function createSmoothPath(plottedLine: PlottedPoint[]): string {
+  return splitAtTimeJumps(plottedLine)
+    .map((run) => generateMonotoneLine(downsamplePositions(run, MIN_LINE_POINT_DISTANCE)))
+    .join('');
 }
 
 function createCirclesPath(centers: Position[], radius: number): string {
@@ -53,7 +67,7 @@ function createCirclesPath(centers: Position[], radius: number): string {
   return centers.map(({ x, y }) => `M${(x - radius).toFixed(1)},${y.toFixed(1)}${arcs}`).join('');
 }
 
-function listReferenceShapes({ curves }: ChartGeometry, theme: Theme): ChartShape[] {
+function listReferenceShapes({ curves }: CurveGroup, theme: Theme): ChartShape[] {
   const medianIndex = Math.floor(curves.length / 2);
   // Nested translucent bands darken toward the median.
   const bands = curves.slice(0, medianIndex).map((lowerCurve, index): ChartShape => {
@@ -70,11 +84,11 @@ function listReferenceShapes({ curves }: ChartGeometry, theme: Theme): ChartShap
     ...bands,
     {
       id: 'outer-curves',
-      attributes: { d: paths.join(''), stroke: theme.primary, strokeWidth: 1, opacity: 0.4 },
+      attributes: { d: paths.join(''), stroke: theme.primary, strokeWidth: 1, opacity: 0.28 },
     },
     {
       id: 'median-curve',
-      attributes: { d: medianPath, stroke: theme.primary, strokeWidth: 1.6, opacity: 0.85 },
+      attributes: { d: medianPath, stroke: theme.primary, strokeWidth: 1.3, opacity: 0.8 },
     },
   ];
 }
@@ -86,13 +100,7 @@ function selectMarkers(plottedLine: PlottedPoint[]): Position[] {
   );
 }
 
-function listLineShapes(
-  { babyLine, siblingLine, model }: ChartGeometry,
-  theme: Theme,
-): ChartShape[] {
-  const latestMarkers = babyLine.filter(
-    ({ point, isVisible }) => isVisible && point === model.points.at(-1),
-  );
+function listLineShapes({ babyLine, siblingLine, latestMarker }: Plot, theme: Theme): ChartShape[] {
   return [
     {
       id: 'sibling-line',
@@ -125,14 +133,11 @@ function listLineShapes(
         strokeWidth: 2,
       },
     },
-    {
-      id: 'latest-halo',
-      attributes: { d: createCirclesPath(latestMarkers, 12), fill: theme.babyLine, opacity: 0.18 },
-    },
+
     {
       id: 'latest-marker',
       attributes: {
-        d: createCirclesPath(latestMarkers, 6.5),
+        d: createCirclesPath(latestMarker ? [latestMarker] : [], 6),
         fill: theme.babyLine,
         stroke: theme.card,
         strokeWidth: 2,
@@ -141,18 +146,34 @@ function listLineShapes(
   ];
 }
 
+export function listPlotShapes(plot: Plot, theme: Theme): ChartShape[] {
+  return [
+    ...plot.curveGroups.flatMap((group) => listReferenceShapes(group, theme)),
+    ...listLineShapes(plot, theme),
+  ].filter(({ attributes }) => attributes.d !== '');
+}
+
 /** Lists the chart's paths from back to front, for the screen and the report alike. */
 export function listChartShapes(geometry: ChartGeometry, theme: Theme): ChartShape[] {
-  const { plot, valueTicks, ageTicks } = geometry;
+  const { area, valueTicks, xTicks, curveGroups } = geometry;
   const gridPath = [
-    ...[...valueTicks, { y: plot.bottom }].map(
-      ({ y }) => `M${plot.left},${y.toFixed(1)}H${plot.right}`,
+    ...[...valueTicks, { y: area.bottom }].map(
+      ({ y }) => `M${area.left},${y.toFixed(1)}H${area.right}`,
     ),
-    ...ageTicks.map(({ x }) => `M${x.toFixed(1)},${plot.bottom}v5`),
+    ...xTicks.map(({ x }) => `M${x.toFixed(1)},${area.bottom}v5`),
   ].join('');
+  const seams = curveGroups.slice(1).map(({ left }): ChartShape => ({
+    id: 'seam-line',
+    attributes: {
+      d: `M${left.toFixed(1)},2V${area.bottom}`,
+      stroke: theme.controlBorder,
+      strokeWidth: 1,
+      strokeDasharray: '3 4',
+    },
+  }));
   return [
     { id: 'grid', attributes: { d: gridPath, stroke: theme.border, strokeWidth: 1 } },
-    ...listReferenceShapes(geometry, theme),
-    ...listLineShapes(geometry, theme),
-  ].filter(({ attributes }) => attributes.d !== '');
+    ...seams,
+    ...listPlotShapes(geometry, theme),
+  ];
 }

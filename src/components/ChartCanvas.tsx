@@ -1,83 +1,102 @@
 import { memo, useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
-import type { ChartGeometry } from '../chart/geometry';
+import { LABEL_FONT_SIZE, MAX_LABEL_FONT_SCALE, type ChartGeometry } from '../chart/geometry';
 import {
-  LABEL_FONT_SIZE,
-  LABEL_LINE_HEIGHT,
+  ANCHOR_FRACTIONS,
+  LATEST_LABEL_SCALE,
   listChartLabels,
   type ChartLabel,
 } from '../chart/labels';
-import { listChartShapes } from '../chart/shapes';
-import { useFormatter } from '../contexts/FormatterContext';
-import { useTheme } from '../contexts/ThemeContext';
-import { COLORS } from '../styles/themes';
+import { listChartShapes, type ChartShape } from '../chart/shapes';
+import type { Theme } from '../styles/themes';
 import { FONT_FAMILIES } from '../styles/tokens';
 
-const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
-const LABEL_WIDTHS = { valueTick: 30, curve: 28, ageTick: 44, axisTitle: 240 };
+/** Wider than any label, so that none wraps. */
+const LABEL_BOX_WIDTH = 220;
+const LINE_HEIGHT_RATIO = 1.4;
+
+/** Renders `shapes` as children of an `Svg`. Without `clipId`, none is clipped. */
+export function renderShapes(shapes: readonly ChartShape[], clipId?: string) {
+  return shapes.map(({ id, isClipped, attributes }, index) => (
+    <Path
+      key={`${id}/${index}`}
+      testID={clipId && `chart-${id}`}
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+      clipPath={isClipped && clipId ? `url(#${clipId})` : undefined}
+      {...attributes}
+    />
+  ));
+}
 
 /** Labels are native text moved by a transform, so panning does not lay them out again. */
-function renderLabel({ kind, text, x, y, anchor }: ChartLabel) {
-  const width = LABEL_WIDTHS[kind];
+function renderLabel(
+  { kind, text, x, y, anchor }: ChartLabel,
+  index: number,
+  { geometry, theme }: ChartCanvasProps,
+) {
+  const lineHeight = geometry.fontSize * LINE_HEIGHT_RATIO;
   const transform = [
-    { translateX: x - width * ANCHOR_FRACTIONS[anchor] },
-    { translateY: y - LABEL_LINE_HEIGHT / 2 },
+    { translateX: x - LABEL_BOX_WIDTH * ANCHOR_FRACTIONS[anchor] },
+    { translateY: y - lineHeight / 2 },
   ];
+  const isLatest = kind === 'latest';
+  const color = isLatest ? theme.babyLine : theme.softInk;
+  const isTick = kind === 'xTick' || kind === 'valueTick';
   return (
     <Text
-      key={kind + text}
+      key={`${kind}/${isTick ? text : index}`}
       testID={`chart-${kind}`}
-      allowFontScaling={false}
-      style={[styles.label, styles[anchor], { width, transform }]}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={[styles.label, styles[anchor], isLatest && styles.latest, { color, transform }]}
     >
       {text}
     </Text>
   );
 }
 
+interface ChartCanvasProps {
+  geometry: ChartGeometry;
+  theme: Theme;
+  hidesLatestValue?: boolean;
+}
+
 /** Draws `geometry`. The caller provides the accessible description. */
-export const ChartCanvas = memo(function ChartCanvas({ geometry }: { geometry: ChartGeometry }) {
-  const theme = useTheme();
-  const formatter = useFormatter();
+export const ChartCanvas = memo(function ChartCanvas(props: ChartCanvasProps) {
+  const { geometry, theme, hidesLatestValue } = props;
   const clipId = useId();
-  const { size, plot } = geometry;
+  const { size, area } = geometry;
   return (
     <View aria-hidden style={styles.canvas}>
       <Svg width={size.width} height={size.height}>
         <Defs>
           <ClipPath id={clipId}>
-            <Rect x={plot.left} y={0} width={plot.right - plot.left} height={plot.bottom} />
+            <Rect x={area.left} y={0} width={area.right - area.left} height={area.bottom} />
           </ClipPath>
         </Defs>
-        {listChartShapes(geometry, theme).map(({ id, isClipped, attributes }) => (
-          <Path
-            key={id}
-            testID={`chart-${id}`}
-            fill="none"
-            strokeLinecap="round"
-            strokeLinejoin="round"
-            clipPath={isClipped ? `url(#${clipId})` : undefined}
-            {...attributes}
-          />
-        ))}
+        {renderShapes(listChartShapes(geometry, theme), clipId)}
       </Svg>
-      {listChartLabels(geometry, formatter).map(renderLabel)}
+      {listChartLabels(geometry)
+        .filter(({ kind }) => kind !== 'latest' || !hidesLatestValue)
+        .map((label, index) => renderLabel(label, index, props))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  canvas: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   label: {
     position: 'absolute',
     top: 0,
     left: 0,
-    color: COLORS.softInk,
+    width: LABEL_BOX_WIDTH,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: LABEL_FONT_SIZE,
-    lineHeight: LABEL_LINE_HEIGHT,
+    lineHeight: LABEL_FONT_SIZE * LINE_HEIGHT_RATIO,
   },
+  latest: { fontFamily: FONT_FAMILIES.bold, fontSize: LABEL_FONT_SIZE * LATEST_LABEL_SCALE },
   start: { textAlign: 'left' },
   middle: { textAlign: 'center' },
   end: { textAlign: 'right' },

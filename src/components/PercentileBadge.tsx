@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 /** Extends the one-line label to a full touch target. */
 const HIT_SLOP = { top: 14, bottom: 14, left: 6, right: 6 };
 
+/** In a column, the value above is a control of its own. */
+const STACKED_HIT_SLOP = { ...HIT_SLOP, top: 0, bottom: 22 };
 const STACKED_WIDTH = 60;
 
 interface PercentileBadgeProps extends AppTextProps {
@@ -38,7 +40,7 @@ export function PercentileBadge({
   return (
     <Touchable
       aria-label={`${getPercentileLabel(point.indicator)}: ${text}`}
-      hitSlop={HIT_SLOP}
+      hitSlop={isStacked ? STACKED_HIT_SLOP : HIT_SLOP}
       onPress={() => openOverlay(<PercentileSheet point={point} />)}
       style={isScored && variant !== 'plain' ? [styles.pill, styles[variant]] : styles.plain}
     >

@@ -2,14 +2,20 @@ import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { useFormatter } from '../contexts/FormatterContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { needsWho2007 } from '../growth/coverage';
+import { scorePoint } from '../growth/score';
 import type { SeriesPoint } from '../growth/series';
+import { applyWho2007Setting } from '../growth/tableSelection';
+import { useSetting } from '../hooks/useRecords';
 import { RADII, SPACING } from '../styles/tokens';
 import { describeChangeWithInterval } from '../text/changeText';
 import { getPercentileLabel } from '../text/labels';
 import { explainPoint } from '../text/percentileText';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { FactList } from './FactList';
 import { Sheet } from './Sheet';
+import { Who2007Button } from './StandardNote';
 import { ValueText } from './ValueText';
 
 const MARKER_SIZE = 18;
@@ -17,8 +23,11 @@ const MARKER_SIZE = 18;
 export function PercentileSheet({ point }: { point: SeriesPoint }) {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { indicator, value, score } = point;
-  const { summary, facts, notes } = explainPoint(point, formatter);
+  const { indicator, value } = point;
+  // `point` predates a tap on the WHO 2007 button below.
+  const choice = applyWho2007Setting(point.context.standardChoice, useSetting('usesWho2007'));
+  const score = scorePoint(point, choice);
+  const { summary, transition, facts, notes } = explainPoint(point, formatter, choice);
   const change = describeChangeWithInterval(point, formatter);
   return (
     <Sheet title={getPercentileLabel(indicator)}>
@@ -48,6 +57,8 @@ export function PercentileSheet({ point }: { point: SeriesPoint }) {
           {summary}
         </AppText>
       </View>
+      {needsWho2007([point], choice) && <Who2007Button variant="secondary" />}
+      <Banner tone="info" message={transition} />
       <FactList facts={facts} />
       <AppText size="caption" color="softInk">
         {[

@@ -14,6 +14,8 @@ interface SegmentsProps<Value> {
   value: Value | undefined;
   /** Also called when the selected option is pressed again. */
   onSelect(value: NoInfer<Value>): void;
+  /** Sizes the control to its labels. In a row, growing segments would take all the width on a phone. */
+  isContentSized?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +24,7 @@ export function Segments<Value extends string>({
   options,
   value,
   onSelect,
+  isContentSized,
   style,
 }: SegmentsProps<Value>) {
   const styles = useStyles();
@@ -38,7 +41,7 @@ export function Segments<Value extends string>({
             aria-checked={isSelected}
             aria-label={option.accessibleName ?? option.label}
             onPress={() => onSelect(option.value)}
-            style={styles.target}
+            style={[styles.target, !isContentSized && styles.growingTarget]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               {option.icon && !isNarrow && <Icon name={option.icon} size={16} color={color} />}
@@ -55,15 +58,22 @@ export function Segments<Value extends string>({
 
 const useStyles = createThemedStyles((theme) => ({
   track: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.sheet,
     backgroundColor: theme.tint,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, paddingVertical: SPACING.xs },
+  target: {
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
+  growingTarget: { flexGrow: 1 },
   pill: {
-    flexGrow: 1,
+    minHeight: TOUCH_TARGET - 2 * SPACING.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

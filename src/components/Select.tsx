@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useOpenOverlay, useOverlay } from '../contexts/OverlayContext';
-import { COLORS } from '../styles/themes';
-import { FONT_FAMILIES, RADII, SPACING } from '../styles/tokens';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { FONT_FAMILIES, RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -17,6 +17,8 @@ interface SelectProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onSelect(value: NoInfer<Value>): void;
+  /** Shows only the value, as a link on a card. */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,6 +27,7 @@ function renderPickerItem({ value, label }: Option<string>) {
 }
 
 function WheelSheet<Value extends string>({ label, options, value, onSelect }: SelectProps<Value>) {
+  const styles = useStyles();
   const { closeOverlay } = useOverlay();
   const [selectedValue, setSelectedValue] = useState(value);
 
@@ -49,18 +52,24 @@ function WheelSheet<Value extends string>({ label, options, value, onSelect }: S
 
 /** A labelled choice that opens the platform's picker: a wheel on iOS, a menu elsewhere. */
 export function Select<Value extends string>(props: SelectProps<Value>) {
-  const { label, options, value, onSelect, style } = props;
+  const { label, options, value, onSelect, isInline, style } = props;
+  const styles = useStyles();
   const openOverlay = useOpenOverlay();
   const valueLabel = options.find((option) => option.value === value)?.label;
+  const color = isInline ? 'primary' : 'ink';
   const field = (
-    <View aria-hidden style={styles.field}>
+    <View aria-hidden style={[styles.field, !isInline && styles.outlined]}>
       <View style={styles.text}>
-        <AppText size="caption" color="softInk">
-          {label}
+        {!isInline && (
+          <AppText size="caption" color="softInk">
+            {label}
+          </AppText>
+        )}
+        <AppText weight="semibold" color={color}>
+          {valueLabel}
         </AppText>
-        <AppText weight="semibold">{valueLabel}</AppText>
       </View>
-      <Icon name="chevron-down" size={16} color="ink" />
+      <Icon name="chevron-down" size={16} color={color} />
     </View>
   );
 
@@ -91,22 +100,26 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   // The opaque field covers the native control and lets touches through to it.
   field: {
-    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    backgroundColor: theme.card,
+    pointerEvents: 'none',
+  },
+  outlined: {
     paddingLeft: 10,
     paddingRight: 6,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: theme.border,
     borderRadius: RADII.control,
-    backgroundColor: COLORS.card,
-    pointerEvents: 'none',
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexShrink: 1 },
   menu: {
     position: 'absolute',
     width: '100%',
@@ -115,5 +128,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     backgroundColor: 'transparent',
   },
-  wheelItem: { color: COLORS.ink, fontFamily: FONT_FAMILIES.medium },
-});
+  wheelItem: { color: theme.ink, fontFamily: FONT_FAMILIES.medium },
+}));

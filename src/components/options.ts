@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { INDICATORS, SEXES, STANDARDS } from '../growth/types';
+import { INDICATORS, SEXES, STANDARD_CHOICES } from '../growth/types';
 import { THEME_NAMES } from '../styles/themes';
 import { getIndicatorLabel, getSexLabel } from '../text/labels';
 import type { IconName } from './Icon';
@@ -20,7 +20,8 @@ export function createOptions<Value extends string>(
   return values.map((value) => ({ value, label: labels?.[value] ?? value }));
 }
 
-export const STANDARD_OPTIONS = createOptions(STANDARDS);
+export const listStandardOptions = () =>
+  createOptions(STANDARD_CHOICES, { auto: t`Auto`, WHO: t`WHO`, CDC: t`CDC` });
 
 export const listIndicatorOptions = () =>
   INDICATORS.map((value) => ({ value, label: getIndicatorLabel(value) }));

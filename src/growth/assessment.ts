@@ -1,16 +1,17 @@
 import { isBornPreterm } from './age';
-import { SAME_CURVE_Z_LIMIT, type CoveredScore, type PointComparison } from './comparison';
+import { SAME_CURVE_Z_LIMIT, type PointComparison } from './comparison';
+import { findCoverageLimit } from './coverage';
 import {
   findLargestChanges,
   listBaselines,
   type Direction,
   type RequiredPoints,
 } from './longTermChange';
-import { REFERENCE_PERCENTILES } from './reference';
-import { scoreValue } from './score';
+import { scorePoint, type CoveredScore } from './score';
 import { selectDailyPoints, type SeriesPoint } from './series';
+import { selectNearestTable } from './tableSelection';
 import { computeTrend, type Trend } from './trend';
-import type { Standard } from './types';
+import type { StandardChoice } from './types';
 
 /** In z. NICE guideline NG75 states its weight thresholds in centile spaces. */
 const CENTILE_SPACES = { one: 0.67, two: 1.33, three: 2 };
@@ -36,17 +37,12 @@ export interface Assessment {
   status: 'onCurve' | 'neutral' | 'review';
 }
 
-function getWeightFallThreshold({ baby, birthWeightMeasurement }: SeriesPoint['context']): number {
+function getWeightFallThreshold(context: SeriesPoint['context']): number {
+  const { baby, birthWeightMeasurement } = context;
   const value = birthWeightMeasurement?.weightKg;
   if (value === undefined || isBornPreterm(baby)) return CENTILE_SPACES.two;
 
-  const score = scoreValue({
-    standardChoice: 'auto',
-    indicator: 'weight',
-    sex: baby.sex,
-    ageDays: 0,
-    value,
-  });
+  const score = scorePoint({ context, indicator: 'weight', date: baby.birthDate, value }, 'auto');
   if (score.status !== 'scored') return CENTILE_SPACES.two;
   if (score.percentile < SMALL_AT_BIRTH_PERCENTILE) return CENTILE_SPACES.one;
   return score.percentile > LARGE_AT_BIRTH_PERCENTILE ? CENTILE_SPACES.three : CENTILE_SPACES.two;
@@ -62,10 +58,10 @@ function getReviewThreshold({ indicator, context }: SeriesPoint, direction: Dire
 /** Returns the change that needs a review, or else the fall, or else the rise. */
 function findLeadingChange(
   dailyPoints: readonly SeriesPoint[],
-  standard: Standard,
+  choice: StandardChoice,
   requiredPoints: RequiredPoints,
 ): CurveChange | undefined {
-  const { fall, rise } = findLargestChanges(dailyPoints, standard, requiredPoints);
+  const { fall, rise } = findLargestChanges(dailyPoints, choice, requiredPoints);
   const changes = [fall, rise]
     .filter((change) => change !== undefined)
     .filter(({ magnitude }) => magnitude > SAME_CURVE_Z_LIMIT)
@@ -85,12 +81,12 @@ function getRecentChange(trend: Trend): CurveChange | undefined {
 
 function findCurveChange(
   dailyPoints: readonly SeriesPoint[],
-  standard: Standard,
+  choice: StandardChoice,
   trend: Trend,
 ): CurveChange | undefined {
   const indicator = dailyPoints[0]?.indicator;
   const findChange = (requiredPoints: RequiredPoints) =>
-    findLeadingChange(dailyPoints, standard, requiredPoints);
+    findLeadingChange(dailyPoints, choice, requiredPoints);
   if (indicator !== 'height' && indicator !== 'head')
     return findChange({ latestCount: 1, baselineCount: 1 }) ?? getRecentChange(trend);
 
@@ -104,28 +100,23 @@ function findCurveChange(
   return change && { kind: 'unconfirmed', comparison: change.comparison, needsReview: false };
 }
 
-function getOutlyingScore(
-  { indicator, context, age, value }: SeriesPoint,
-  standard: Standard,
-): CoveredScore | undefined {
-  const input = { indicator, sex: context.baby.sex, ageDays: age.days, value };
-  const score = [standard, 'auto' as const]
-    .map((standardChoice) => scoreValue({ ...input, standardChoice }))
-    .find((candidate) => candidate.status === 'scored');
-  if (!score) return undefined;
-  const curves = REFERENCE_PERCENTILES[score.standard];
+function getOutlyingScore(point: SeriesPoint, choice: StandardChoice): CoveredScore | undefined {
+  const coveringChoice = findCoverageLimit(point, choice) ? 'auto' : choice;
+  const score = scorePoint(point, coveringChoice);
+  if (score.status !== 'scored') return undefined;
+  const curves = selectNearestTable(coveringChoice, point.indicator, point.age.days).percentiles;
   const isOutlying =
     score.percentile < Math.min(...curves) || score.percentile > Math.max(...curves);
   return isOutlying ? score : undefined;
 }
 
 /** Combines the recent trend of `points` with their longer view and the latest percentile. */
-export function assessGrowth(points: readonly SeriesPoint[], shownStandard: Standard): Assessment {
+export function assessGrowth(points: readonly SeriesPoint[], choice: StandardChoice): Assessment {
   const dailyPoints = selectDailyPoints(points);
   const latest = dailyPoints.at(-1);
-  const trend = computeTrend(dailyPoints, shownStandard);
-  const change = findCurveChange(dailyPoints, shownStandard, trend);
-  const outlyingScore = latest && getOutlyingScore(latest, shownStandard);
+  const trend = computeTrend(dailyPoints, choice);
+  const change = findCurveChange(dailyPoints, choice, trend);
+  const outlyingScore = latest && getOutlyingScore(latest, choice);
   const isLowWeight =
     latest?.indicator === 'weight' &&
     outlyingScore !== undefined &&

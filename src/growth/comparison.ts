@@ -1,49 +1,64 @@
 import { getCorrectionDays } from './age';
 import { countDaysBetween } from './calendarDate';
-import { scoreValue, type Score } from './score';
+import { findTable } from './referenceTables';
+import { computeTableZScore, isPretermBirth } from './score';
 import type { SeriesPoint } from './series';
-import { getOtherStandard, type Standard } from './types';
+import { listChoiceStandards, selectNearestTable } from './tableSelection';
+import type { Standard, StandardChoice } from './types';
 
 /** The largest change in z that counts as following the same curve. */
 export const SAME_CURVE_Z_LIMIT = 0.67;
-
-export type CoveredScore = Extract<Score, { status: 'scored' }>;
 
 export interface PointComparison {
   earlier: SeriesPoint;
   later: SeriesPoint;
   standard: Standard;
   isCorrected: boolean;
-  earlierScore: CoveredScore;
-  laterScore: CoveredScore;
+  earlierZ: number;
+  laterZ: number;
   zChange: number;
 }
 
 /**
- * Scores two points on one standard and one kind of age, so that neither the switch to CDC nor the
- * end of age correction reads as growth. Uses `preferredStandard` if it covers both points, else
- * the other standard; returns undefined if neither does.
+ * Returns a function that compares earlier points with `later`, which is scored only once. Both
+ * points get one standard and one kind of age, so that neither a change of standard nor the end of
+ * age correction reads as growth. The standard is the one that `choice` shows for `later` if it
+ * covers both, else one of Auto's; the result is undefined if none does.
  */
+export function createComparator(later: SeriesPoint, choice: StandardChoice) {
+  const { indicator, context } = later;
+  const { baby } = context;
+  const shownStandard = selectNearestTable(choice, indicator, later.age.days).standard;
+  const tables = [...new Set([shownStandard, ...listChoiceStandards('auto')])].flatMap(
+    (standard) => findTable(standard, indicator) ?? [],
+  );
+  const scoreLater = (ageDays: number) =>
+    tables.map((table) => ({
+      table,
+      laterZ: computeTableZScore(table, baby.sex, ageDays, later.value),
+    }));
+  const actualDays = countDaysBetween(baby.birthDate, later.date);
+  const actualScores = scoreLater(actualDays);
+  const correctedScores = scoreLater(actualDays - getCorrectionDays(baby));
+
+  return function compareWithEarlier(earlier: SeriesPoint): PointComparison | undefined {
+    if (isPretermBirth(earlier)) return undefined;
+    const { days, isCorrected } = earlier.age;
+    for (const { table, laterZ } of isCorrected ? correctedScores : actualScores) {
+      if (laterZ === undefined) continue;
+      const earlierZ = computeTableZScore(table, baby.sex, days, earlier.value);
+      if (earlierZ === undefined) continue;
+      const zChange = laterZ - earlierZ;
+      return { earlier, later, standard: table.standard, isCorrected, earlierZ, laterZ, zChange };
+    }
+    return undefined;
+  };
+}
+
 export function comparePoints(
   earlier: SeriesPoint,
   later: SeriesPoint,
-  preferredStandard: Standard,
+  choice: StandardChoice,
 ): PointComparison | undefined {
-  const { baby } = later.context;
-  const { isCorrected } = earlier.age;
-  const correctionDays = isCorrected ? getCorrectionDays(baby) : 0;
-  const scorePoint = ({ indicator, date, value }: SeriesPoint, standard: Standard) => {
-    const ageDays = countDaysBetween(baby.birthDate, date) - correctionDays;
-    return scoreValue({ standardChoice: standard, indicator, sex: baby.sex, ageDays, value });
-  };
-
-  for (const standard of [preferredStandard, getOtherStandard(preferredStandard)]) {
-    const earlierScore = scorePoint(earlier, standard);
-    const laterScore = scorePoint(later, standard);
-    if (earlierScore.status === 'scored' && laterScore.status === 'scored') {
-      const zChange = laterScore.z - earlierScore.z;
-      return { earlier, later, standard, isCorrected, earlierScore, laterScore, zChange };
-    }
-  }
-  return undefined;
+  return createComparator(later, choice)(earlier);
 }

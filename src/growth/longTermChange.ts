@@ -1,9 +1,9 @@
 import { NEWBORN_PERIOD_DAYS } from './age';
 import { addDays, addMonths } from './calendarDate';
-import { comparePoints, type PointComparison } from './comparison';
+import { createComparator, type PointComparison } from './comparison';
 import type { SeriesPoint } from './series';
 import { MIN_INTERVAL_DAYS } from './trend';
-import type { Standard } from './types';
+import type { StandardChoice } from './types';
 
 const WINDOW_MONTHS = 24;
 
@@ -37,14 +37,15 @@ export function listBaselines(dailyPoints: readonly SeriesPoint[]): SeriesPoint[
 /** Returns the largest fall and the largest rise in z to the last of `dailyPoints`. */
 export function findLargestChanges(
   dailyPoints: readonly SeriesPoint[],
-  standard: Standard,
+  choice: StandardChoice,
   { latestCount, baselineCount }: RequiredPoints,
 ): Partial<Record<Direction, LongTermChange>> {
   const latestPoints = dailyPoints.slice(-latestCount).reverse();
+  const comparators = latestPoints.map((latest) => createComparator(latest, choice));
   const comparisonsByBaseline = listBaselines(dailyPoints)
     .filter((baseline) => !latestPoints.includes(baseline))
     .map((baseline) =>
-      latestPoints.flatMap((latest) => comparePoints(baseline, latest, standard) ?? []),
+      comparators.flatMap((compareWithEarlier) => compareWithEarlier(baseline) ?? []),
     );
 
   const largest: Partial<Record<Direction, LongTermChange>> = {};

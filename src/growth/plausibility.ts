@@ -1,5 +1,5 @@
 import { comparePoints, SAME_CURVE_Z_LIMIT } from './comparison';
-import { scoreValue } from './score';
+import { scorePoint } from './score';
 import type { SeriesPoint } from './series';
 import { getOtherUnitSystem, type UnitSystem } from './types';
 import { convertFromSi, convertToSi, trimFloatError } from './units';
@@ -20,16 +20,15 @@ export type PlausibilityWarning =
 
 /** Uses "auto", so the check still works at ages that the chosen standard does not cover. */
 function computeAutoZScore(point: SeriesPoint, value: number): number | undefined {
-  const { indicator, context, age } = point;
-  const { sex } = context.baby;
-  const score = scoreValue({ standardChoice: 'auto', indicator, sex, ageDays: age.days, value });
+  const { context, indicator, date } = point;
+  const score = scorePoint({ context, indicator, date, value }, 'auto');
   return score.status === 'scored' ? score.z : undefined;
 }
 
 function checkChange(point: SeriesPoint, previous: SeriesPoint): PlausibilityWarning | undefined {
   const changeRatio = trimFloatError(Math.abs(point.value - previous.value) / previous.value);
   if (changeRatio <= LARGE_CHANGE_RATIO) return undefined;
-  const comparison = comparePoints(previous, point, point.score.standard);
+  const comparison = comparePoints(previous, point, point.context.standardChoice);
   const isOnSameCurve = !!comparison && Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT;
   return { kind: 'largeChange', previous, isOnSameCurve };
 }

@@ -1,109 +1,79 @@
-import { DAYS_PER_MONTH } from './age';
-import type { Lms } from './lms';
-import { decodeTable, type EncodedTable, type ReferenceColumns } from './tableEncoding';
-import cdcTables from './tables/cdc.json';
-import whoTables from './tables/who.json';
-import type { Indicator, Sex, Standard } from './types';
+import { DAYS_PER_MONTH, TERM_GESTATION_DAYS } from './age';
+import { isInInterval } from './interval';
+import { computeValueAtZScore, convertPercentileToZScore, type Lms } from './lms';
+import type { ReferenceTable } from './referenceTables';
+import type { Sex } from './types';
 
-export interface TableKey {
-  standard: Standard;
-  indicator: Indicator;
-  sex: Sex;
+interface ReferenceRow extends Lms {
+  /** In days of scoring age, or in centimeters. */
+  x: number;
 }
 
-/** An inclusive age range in days, with its user-facing description. */
-export interface Coverage {
-  firstDay: number;
-  lastDay: number;
-  label: string;
-}
-
-/** The percentile curves and table columns of each standard. */
-export const REFERENCE_PERCENTILES: Record<Standard, readonly number[]> = {
-  WHO: [3, 15, 50, 85, 97],
-  CDC: [5, 10, 25, 50, 75, 90, 95],
+const X_CONVERTERS: Record<ReferenceTable['rowUnit'], (storedX: number) => number> = {
+  day: (days) => days,
+  month: (months) => months * DAYS_PER_MONTH,
+  gestationalDay: (days) => days - TERM_GESTATION_DAYS,
+  centimeter: (centimeters) => centimeters,
 };
 
-/** WHO's height and BMI tables switch from recumbent length to standing height on this day. */
-export const WHO_FIRST_STANDING_DAY = 731;
+const rowCache = new Map<string[], ReferenceRow[]>();
 
-const WHO_COVERAGE = { firstDay: 0, lastDay: 1826, label: 'birth to 5 years' };
-const CDC_HEAD_COVERAGE = { firstDay: 0, lastDay: 36 * DAYS_PER_MONTH, label: 'birth to 3 years' };
-const CDC_COVERAGE = {
-  firstDay: 24 * DAYS_PER_MONTH,
-  lastDay: 240 * DAYS_PER_MONTH,
-  label: '2 to 20 years',
-};
-
-export function getCoverage(standard: Standard, indicator: Indicator): Coverage {
-  if (standard === 'WHO') return WHO_COVERAGE;
-  return indicator === 'head' ? CDC_HEAD_COVERAGE : CDC_COVERAGE;
-}
-
-export function isAgeCovered(standard: Standard, indicator: Indicator, ageDays: number): boolean {
-  const { firstDay, lastDay } = getCoverage(standard, indicator);
-  return ageDays >= firstDay && ageDays <= lastDay;
-}
-
-/** Whether the table is discontinuous at `WHO_FIRST_STANDING_DAY`. */
-export function hasStandingStep(standard: Standard, indicator: Indicator): boolean {
-  return standard === 'WHO' && (indicator === 'height' || indicator === 'bmi');
-}
-
-const decodedTables = new Map<EncodedTable, ReferenceColumns>();
-
-function loadTable({ standard, indicator, sex }: TableKey): ReferenceColumns {
-  const encodedTable = (standard === 'WHO' ? whoTables : cdcTables)[indicator][sex];
-  let table = decodedTables.get(encodedTable);
-  if (!table) {
-    table = decodeTable(encodedTable);
-    decodedTables.set(encodedTable, table);
+/** Returns the rows of `table` in ascending x, parsing them on first use. */
+export function getRows(table: ReferenceTable, sex: Sex): ReferenceRow[] {
+  const lines = table.loadRows()[sex];
+  let rows = rowCache.get(lines);
+  if (!rows) {
+    rows = lines.map((line) => {
+      const [x, L, M, S] = line.split(',');
+      return {
+        x: X_CONVERTERS[table.rowUnit](Number(x)),
+        L: Number(L),
+        M: Number(M),
+        S: Number(S),
+      };
+    });
+    rowCache.set(lines, rows);
   }
-  return table;
+  return rows;
 }
 
-function readCell(column: number[], rowIndex: number): number {
-  const value = column[rowIndex];
-  if (value === undefined) throw new RangeError(`rowIndex ${rowIndex} is outside the table`);
-  return value;
+function readRow(rows: ReferenceRow[], rowIndex: number): ReferenceRow {
+  const row = rows[rowIndex];
+  if (!row) throw new RangeError(`rowIndex ${rowIndex} is outside the table`);
+  return row;
 }
 
-/** Binary search for the row that starts the interval containing `age`. */
-function findIntervalIndex(ages: number[], age: number): number {
+/** Binary search for the two consecutive rows around `x`. */
+function findEnclosingRows(rows: ReferenceRow[], x: number): [ReferenceRow, ReferenceRow] {
   let low = 0;
-  let high = ages.length - 1;
+  let high = rows.length - 1;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    if (readCell(ages, middle) <= age) low = middle;
+    if (readRow(rows, middle).x <= x) low = middle;
     else high = middle;
   }
-  return low;
+  return [readRow(rows, low), readRow(rows, high)];
 }
 
 /**
- * Interpolates L, M and S linearly at `ageDays`, which may be fractional. An age between the last
- * recumbent row and the first standing row is extrapolated from the standing rows alone.
- * Returns undefined outside the table's coverage.
+ * Interpolates L, M and S linearly at `x`. A fractional `x` just before a break is extrapolated
+ * from the rows after the break. Returns undefined outside the table's coverage.
  */
-export function getLms(key: TableKey, ageDays: number): Lms | undefined {
-  if (!isAgeCovered(key.standard, key.indicator, ageDays)) return undefined;
-  const table = loadTable(key);
-  const age = key.standard === 'CDC' ? ageDays / DAYS_PER_MONTH : ageDays;
-  const isWithinStep =
-    hasStandingStep(key.standard, key.indicator) && Math.ceil(age) === WHO_FIRST_STANDING_DAY;
-  const rowIndex = findIntervalIndex(table.age, isWithinStep ? WHO_FIRST_STANDING_DAY : age);
-  const startAge = readCell(table.age, rowIndex);
-  const fraction = (age - startAge) / (readCell(table.age, rowIndex + 1) - startAge);
-  const interpolateColumn = (column: number[]) =>
-    readCell(column, rowIndex) * (1 - fraction) + readCell(column, rowIndex + 1) * fraction;
-  return {
-    L: interpolateColumn(table.L),
-    M: interpolateColumn(table.M),
-    S: interpolateColumn(table.S),
-  };
+export function getLms(table: ReferenceTable, sex: Sex, x: number): Lms | undefined {
+  if (!isInInterval(x, table.xCoverage)) return undefined;
+  const lookupX = table.breaks.find((breakX) => breakX === Math.ceil(x)) ?? x;
+  const [lower, upper] = findEnclosingRows(getRows(table, sex), lookupX);
+  const fraction = (x - lower.x) / (upper.x - lower.x);
+  const interpolateColumn = (column: keyof Lms) =>
+    lower[column] * (1 - fraction) + upper[column] * fraction;
+  return { L: interpolateColumn('L'), M: interpolateColumn('M'), S: interpolateColumn('S') };
 }
 
-/** Returns the ages of the table's rows: days for WHO, months for CDC. */
-export function getPublishedAges(key: TableKey): readonly number[] {
-  return loadTable(key).age;
+/** Returns the SI value of each of the table's percentiles, or an empty array outside its coverage. */
+export function computeReferenceValues(table: ReferenceTable, sex: Sex, x: number): number[] {
+  const lms = getLms(table, sex, x);
+  if (!lms) return [];
+  return table.percentiles.map((percentile) =>
+    computeValueAtZScore(convertPercentileToZScore(percentile), lms),
+  );
 }

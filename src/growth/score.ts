@@ -1,39 +1,67 @@
-import { DAYS_PER_MONTH } from './age';
+import { getCorrectionDays, getScoringAge } from './age';
+import type { CalendarDate } from './calendarDate';
 import { computeZScore, convertZScoreToPercentile } from './lms';
-import { getLms, isAgeCovered } from './reference';
-import type { Indicator, Sex, Standard, StandardChoice } from './types';
+import { getLms } from './reference';
+import type { ReferenceTable } from './referenceTables';
+import { selectNearestTable } from './tableSelection';
+import type { GrowthBaby, Indicator, Sex, Standard, StandardChoice } from './types';
 
-const AUTO_CDC_START_DAYS = 24 * DAYS_PER_MONTH;
+export interface CoveredScore {
+  status: 'scored';
+  standard: Standard;
+  z: number;
+  percentile: number;
+}
 
-export type Score =
-  | { status: 'scored'; standard: Standard; z: number; percentile: number }
-  | { status: 'outsideRange' | 'beforeDueDate'; standard: Standard };
+/** `standard` is the one whose coverage lies nearest. */
+interface MissingScore {
+  status: 'outsideRange' | 'beforeDueDate' | 'pretermBirth';
+  standard: Standard;
+}
 
+export type Score = CoveredScore | MissingScore;
+
+/** A value to score against age. A `SeriesPoint` is one. */
 export interface ScoreInput {
-  standardChoice: StandardChoice;
+  context: { baby: GrowthBaby };
   indicator: Indicator;
-  sex: Sex;
-  ageDays: number;
+  date: CalendarDate;
   /** In SI units. */
   value: number;
 }
 
-/** "auto" is WHO under 24 months and CDC from then on; head size returns to WHO where CDC ends. */
-export function resolveStandard(
-  standardChoice: StandardChoice,
-  indicator: Indicator,
-  ageDays: number,
-): Standard {
-  if (standardChoice !== 'auto') return standardChoice;
-  if (ageDays < AUTO_CDC_START_DAYS) return 'WHO';
-  return indicator === 'head' && !isAgeCovered('CDC', indicator, ageDays) ? 'WHO' : 'CDC';
+export function createScore(standard: Standard, z: number): CoveredScore {
+  return { status: 'scored', standard, z, percentile: convertZScoreToPercentile(z) };
 }
 
-export function scoreValue({ standardChoice, indicator, sex, ageDays, value }: ScoreInput): Score {
-  const standard = resolveStandard(standardChoice, indicator, ageDays);
-  if (ageDays < 0) return { status: 'beforeDueDate', standard };
-  const lms = getLms({ standard, indicator, sex }, ageDays);
-  if (!lms) return { status: 'outsideRange', standard };
-  const z = computeZScore(value, lms);
-  return { status: 'scored', standard, z, percentile: convertZScoreToPercentile(z) };
+/** Returns undefined if `table` does not cover `x`. */
+export function computeTableZScore(
+  table: ReferenceTable,
+  sex: Sex,
+  x: number,
+  value: number,
+): number | undefined {
+  const lms = getLms(table, sex, x);
+  return lms && computeZScore(value, lms);
+}
+
+export function scoreOnTable(table: ReferenceTable, sex: Sex, x: number, value: number): Score {
+  const { standard } = table;
+  const z = computeTableZScore(table, sex, x, value);
+  if (z !== undefined) return createScore(standard, z);
+  const startsOnDueDate = x < 0 && table.xCoverage.start === 0;
+  return { status: startsOnDueDate ? 'beforeDueDate' : 'outsideRange', standard };
+}
+
+/** The preterm standard describes growth after birth, so it must not score size at birth. */
+export function isPretermBirth({ context: { baby }, date }: ScoreInput): boolean {
+  return date === baby.birthDate && getCorrectionDays(baby) > 0;
+}
+
+export function scorePoint(input: ScoreInput, choice: StandardChoice): Score {
+  const { context, indicator, date, value } = input;
+  const ageDays = getScoringAge(context.baby, date).days;
+  const table = selectNearestTable(choice, indicator, ageDays);
+  if (isPretermBirth(input)) return { status: 'pretermBirth', standard: table.standard };
+  return scoreOnTable(table, context.baby.sex, ageDays, value);
 }

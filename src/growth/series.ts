@@ -1,7 +1,7 @@
 import { getScoringAge, type ScoringAge } from './age';
 import type { CalendarDate } from './calendarDate';
 import { compareMeasurements } from './measurementOrder';
-import { scoreValue, type Score } from './score';
+import { scorePoint, type Score } from './score';
 import {
   MEASURE_KEYS,
   MEASURES,
@@ -48,13 +48,7 @@ export class SeriesPoint {
   }
 
   get score(): Score {
-    return scoreValue({
-      standardChoice: this.context.standardChoice,
-      indicator: this.indicator,
-      sex: this.context.baby.sex,
-      ageDays: this.age.days,
-      value: this.value,
-    });
+    return scorePoint(this, this.context.standardChoice);
   }
 }
 

@@ -1,81 +1,95 @@
-import { DAYS_PER_MONTH, DAYS_PER_WEEK } from './age';
-import { computeValueAtZScore, convertPercentileToZScore } from './lms';
-import {
-  getCoverage,
-  getLms,
-  getPublishedAges,
-  REFERENCE_PERCENTILES,
-  type TableKey,
-} from './reference';
+import { scaleLinear } from 'd3-scale';
+import { DAYS_PER_MONTH, DAYS_PER_WEEK, type ScoringAge } from './age';
+import { isInInterval } from './interval';
+import { getRows } from './reference';
+import type { ReferenceTable } from './referenceTables';
+import { isPretermBirth, scoreOnTable, type CoveredScore } from './score';
+import type { SeriesPoint } from './series';
+import type { Sex } from './types';
+import { getTableCoordinates } from './weightForHeight';
 
-const WHO_LAST_WEEK = 13;
-const WHO_FIRST_MONTH = 3;
-const WHO_LAST_MONTH = 60;
+const LAST_WEEKLY_ROW = 13;
+const FIRST_MONTHLY_ROW = 3;
+const HEIGHT_STEP_CM = 0.5;
 
-const REFERENCE_Z_SCORES = {
-  WHO: REFERENCE_PERCENTILES.WHO.map(convertPercentileToZScore),
-  CDC: REFERENCE_PERCENTILES.CDC.map(convertPercentileToZScore),
-};
-
-interface TableAge {
-  label: string;
-  ageDays: number;
-}
-
-export interface StandardsRow extends TableAge {
-  /** In SI units, one for each of the standard's `REFERENCE_PERCENTILES`. */
-  values: number[];
-}
-
-/** Returns the SI value of each reference percentile, or an empty array outside the coverage. */
-export function computeReferenceValues(key: TableKey, ageDays: number): number[] {
-  const lms = getLms(key, ageDays);
-  return lms ? REFERENCE_Z_SCORES[key.standard].map((z) => computeValueAtZScore(z, lms)) : [];
+export interface StandardsRow {
+  /** In days of scoring age, or in centimeters. */
+  x: number;
+  /** The unit in which the printed table states `x`. */
+  unit: 'week' | 'month' | 'gestationalWeek' | 'centimeter';
 }
 
 function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-function formatMonths(months: number): string {
-  if (months === 0) return 'Birth';
-  if (months < 24) return `${String(months).replace(/^0?\.5$|\.5$/, '½')}\u00a0mo`;
-  const years = `${Math.floor(months / 12)}\u00a0yr`;
-  return months % 12 === 0 ? years : `${years} ${formatMonths(months % 12)}`;
-}
-
-function listTableAges(key: TableKey): TableAge[] {
-  const { lastDay } = getCoverage(key.standard, key.indicator);
-  // WHO's month 60 is day 1826, a quarter of a day short of 60 × 30.4375.
-  const createMonthAge = (months: number) => ({
-    label: formatMonths(months),
-    ageDays: Math.min(months * DAYS_PER_MONTH, lastDay),
+/** WHO prints its daily tables by the week and then by the month. */
+function listWeeklyThenMonthlyRows(lastDay: number): StandardsRow[] {
+  // Month 60 is day 1826, a quarter of a day short of 60 × 30.4375.
+  const createMonthRow = (months: number): StandardsRow => ({
+    x: Math.min(months * DAYS_PER_MONTH, lastDay),
+    unit: 'month',
   });
-  if (key.standard === 'CDC') return getPublishedAges(key).map(createMonthAge);
+  const createWeekRow = (weeks: number): StandardsRow => ({
+    x: weeks * DAYS_PER_WEEK,
+    unit: 'week',
+  });
   return [
-    createMonthAge(0),
-    ...listIntegers(1, WHO_LAST_WEEK).map((weeks) => ({
-      label: `${weeks}\u00a0wk`,
-      ageDays: weeks * DAYS_PER_WEEK,
-    })),
-    ...listIntegers(WHO_FIRST_MONTH, WHO_LAST_MONTH).map(createMonthAge),
+    createMonthRow(0),
+    ...listIntegers(1, LAST_WEEKLY_ROW).map(createWeekRow),
+    ...listIntegers(FIRST_MONTHLY_ROW, Math.round(lastDay / DAYS_PER_MONTH)).map(createMonthRow),
   ];
 }
 
-/** Lists the percentile values at the ages that the standard's own printed tables use. */
-export function buildStandardsTable(key: TableKey): StandardsRow[] {
-  return listTableAges(key).map((age) => ({
-    ...age,
-    values: computeReferenceValues(key, age.ageDays),
-  }));
+/** Lists the rows that the standard's own printed table has. */
+export function listStandardsRows(table: ReferenceTable, sex: Sex): StandardsRow[] {
+  const storedXs = getRows(table, sex).map(({ x }) => x);
+  switch (table.rowUnit) {
+    case 'day':
+      return listWeeklyThenMonthlyRows(table.xCoverage.end);
+    case 'month':
+      return storedXs.map((x) => ({ x, unit: 'month' }));
+    case 'gestationalDay':
+      return storedXs
+        .filter((x) => x % DAYS_PER_WEEK === 0)
+        .map((x) => ({ x, unit: 'gestationalWeek' }));
+    case 'centimeter':
+      return storedXs
+        .filter((x) => x % HEIGHT_STEP_CM === 0)
+        .map((x) => ({ x, unit: 'centimeter' }));
+  }
 }
 
-/** Returns the index of the row nearest to `ageDays`, or -1 if the table does not cover that age. */
-export function findNearestRowIndex(rows: readonly TableAge[], ageDays: number): number {
-  const nextIndex = rows.findIndex((row) => row.ageDays >= ageDays);
+/** Returns the index of the row nearest to `x`, or -1 if `rows` do not cover it. */
+export function findNearestRowIndex(rows: readonly StandardsRow[], x: number): number {
+  const nextIndex = rows.findIndex((row) => row.x >= x);
   const nextRow = rows[nextIndex];
   const previousRow = rows[nextIndex - 1];
-  if (nextRow?.ageDays === ageDays) return nextIndex;
+  if (nextRow?.x === x) return nextIndex;
   if (!nextRow || !previousRow) return -1;
-  return nextRow.ageDays - ageDays < ageDays - previousRow.ageDays ? nextIndex : nextIndex - 1;
+  return nextRow.x - x < x - previousRow.x ? nextIndex : nextIndex - 1;
+}
+
+/** A table by gestational age is only for a baby on corrected age. */
+export function isTableForAge(table: ReferenceTable, { days, isCorrected }: ScoringAge): boolean {
+  return (
+    isInInterval(days, table.ageCoverage) && (isCorrected || table.rowUnit !== 'gestationalDay')
+  );
+}
+
+/** Scores `point` on `table`, whichever standard is chosen. Undefined if the table does not cover it. */
+export function scorePointOnTable(
+  point: SeriesPoint,
+  table: ReferenceTable,
+): CoveredScore | undefined {
+  if (isPretermBirth(point) || !isTableForAge(table, point.age)) return undefined;
+  const { x, value } = getTableCoordinates(point, table.xAxis);
+  const score = scoreOnTable(table, point.context.baby.sex, x, value);
+  return score.status === 'scored' ? score : undefined;
+}
+
+/** Locates `percentile` among equally wide columns, as a fraction of their total width. */
+export function locatePercentile(percentile: number, columns: readonly number[]): number {
+  const columnCenters = columns.map((_, index) => (index + 0.5) / columns.length);
+  return scaleLinear([0, ...columns, 100], [0, ...columnCenters, 1])(percentile);
 }

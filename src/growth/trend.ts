@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween, type CalendarDate } from './calendarDate';
 import { comparePoints, SAME_CURVE_Z_LIMIT, type PointComparison } from './comparison';
 import type { SeriesPoint } from './series';
-import type { Standard } from './types';
+import type { StandardChoice } from './types';
 
 export const MIN_INTERVAL_DAYS = 28;
 
@@ -27,7 +27,7 @@ function explainMissingBaseline(points: readonly SeriesPoint[], latest: SeriesPo
 }
 
 /** Compares the latest of `points` with the nearest one at least 28 days before it. */
-export function computeTrend(points: readonly SeriesPoint[], shownStandard: Standard): Trend {
+export function computeTrend(points: readonly SeriesPoint[], choice: StandardChoice): Trend {
   const latest = points.at(-1);
   if (!latest) return { kind: 'unknown', reason: 'noPoints' };
   const baseline = points.findLast(
@@ -35,7 +35,7 @@ export function computeTrend(points: readonly SeriesPoint[], shownStandard: Stan
   );
   if (!baseline || baseline.age.days < 0) return explainMissingBaseline(points, latest);
 
-  const comparison = comparePoints(baseline, latest, shownStandard);
+  const comparison = comparePoints(baseline, latest, choice);
   if (!comparison) return { kind: 'unknown', reason: 'notCovered' };
   if (Math.abs(comparison.zChange) <= SAME_CURVE_Z_LIMIT) return { kind: 'normal', comparison };
   return { kind: comparison.zChange < 0 ? 'slow' : 'fast', comparison };

@@ -7,15 +7,26 @@ export type Sex = (typeof SEXES)[number];
 export const MEASURES = ['weight', 'height', 'head'] as const;
 export type Measure = (typeof MEASURES)[number];
 
-/** The measures plus the derived BMI. */
+/** The log's columns: the measures plus the derived BMI. */
 export const INDICATORS = [...MEASURES, 'bmi'] as const;
 export type Indicator = (typeof INDICATORS)[number];
 
-export const STANDARDS = ['WHO', 'CDC'] as const;
+/** Weight against recumbent length under two, and against standing height from two. */
+export const HEIGHT_CHART_TYPES = ['weightForLength', 'weightForHeight'] as const;
+
+/** What a table or chart relates. An indicator on its own is plotted against age. */
+export const CHART_TYPES = [...INDICATORS, ...HEIGHT_CHART_TYPES] as const;
+export type ChartType = (typeof CHART_TYPES)[number];
+
+export const STANDARDS = ['INTERGROWTH', 'WHO', 'CDC', 'WHO2007'] as const;
 export type Standard = (typeof STANDARDS)[number];
 
-export const STANDARD_CHOICES = ['auto', ...STANDARDS] as const;
-export type StandardChoice = (typeof STANDARD_CHOICES)[number];
+/** The positions of the standard switch. */
+export const STANDARD_CHOICES = ['auto', 'WHO', 'CDC'] as const;
+export type StandardSetting = (typeof STANDARD_CHOICES)[number];
+
+/** The switch combined with the WHO 2007 setting. */
+export type StandardChoice = StandardSetting | 'WHO+2007';
 
 export const UNIT_SYSTEMS = ['SI', 'US'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -48,8 +59,13 @@ export interface GrowthBaby {
   usesCorrectedAge?: boolean;
 }
 
-export function getOtherStandard(standard: Standard): Standard {
-  return standard === 'WHO' ? 'CDC' : 'WHO';
+export function isIndicator(chartType: ChartType): chartType is Indicator {
+  return INDICATORS.some((indicator) => indicator === chartType);
+}
+
+/** The log column whose points `chartType` plots. BMI's points pair a weight with a height. */
+export function getSourceIndicator(chartType: ChartType): Indicator {
+  return isIndicator(chartType) ? chartType : 'bmi';
 }
 
 export function getOtherUnitSystem(units: UnitSystem): UnitSystem {

@@ -1,4 +1,5 @@
 import { buildSeries, type GrowthSeries } from '../growth/series';
+import { applyWho2007Setting } from '../growth/tableSelection';
 import { useRecords } from '../hooks/useRecords';
 import { getMeasurements, type Records } from '../records/records';
 import type { Baby, Measurement } from '../records/schemas';
@@ -12,15 +13,16 @@ const seriesCache = new WeakMap<
 /** Returns the series of `baby` on the default standard; the same object until an input changes. */
 export function selectSeries(records: Records, baby: Baby): GrowthSeries {
   const measurements = getMeasurements(records, baby.id);
-  const { defaultSource } = records.settings;
+  const { defaultSource, usesWho2007 } = records.settings;
+  const standardChoice = applyWho2007Setting(defaultSource, usesWho2007);
   const cached = seriesCache.get(baby);
   if (
     cached?.measurements === measurements &&
-    cached.series.context.standardChoice === defaultSource
+    cached.series.context.standardChoice === standardChoice
   ) {
     return cached.series;
   }
-  const series = buildSeries(baby, measurements, defaultSource);
+  const series = buildSeries(baby, measurements, standardChoice);
   seriesCache.set(baby, { measurements, series });
   return series;
 }

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
-import type { Size } from '../chart/geometry';
+import type { Size } from '../chart/rectangles';
 
 /** Keeps `current` when `next` is equal to it, or empty because the view is hidden. */
 function chooseSize(current: Size | undefined, next: Size | undefined): Size | undefined {

@@ -7,6 +7,7 @@ import { ThemeContext } from '../contexts/ThemeContext';
 import { useRecords } from '../hooks/useRecords';
 import { findBaby } from '../records/records';
 import { ChartScreen } from '../screens/Chart/ChartScreen';
+import { ChartSelectionProvider } from '../screens/Chart/ChartSelectionContext';
 import { DashboardHeader } from '../screens/Dashboard/DashboardHeader';
 import { LogsScreen } from '../screens/Logs/LogsScreen';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen';
@@ -42,18 +43,20 @@ export function DashboardNavigator({
   return (
     <CurrentBabyContext value={baby}>
       <ThemeContext value={baby.theme}>
-        <DashboardHeader />
-        <Tabs.Navigator
-          screenOptions={SCREEN_OPTIONS}
-          layout={provideCurrentRoute}
-          screenLayout={renderTabLayout}
-          tabBar={renderTabBar}
-        >
-          <Tabs.Screen name="Logs" component={LogsScreen} />
-          <Tabs.Screen name="Chart">{() => <ChartScreen key={baby.id} />}</Tabs.Screen>
-          <Tabs.Screen name="Standards">{() => <StandardsScreen key={baby.id} />}</Tabs.Screen>
-          <Tabs.Screen name="Reminders" getComponent={() => RemindersScreen} />
-        </Tabs.Navigator>
+        <ChartSelectionProvider>
+          <DashboardHeader />
+          <Tabs.Navigator
+            screenOptions={SCREEN_OPTIONS}
+            layout={provideCurrentRoute}
+            screenLayout={renderTabLayout}
+            tabBar={renderTabBar}
+          >
+            <Tabs.Screen name="Logs" component={LogsScreen} />
+            <Tabs.Screen name="Chart">{() => <ChartScreen key={baby.id} />}</Tabs.Screen>
+            <Tabs.Screen name="Standards">{() => <StandardsScreen key={baby.id} />}</Tabs.Screen>
+            <Tabs.Screen name="Reminders" getComponent={() => RemindersScreen} />
+          </Tabs.Navigator>
+        </ChartSelectionProvider>
       </ThemeContext>
     </CurrentBabyContext>
   );

@@ -15,3 +15,10 @@ function renderValue(value: HtmlValue): string {
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return new Html(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }
+
+/** A template tag for the app's own styles. It escapes nothing and collapses white space. */
+export function css(strings: TemplateStringsArray, ...values: (string | number)[]): string {
+  return String.raw(strings, ...values)
+    .replace(/\s+/g, ' ')
+    .trim();
+}

@@ -1,44 +1,79 @@
-import type { SeriesPoint, SeriesRow } from '../growth/series';
-import { INDICATORS } from '../growth/types';
-import { COLORS } from '../styles/themes';
+import { t } from '@lingui/core/macro';
+import { SeriesPoint, type SeriesRow } from '../growth/series';
+import { THEMES } from '../styles/themes';
 import { listAges } from '../text/ageText';
-import type { Formatter } from '../text/formatter';
 import { getIndicatorLabel } from '../text/labels';
-import { html, type Html } from './html';
-import { describeScore, type ReportInput } from './reportText';
+import { describeScore } from '../text/standardText';
+import { css, html, type Html } from './html';
+import { listLoggedIndicators, listValueTexts, type ReportInput } from './reportText';
 
 // Styles are inline because mail apps drop style sheets.
-const CELL_STYLE = `padding:5px 8px;text-align:left;vertical-align:top;border-top:1px solid ${COLORS.border}`;
-const DETAIL_STYLE = `font-size:90%;color:${COLORS.softInk}`;
+const { border, softInk, tableHead } = THEMES.blue;
+const CELL_STYLE = css`
+  padding: 4px 6px;
+  text-align: left;
+  vertical-align: top;
+  border-top: 1px solid ${border};
+`;
+const DETAIL_STYLE = css`
+  font-size: 90%;
+  color: ${softInk};
+`;
+const NOTE_STYLE = css`
+  ${DETAIL_STYLE} padding: 0 6px 4px;
+  overflow-wrap: anywhere;
+`;
 
-/** The value, then its percentile with the standard, then its z-score. */
-export function listPointLines(point: SeriesPoint | undefined, formatter: Formatter): string[] {
-  if (!point) return [];
-  const { indicator, value, score } = point;
-  const lines = [formatter.formatValue(indicator, value), describeScore(point, formatter)];
-  return score.status === 'scored'
-    ? [...lines, `z ${formatter.formatSignedNumber(score.z, 2)}`]
-    : lines;
+/** One measurement as text. Each cell is a main line followed by detail lines. */
+export interface MeasurementText {
+  cells: string[][];
+  note: string | undefined;
 }
 
-function renderCell([mainLine, ...details]: string[]): Html {
+/** The value, then its percentile with the standard and z-score. */
+function listPointLines(point: SeriesPoint | undefined, { formatter }: ReportInput): string[] {
+  if (!point) return [];
+  const { indicator, value, score } = point;
+  const percentile = describeScore(score, formatter);
+  const z = score.status === 'scored' && formatter.formatSignedNumber(score.z, 2);
+  return [
+    ...listValueTexts(indicator, value, formatter),
+    z ? t`${percentile}, z\u00a0${z}` : percentile,
+  ];
+}
+
+export function describeMeasurement(row: SeriesRow, input: ReportInput): MeasurementText {
+  const { date, note } = row.measurement;
+  const cells = [
+    [input.formatter.formatDate(date)],
+    listAges(input.baby, date),
+    ...listLoggedIndicators(input).map((indicator) => listPointLines(row[indicator], input)),
+  ];
+  return { cells, note };
+}
+
+export function renderCell([mainLine, ...details]: readonly (string | Html)[]): Html {
   const detailLines = details.map((detail) => html`<div style="${DETAIL_STYLE}">${detail}</div>`);
   return html`<td style="${CELL_STYLE}">${mainLine}${detailLines}</td>`;
 }
 
-function renderMeasurement(row: SeriesRow, { baby, formatter }: ReportInput): Html {
-  const { date, note } = row.measurement;
-  const cells = [
-    [formatter.formatDate(date)],
-    listAges(baby, date),
-    ...INDICATORS.map((indicator) => listPointLines(row[indicator], formatter)),
-  ];
-  const noteStyle = `${DETAIL_STYLE};padding:0 8px 5px;white-space:pre-line;overflow-wrap:anywhere`;
+export function renderTable(headings: readonly string[], rows: readonly Html[]): Html {
+  return html`<table style="width:100%;border-collapse:collapse">
+    <thead>
+      <tr style="background:${tableHead}">
+        ${headings.map((heading) => html`<th style="${CELL_STYLE}">${heading}</th>`)}
+      </tr>
+    </thead>
+    ${rows}
+  </table>`;
+}
+
+function renderMeasurement({ cells, note }: MeasurementText): Html {
   const noteRow =
     note &&
     html`<tr>
       <td></td>
-      <td colspan="5" style="${noteStyle}"><i>${note}</i></td>
+      <td colspan="${cells.length - 1}" style="${NOTE_STYLE}"><i>${note}</i></td>
     </tr>`;
   return html`<tbody>
     <tr>
@@ -49,14 +84,10 @@ function renderMeasurement(row: SeriesRow, { baby, formatter }: ReportInput): Ht
 }
 
 /** The table of measurements that the mail and the report share. */
-export function renderMeasurementTable(rows: readonly SeriesRow[], input: ReportInput): Html {
-  const headings = ['Date', 'Age', ...INDICATORS.map((indicator) => getIndicatorLabel(indicator))];
-  return html`<table style="width:100%;border-collapse:collapse">
-    <thead>
-      <tr style="background:${COLORS.tableHead}">
-        ${headings.map((heading) => html`<th style="${CELL_STYLE}">${heading}</th>`)}
-      </tr>
-    </thead>
-    ${rows.map((row) => renderMeasurement(row, input))}
-  </table>`;
+export function renderMeasurementTable(
+  measurements: readonly MeasurementText[],
+  input: ReportInput,
+): Html {
+  const headings = [t`Measured`, t`Age`, ...listLoggedIndicators(input).map(getIndicatorLabel)];
+  return renderTable(headings, measurements.map(renderMeasurement));
 }

@@ -1,10 +1,13 @@
+import { select, t } from '@lingui/core/macro';
 import { DAYS_PER_WEEK } from '../growth/age';
 import type { CalendarDate } from '../growth/calendarDate';
-import type { GrowthSeries, SeriesPoint } from '../growth/series';
+import { listOuterPoints, listSeriesStandards } from '../growth/coverage';
+import type { GrowthSeries } from '../growth/series';
+import { INDICATORS, type Indicator } from '../growth/types';
 import type { Baby } from '../records/schemas';
 import { formatGestation } from '../text/ageText';
 import type { Formatter } from '../text/formatter';
-import { getSexLabel, STANDARD_TITLES } from '../text/labels';
+import { getStandardTitle, listCoverageLimits } from '../text/standardText';
 
 export interface ReportInput {
   baby: Baby;
@@ -13,24 +16,66 @@ export interface ReportInput {
   today: CalendarDate;
 }
 
-export const REPORT_FOOTNOTE = `Percentiles: ${STANDARD_TITLES.WHO} and ${STANDARD_TITLES.CDC}, by the LMS method. Entered by the family in Inchling. Not medical advice.`;
+export function listLoggedIndicators({ series }: ReportInput): Indicator[] {
+  return INDICATORS.filter((indicator) => series.points[indicator].length > 0);
+}
+
+export function getGestationDays({ gestationWeeks, gestationDays = 0 }: Baby): number | undefined {
+  return gestationWeeks && gestationWeeks * DAYS_PER_WEEK + gestationDays;
+}
 
 export function describeBirth({ baby, formatter }: ReportInput): string {
-  const { sex, birthDate, gestationWeeks, gestationDays = 0 } = baby;
-  const birth = `${getSexLabel(sex)}, born ${formatter.formatDate(birthDate, 'long')}`;
-  return gestationWeeks
-    ? `${birth} at ${formatGestation(gestationWeeks * DAYS_PER_WEEK + gestationDays)}`
-    : birth;
+  const { sex, name } = baby;
+  const date = formatter.formatDate(baby.birthDate, 'long');
+  const gestationDays = getGestationDays(baby);
+  if (gestationDays === undefined)
+    return select(sex, {
+      female: `${name}. Girl, born ${date}.`,
+      other: `${name}. Boy, born ${date}.`,
+    });
+  const gestation = formatGestation(gestationDays);
+  return select(sex, {
+    female: `${name}. Girl, born ${date} at ${gestation}.`,
+    other: `${name}. Boy, born ${date} at ${gestation}.`,
+  });
 }
 
-/** "P63.1 WHO", or the reason why `point` has no percentile. */
-export function describeScore({ score }: SeriesPoint, formatter: Formatter): string {
-  const text = formatter.formatScore(score);
-  return score.status === 'scored' ? `${text} ${score.standard}` : text;
+/** Names the standards that the log uses, and where its figures come from. */
+export function createFootnote({ series }: ReportInput): string {
+  const titles = listSeriesStandards(series).map(getStandardTitle).join('; ');
+  const outerPoints = Object.values(series.points).flatMap(listOuterPoints);
+  return [
+    ...(titles ? [t`Percentiles by the LMS method: ${titles}.`] : []),
+    ...listCoverageLimits(outerPoints, series.context.standardChoice).map((limit) => `${limit}.`),
+    t`Entered by the family in Inchling. Not medical advice.`,
+  ].join(' ');
 }
 
-/** Keeps only the letters and digits of the baby's name, so the result is never a path. */
-export function createFileName({ baby, today }: ReportInput, extension: string): string {
-  const words = baby.name.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return `${[...words, 'growth', today].join('-')}.${extension}`;
+/** Formats in metric units, which dosing needs, and then in the family's units if they differ. */
+export function formatInBothUnits(
+  formatter: Formatter,
+  formatText: (formatter: Formatter) => string | undefined,
+): string[] {
+  const texts = [formatter.withOptions({ units: 'SI' }), formatter].flatMap(
+    (each) => formatText(each) ?? [],
+  );
+  return [...new Set(texts)];
+}
+
+export function listValueTexts(
+  indicator: Indicator,
+  siValue: number,
+  formatter: Formatter,
+): string[] {
+  return formatInBothUnits(formatter, (each) => each.formatValue(indicator, siValue));
+}
+
+/** Keeps only letters and digits, so the result is never a path. */
+export function createFileName(
+  { baby, today }: ReportInput,
+  extension: string,
+  subject = t({ message: 'growth', context: 'Part of a file name' }),
+): string {
+  const words = `${baby.name} ${subject}`.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${[...words, today].join('-')}.${extension}`;
 }

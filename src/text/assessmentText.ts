@@ -1,12 +1,14 @@
 import { select, t } from '@lingui/core/macro';
 import type { Assessment } from '../growth/assessment';
 import type { CalendarDate } from '../growth/calendarDate';
-import type { CoveredScore, PointComparison } from '../growth/comparison';
+import type { PointComparison } from '../growth/comparison';
+import { createScore, type CoveredScore } from '../growth/score';
 import { MIN_INTERVAL_DAYS, type Trend } from '../growth/trend';
 import type { Sex } from '../growth/types';
 import { formatInterval } from './ageText';
 import { Formatter, isPercentileClamped } from './formatter';
 import { isOutdated } from './latestValueText';
+import { getStandardName } from './standardText';
 
 export interface AssessmentText {
   headline: string;
@@ -38,12 +40,14 @@ function getHeadline({ trend, change, outlyingScore, isLowWeight }: Assessment, 
 }
 
 function describeComparison(
-  { earlier, earlierScore, laterScore, standard, isCorrected }: PointComparison,
+  comparison: PointComparison,
   formatter: Formatter,
   today: CalendarDate,
 ): string {
-  const from = formatScoreWithZ(earlierScore, formatter);
-  const to = formatScoreWithZ(laterScore, formatter);
+  const { earlier, earlierZ, laterZ, isCorrected } = comparison;
+  const from = formatScoreWithZ(createScore(comparison.standard, earlierZ), formatter);
+  const to = formatScoreWithZ(createScore(comparison.standard, laterZ), formatter);
+  const standard = getStandardName(comparison.standard);
   const date = formatter.formatShortDate(earlier.date, today);
   return isCorrected
     ? t`From ${from} to ${to} since ${date} (${standard}, corrected age).`
@@ -68,7 +72,7 @@ function describeTrend(trend: Trend, formatter: Formatter, today: CalendarDate):
 
 function describeOutlyingScore(outlyingScore: CoveredScore, formatter: Formatter): string {
   const score = formatScoreWithZ(outlyingScore, formatter);
-  const { standard } = outlyingScore;
+  const standard = getStandardName(outlyingScore.standard);
   return outlyingScore.z < 0
     ? t`The latest value, ${score}, is below the lowest ${standard} curve.`
     : t`The latest value, ${score}, is above the highest ${standard} curve.`;

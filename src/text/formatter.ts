@@ -147,9 +147,16 @@ export class Formatter {
 
   /** "P63.1", or the reason why `score` has no percentile. */
   formatScore(score: Score): string {
-    if (score.status !== 'scored')
-      return score.status === 'beforeDueDate' ? t`before due date` : t`outside reference range`;
-    return `P${this.formatPercentile(score.percentile)}`;
+    switch (score.status) {
+      case 'scored':
+        return `P${this.formatPercentile(score.percentile)}`;
+      case 'beforeDueDate':
+        return t`before due date`;
+      case 'pretermBirth':
+        return t`not scored at birth`;
+      case 'outsideRange':
+        return t`outside reference range`;
+    }
   }
 }
 

@@ -1,5 +1,5 @@
 import { plural, select, t } from '@lingui/core/macro';
-import type { Indicator, Sex, Standard } from '../growth/types';
+import { isIndicator, type ChartType, type Indicator, type Sex } from '../growth/types';
 
 export function getIndicatorLabel(indicator: Indicator): string {
   switch (indicator) {
@@ -14,6 +14,11 @@ export function getIndicatorLabel(indicator: Indicator): string {
   }
 }
 
+export function getChartTypeLabel(chartType: ChartType): string {
+  if (isIndicator(chartType)) return getIndicatorLabel(chartType);
+  return chartType === 'weightForLength' ? t`Weight-for-length` : t`Weight-for-height`;
+}
+
 /** For use within a sentence. */
 export const INDICATOR_NOUNS: Record<Indicator, string> = {
   weight: 'weight',
@@ -25,13 +30,6 @@ export const INDICATOR_NOUNS: Record<Indicator, string> = {
 export function getSexLabel(sex: Sex): string {
   return select(sex, { female: 'Girl', other: 'Boy' });
 }
-
-export const POSSESSIVE_PRONOUNS: Record<Sex, string> = { female: 'her', male: 'his' };
-
-export const STANDARD_TITLES: Record<Standard, string> = {
-  WHO: 'WHO Child Growth Standards (2006)',
-  CDC: 'CDC Growth Charts (2000)',
-};
 
 /** Joins `count` and the matching noun form: "1 day", "3 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

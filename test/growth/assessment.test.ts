@@ -1,18 +1,16 @@
 import * as fc from 'fast-check';
 import { assessGrowth } from '../../src/growth/assessment';
-import { computeValueAtZScore, convertPercentileToZScore } from '../../src/growth/lms';
-import { getLms } from '../../src/growth/reference';
+import { convertPercentileToZScore } from '../../src/growth/lms';
 import { MEASURE_KEYS } from '../../src/growth/types';
 import { describeAssessment } from '../../src/text/assessmentText';
-import { createSeries, PROPERTY_OPTIONS } from '../support/builders';
+import { createSeries, getValueAtZScore, PROPERTY_OPTIONS } from '../support/builders';
 import { SI_FORMATTER } from '../support/formatters';
 
 /** A girl measured every 30 days from day 30, at each of `zScores` on WHO's curves. */
 function createMonthlySpecs(indicator, zScores) {
   return zScores.map((z, index) => {
     const day = 30 * (index + 1);
-    const lms = getLms({ standard: 'WHO', indicator, sex: 'female' }, day);
-    return { day, [MEASURE_KEYS[indicator]]: computeValueAtZScore(z, lms) };
+    return { day, [MEASURE_KEYS[indicator]]: getValueAtZScore('WHO', indicator, 'female', day, z) };
   });
 }
 

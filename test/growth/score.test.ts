@@ -1,45 +1,78 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
-import { getCorrectionDays } from '../../src/growth/age';
-import { countDaysBetween } from '../../src/growth/calendarDate';
+import { getCorrectionDays, getScoringAge } from '../../src/growth/age';
 import { computeZScore } from '../../src/growth/lms';
-import { resolveStandard, scoreValue } from '../../src/growth/score';
-import { explainPoint } from '../../src/text/percentileText';
+import { getRows } from '../../src/growth/reference';
+import { findTable, REFERENCE_TABLES } from '../../src/growth/referenceTables';
+import { scoreOnTable } from '../../src/growth/score';
+import { selectTable } from '../../src/growth/tableSelection';
+import { SEXES } from '../../src/growth/types';
+import { scoreWeightForHeight, selectHeightTable } from '../../src/growth/weightForHeight';
 import { createBaby, createSeries } from '../support/builders';
 import { SI_FORMATTER } from '../support/formatters';
 
 const BOY = { sex: 'male' } as const;
 const PRETERM_BOY = { ...BOY, gestationWeeks: 31 };
 
-describe('scores from WHO’s anthro and CDC’s cdcanthro', () => {
-  const csv = readFileSync('test/fixtures/expected-scores.csv', 'utf8');
-  const { data: rows } = Papa.parse(csv, {
-    header: true,
-    dynamicTyping: true,
-    skipEmptyLines: true,
-  });
-  const scoreRow = (row) =>
-    scoreValue({
-      ...row,
-      standardChoice: row.source,
-      ageDays: countDaysBetween(row.birthDate, row.date),
+describe.each(['expected-scores.csv', 'expected-scores-extended.csv'])(
+  'the scores of %s',
+  (fileName) => {
+    const csv = readFileSync(`test/fixtures/${fileName}`, 'utf8');
+    const { data: rows } = Papa.parse(csv, {
+      header: true,
+      dynamicTyping: true,
+      skipEmptyLines: true,
     });
 
-  test('agree within the coverage', () => {
-    expect.hasAssertions();
-    for (const row of rows.filter(({ z }) => z !== null)) {
-      const { z, percentile } = scoreRow(row);
-      expect(Math.abs(z - row.z)).toBeLessThan(0.002);
-      expect(Math.abs(percentile - row.percentile)).toBeLessThan(0.05);
+    function scoreRow({ source, sex, birthDate, date, indicator, value, heightCm, ...row }) {
+      const gestation = row.gestationWeeks && {
+        gestationWeeks: row.gestationWeeks,
+        gestationDays: row.gestationDays,
+      };
+      const ageDays = getScoringAge({ sex, birthDate, ...gestation }, date).days;
+      return indicator === 'weightForHeight'
+        ? scoreOnTable(selectHeightTable(ageDays), sex, heightCm, value)
+        : scoreOnTable(findTable(source, indicator), sex, ageDays, value);
     }
-  });
 
-  test('are absent outside the coverage', () => {
-    expect.hasAssertions();
-    for (const row of rows.filter(({ z }) => z === null))
-      expect(scoreRow(row).status).toBe('outsideRange');
-  });
-});
+    test('agree within the coverage', () => {
+      expect.hasAssertions();
+      for (const row of rows.filter(({ z }) => z !== null)) {
+        const { z, percentile } = scoreRow(row);
+        expect(Math.abs(z - row.z)).toBeLessThan(0.002);
+        expect(Math.abs(percentile - row.percentile)).toBeLessThan(0.05);
+      }
+    });
+
+    test('are absent outside the coverage', () => {
+      expect.hasAssertions();
+      for (const row of rows.filter(({ z }) => z === null))
+        expect(scoreRow(row).status).toBe('outsideRange');
+    });
+  },
+);
+
+test.each(REFERENCE_TABLES)(
+  'the rows of $standard $chartType span its stated coverage',
+  (table) => {
+    for (const sex of SEXES) {
+      const rows = getRows(table, sex);
+      expect({ start: rows[0].x, end: rows.at(-1).x }).toEqual(table.xCoverage);
+    }
+  },
+);
+
+test.each([
+  ['auto', 'weight', 20],
+  ['auto', 'height', 20],
+  ['WHO+2007', 'height', 19],
+])(
+  '%s scores %s on every day from 27 weeks of gestation to %i years',
+  (choice, indicator, years) => {
+    const days = Array.from({ length: years * 365 + 92 }, (_, index) => index - 91);
+    expect(days.filter((ageDays) => !selectTable(choice, indicator, ageDays))).toEqual([]);
+  },
+);
 
 test.each([
   ['P50.0', 'weight', { day: 10, weightKg: 3.594 }, BOY, 'auto'],
@@ -48,7 +81,14 @@ test.each([
   ['P50.0', 'height', { day: 730, heightCm: 87.8 }, BOY, 'WHO'],
   ['P50.0', 'height', { day: 731, heightCm: 87.13 }, BOY, 'WHO'],
   ['outside reference range', 'head', { day: 1461, headCm: 50 }, BOY, 'CDC'],
-  ['before due date', 'weight', { day: 21, weightKg: 2 }, PRETERM_BOY, 'auto'],
+  ['P50.0', 'weight', { day: 21, weightKg: 2.035 }, PRETERM_BOY, 'auto'],
+  ['P50.0', 'weight', { day: 21, weightKg: 2.035 }, PRETERM_BOY, 'WHO'],
+  ['outside reference range', 'weight', { day: 21, weightKg: 2.035 }, PRETERM_BOY, 'CDC'],
+  ['not scored at birth', 'weight', { weightKg: 1.6 }, PRETERM_BOY, 'auto'],
+  ['before due date', 'bmi', { day: 21, weightKg: 2, heightCm: 44 }, PRETERM_BOY, 'auto'],
+  ['outside reference range', 'weight', { day: 13, weightKg: 0.8 }, { gestationWeeks: 25 }, 'auto'],
+  ['outside reference range', 'height', { day: 1857, heightCm: 110.27 }, BOY, 'WHO'],
+  ['P50.0', 'height', { day: 1857, heightCm: 110.27 }, BOY, 'WHO+2007'],
   ['P50.0', 'weight', { day: 91, weightKg: 4.367 }, PRETERM_BOY, 'auto'],
   [
     'P<0.1',
@@ -72,40 +112,27 @@ test('an uncovered head size leaves the weight of the same entry scored', () => 
 });
 
 test.each([
+  ['weight', -1, 'INTERGROWTH'],
+  ['weight', 0, 'WHO'],
   ['weight', 730, 'WHO'],
   ['weight', 731, 'CDC'],
   ['head', 1095, 'CDC'],
   ['head', 1096, 'WHO'],
 ] as const)('auto scores %s on day %i with %s', (indicator, ageDays, expected) => {
-  expect(resolveStandard('auto', indicator, ageDays)).toBe(expected);
+  expect(selectTable('auto', indicator, ageDays).standard).toBe(expected);
 });
 
 test('L = 0 uses the logarithmic formula', () => {
   expect(computeZScore(10 * Math.E, { L: 0, M: 10, S: 0.5 })).toBeCloseTo(2);
 });
 
-describe('explainPoint', () => {
-  test('states the percentile as a share of peers', () => {
-    const [point] = createSeries([{ day: 274, weightKg: 8.1 }], BOY).points.weight;
-    expect(explainPoint(point, SI_FORMATTER).summary).toBe(
-      'Heavier than about 19 of 100 boys his age.',
-    );
-  });
-
-  test('gives the gestational age before the due date', () => {
-    const [point] = createSeries([{ day: 21, weightKg: 2 }], PRETERM_BOY).points.weight;
-    expect(explainPoint(point, SI_FORMATTER).facts).toContainEqual({
-      label: 'Age used',
-      text: '34+0 weeks',
-    });
-  });
-
-  test('notes that BMI is not used for screening under two', () => {
-    const [point] = createSeries([{ day: 274, weightKg: 8.1, heightCm: 71.5 }]).points.bmi;
-    expect(explainPoint(point, SI_FORMATTER).notes).toEqual([
-      'BMI is not used for screening under two.',
-    ]);
-  });
+test.each([
+  [730, 'weightForLength'],
+  [731, 'weightForHeight'],
+  [1827, undefined],
+])('weight against height on day %i uses %s', (day, expected) => {
+  const [point] = createSeries([{ day, weightKg: 12, heightCm: 87 }]).points.bmi;
+  expect(scoreWeightForHeight(point)?.table.chartType).toBe(expected);
 });
 
 test.each([

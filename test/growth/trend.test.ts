@@ -1,17 +1,14 @@
-import { computeValueAtZScore } from '../../src/growth/lms';
-import { getLms } from '../../src/growth/reference';
 import { computeTrend } from '../../src/growth/trend';
-import { createSeries, getMedian } from '../support/builders';
+import { createSeries, getMedian, getValueAtZScore } from '../support/builders';
 
 const PRETERM = { gestationWeeks: 31 };
 
 function createWeighing(day, z = 0, correctionDays = 0) {
-  const lms = getLms({ standard: 'WHO', indicator: 'weight', sex: 'female' }, day - correctionDays);
-  return { day, weightKg: computeValueAtZScore(z, lms) };
+  return { day, weightKg: getValueAtZScore('WHO', 'weight', 'female', day - correctionDays, z) };
 }
 
-const computeWeightTrend = (specs, baby = {}, standard = 'WHO') =>
-  computeTrend(createSeries(specs, baby).points.weight, standard);
+const computeWeightTrend = (specs, baby = {}, choice = 'WHO') =>
+  computeTrend(createSeries(specs, baby).points.weight, choice);
 
 test.each([
   [0.66, 'normal'],
@@ -65,4 +62,25 @@ test('points that no one standard covers give no trend', () => {
 test('points before the due date give no trend until then', () => {
   const trend = computeWeightTrend([{ weightKg: 1.5 }, { day: 30, weightKg: 2.1 }], PRETERM);
   expect(trend).toEqual({ kind: 'unknown', reason: 'beforeDueDate', startDate: '2026-03-19' });
+});
+
+test('a point before the due date is no baseline for one after it', () => {
+  const trend = computeWeightTrend(
+    [{ day: 30, weightKg: 2.1 }, createWeighing(70, 0, 63)],
+    PRETERM,
+  );
+  expect(trend.kind).toBe('unknown');
+});
+
+test.each([
+  [[30, 60], 'CDC', 'WHO'],
+  [[1700, 2000], 'WHO+2007', 'CDC'],
+  [[1900, 2000], 'WHO+2007', 'WHO2007'],
+])('days %j with %s on show are compared on %s', (days, choice, expected) => {
+  const trend = computeWeightTrend(
+    days.map((day) => ({ day, weightKg: 4 + day / 130 })),
+    {},
+    choice,
+  );
+  expect(trend.comparison.standard).toBe(expected);
 });

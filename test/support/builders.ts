@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '../../src/growth/calendarDate';
+import { computeValueAtZScore } from '../../src/growth/lms';
 import { getLms } from '../../src/growth/reference';
+import { findTable } from '../../src/growth/referenceTables';
 import { buildSeries } from '../../src/growth/series';
-import type { Indicator, Sex, Standard, StandardChoice } from '../../src/growth/types';
+import type { ChartType, Sex, Standard, StandardChoice } from '../../src/growth/types';
 import { addMeasurements } from '../../src/records/measurementChanges';
 import { EMPTY_RECORDS, type Records, type RecordsChange } from '../../src/records/records';
 import type { Baby, Measurement, Reminder, Settings } from '../../src/records/schemas';
@@ -116,11 +118,17 @@ export function createWeighings(count: number, note?: string): MeasurementSpec[]
   }));
 }
 
-export function getMedian(
+/** The value at `z` on a table; `x` is the scoring age in days, or the height. */
+export function getValueAtZScore(
   standard: Standard,
-  indicator: Indicator,
+  chartType: ChartType,
   sex: Sex,
-  ageDays: number,
+  x: number,
+  z: number,
 ): number {
-  return getLms({ standard, indicator, sex }, ageDays)!.M;
+  return computeValueAtZScore(z, getLms(findTable(standard, chartType)!, sex, x)!);
+}
+
+export function getMedian(standard: Standard, chartType: ChartType, sex: Sex, x: number): number {
+  return getValueAtZScore(standard, chartType, sex, x, 0);
 }

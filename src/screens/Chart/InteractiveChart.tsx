@@ -1,114 +1,83 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { getInitialWindow } from '../../chart/ageWindow';
-import { describeChartPoint, summarizeChart } from '../../chart/description';
-import { computeChartGeometry, type Size } from '../../chart/geometry';
-import type { AgeWindow, ChartModel, ChartPoint } from '../../chart/model';
-import { ChartCanvas } from '../../components/ChartCanvas';
-import { IconButton } from '../../components/IconButton';
-import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { computeChartGeometry } from '../../chart/geometry';
+import type { ChartModel } from '../../chart/model';
+import { getRangeWindow, type ChartRange } from '../../chart/window';
+import { MAX_FONT_SCALE } from '../../components/AppText';
+import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
-import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
-import { PointTooltip } from './PointTooltip';
-import { useChartGesture } from './useChartGesture';
+import type { Interval } from '../../growth/interval';
+import { useViewSize } from '../../hooks/useViewSize';
+import type { Baby } from '../../records/schemas';
+import { SPACING, TOUCH_TARGET } from '../../styles/tokens';
+import { ChartLegend } from './ChartLegend';
+import { ChartSurface } from './ChartSurface';
 
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Fits seven curve labels at the normal text size. */
+const MIN_CHART_HEIGHT = 130;
 
-interface InteractiveChartProps {
+export interface InteractiveChartProps {
   model: ChartModel;
-  size: Size;
-  currentAgeDays: number;
+  range: ChartRange;
+  baby: Baby;
+  sibling: Baby | undefined;
+  onEdit(measurementId: string): void;
 }
 
-export function InteractiveChart({ model, size, currentAgeDays }: InteractiveChartProps) {
-  const baby = useCurrentBaby();
+/** The chart and its legend, with `children` as buttons beside it. It grows to fill a column. */
+export function InteractiveChart({
+  model,
+  range,
+  children,
+  ...props
+}: PropsWithChildren<InteractiveChartProps>) {
   const formatter = useFormatter();
-  const openEditor = useMeasurementEditor();
-  const [adjustedWindow, setAdjustedWindow] = useState<AgeWindow>();
-  const [selectedPoint, setSelectedPoint] = useState<ChartPoint>();
+  const { fontScale } = useDisplay();
+  const [size, areaProps] = useViewSize();
+  const [adjustedWindow, setAdjustedWindow] = useState<Interval>();
 
-  // Another measure, standard or set of measurements is framed afresh.
-  const [renderedModel, setRenderedModel] = useState(model);
-  if (renderedModel !== model) {
-    setRenderedModel(model);
+  // Another measure, standard, range or set of measurements is framed afresh.
+  const [rendered, setRendered] = useState({ model, range });
+  if (rendered.model !== model || rendered.range !== range) {
+    setRendered({ model, range });
     setAdjustedWindow(undefined);
-    setSelectedPoint(undefined);
   }
 
-  const { units } = formatter.options;
-  const geometry = useMemo(
-    () =>
-      computeChartGeometry(
-        model,
-        adjustedWindow ?? getInitialWindow(model, currentAgeDays),
-        size,
-        units,
-      ),
-    [model, adjustedWindow, currentAgeDays, size, units],
-  );
-  const summary = useMemo(
-    () => summarizeChart(model, baby.name, formatter),
-    [model, baby.name, formatter],
-  );
-  const gesture = useChartGesture(geometry, {
-    setWindow: setAdjustedWindow,
-    selectPoint: setSelectedPoint,
-  });
-  const selectedPosition = geometry.babyLine.find(
-    ({ point, isVisible }) => isVisible && point === selectedPoint,
-  );
-  const description = selectedPoint && describeChartPoint(model, selectedPoint, formatter);
-  const selectedIndex = selectedPoint ? model.points.indexOf(selectedPoint) : -1;
-
-  function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
-    const previousIndex = selectedPoint ? selectedIndex - 1 : model.points.length - 1;
-    const nextIndex = nativeEvent.actionName === 'increment' ? selectedIndex + 1 : previousIndex;
-    setAdjustedWindow(undefined);
-    setSelectedPoint(model.points[nextIndex] ?? selectedPoint);
-  }
-
+  const window = adjustedWindow ?? getRangeWindow(model, range);
+  const geometry = size && computeChartGeometry(model, window, { size, formatter, fontScale });
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={summary}
-          aria-valuemin={0}
-          aria-valuemax={model.points.length}
-          aria-valuenow={selectedIndex + 1}
-          aria-valuetext={
-            description ? `${description.headline}, ${description.detail}` : 'No point selected'
-          }
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={stepSelection}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
-          <ChartCanvas geometry={geometry} />
+      <View
+        {...areaProps}
+        style={[styles.area, { minHeight: MIN_CHART_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}
+      >
+        {geometry && (
+          <ChartSurface
+            {...props}
+            geometry={geometry}
+            isZoomed={adjustedWindow !== undefined}
+            setWindow={setAdjustedWindow}
+          />
+        )}
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.legend}>
+          {geometry && <ChartLegend plot={geometry} sibling={props.sibling} />}
         </View>
-      </GestureDetector>
-      {adjustedWindow && (
-        <IconButton
-          icon="scan-outline"
-          label="Reset zoom"
-          onPress={() => setAdjustedWindow(undefined)}
-          style={styles.resetButton}
-        />
-      )}
-      {selectedPosition && description && (
-        <PointTooltip
-          position={selectedPosition}
-          chartSize={size}
-          description={description}
-          onEdit={() => openEditor(baby.id, selectedPosition.point.source.measurement.id)}
-        />
-      )}
+        {children}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  resetButton: { position: 'absolute', top: 0, left: 42 },
+  area: { flexGrow: 1 },
+  footer: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  legend: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -1,86 +1,97 @@
-import { StyleSheet, View } from 'react-native';
-import type { Position, Size } from '../../chart/geometry';
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+import type { ChartGeometry } from '../../chart/geometry';
+import type { Position } from '../../chart/rectangles';
+import { positionTooltip } from '../../chart/tooltipPosition';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { COLORS } from '../../styles/themes';
-import { RADII, RAISED_SHADOW, SPACING } from '../../styles/tokens';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useViewSize } from '../../hooks/useViewSize';
+import { RADII, RAISED_SHADOW, SPACING, TOUCH_TARGET } from '../../styles/tokens';
 
 const RING_SIZE = 20;
-const POINT_GAP = 16;
-/** The gap plus the tooltip's height. A point nearer to the top gets its tooltip below. */
-const MIN_SPACE_ABOVE = 68;
+const MAX_WIDTH = 250;
+const TEXT_PROPS = { color: 'card', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 interface PointTooltipProps {
-  position: Position;
-  chartSize: Size;
-  description: { headline: string; detail: string };
-  onEdit(): void;
+  geometry: ChartGeometry;
+  anchor: Position;
+  description: { owner: string | undefined; headline: string; detail: string };
+  onEdit: (() => void) | undefined;
 }
 
-export function PointTooltip({
-  position: { x, y },
-  chartSize,
-  description,
-  onEdit,
-}: PointTooltipProps) {
-  const verticalStyle =
-    y > MIN_SPACE_ABOVE ? { bottom: chartSize.height - y + POINT_GAP } : { top: y + POINT_GAP };
+/** Only the pencil takes touches; the rest lets them through to the chart. */
+export function PointTooltip({ geometry, anchor, description, onEdit }: PointTooltipProps) {
+  const styles = useStyles();
+  const [size, sizeProps] = useViewSize();
+  const { owner, headline, detail } = description;
+  const { left, top } = size ? positionTooltip(geometry, anchor, size) : { left: 0, top: 0 };
   return (
     <>
-      <View style={[styles.ring, { left: x - RING_SIZE / 2, top: y - RING_SIZE / 2 }]} />
-      {/* Spacers in proportion to x keep the tooltip over its point and inside the chart. */}
-      <View style={[styles.container, verticalStyle]}>
-        <View style={{ flexGrow: x }} />
-        <Touchable
-          aria-label={`Edit entry: ${description.headline}, ${description.detail}`}
-          onPress={onEdit}
-          style={styles.tooltip}
-        >
-          <View style={styles.text}>
-            <AppText weight="bold" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {description.headline}
+      <View
+        style={[styles.ring, { left: anchor.x - RING_SIZE / 2, top: anchor.y - RING_SIZE / 2 }]}
+      />
+      <View
+        {...sizeProps}
+        testID="chart-tooltip"
+        style={[styles.tooltip, { transform: [{ translateX: left }, { translateY: top }] }]}
+      >
+        <View style={[styles.text, !onEdit && styles.lastText]}>
+          {owner !== undefined && (
+            <AppText size="caption" {...TEXT_PROPS}>
+              {owner}
             </AppText>
-            <AppText size="caption" color="onPrimary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {description.detail}
-            </AppText>
-          </View>
-          <Icon name="create-outline" size={20} color="onPrimary" />
-        </Touchable>
-        <View style={{ flexGrow: chartSize.width - x }} />
+          )}
+          <AppText weight="bold" {...TEXT_PROPS}>
+            {headline}
+          </AppText>
+          <AppText size="caption" {...TEXT_PROPS}>
+            {detail}
+          </AppText>
+        </View>
+        {onEdit && (
+          <Touchable
+            aria-label={t`Edit entry: ${headline}, ${detail}`}
+            onPress={onEdit}
+            style={styles.editButton}
+          >
+            <Icon name="pencil" size={18} color="card" />
+          </Touchable>
+        )}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   ring: {
     position: 'absolute',
     width: RING_SIZE,
     height: RING_SIZE,
     borderRadius: RADII.pill,
     borderWidth: 2,
-    borderColor: COLORS.ink,
+    borderColor: theme.ink,
     pointerEvents: 'none',
   },
-  container: {
+  tooltip: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    top: 0,
+    left: 0,
+    maxWidth: MAX_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
+    borderRadius: RADII.control,
+    backgroundColor: theme.ink,
+    boxShadow: RAISED_SHADOW,
     pointerEvents: 'box-none',
   },
-  tooltip: {
-    flexShrink: 1,
-    flexDirection: 'row',
+  text: { flexShrink: 1, paddingLeft: SPACING.md, paddingVertical: 6, pointerEvents: 'none' },
+  lastText: { paddingRight: SPACING.md },
+  editButton: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.control,
-    backgroundColor: COLORS.ink,
-    boxShadow: RAISED_SHADOW,
+    justifyContent: 'center',
   },
-  text: { flexShrink: 1 },
-});
+}));

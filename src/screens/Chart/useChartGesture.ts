@@ -1,27 +1,29 @@
 import { useState, type Dispatch, type SetStateAction } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { panWindow, zoomWindow } from '../../chart/ageWindow';
-import { findNearestPoint, type ChartGeometry } from '../../chart/geometry';
-import type { AgeWindow, ChartPoint } from '../../chart/model';
+import type { ChartGeometry } from '../../chart/geometry';
+import type { ChartPoint } from '../../chart/model';
+import { findNearestPoint } from '../../chart/plot';
+import { panWindow, zoomWindow } from '../../chart/window';
+import type { Interval } from '../../growth/interval';
 
 const PAN_ACTIVATION_DISTANCE = 8;
 const TAP_RADIUS = 32;
 
 interface ChartGestureHandlers {
   /** Undefined resets the window. */
-  setWindow: Dispatch<SetStateAction<AgeWindow | undefined>>;
+  setWindow: Dispatch<SetStateAction<Interval | undefined>>;
   selectPoint(point: ChartPoint | undefined): void;
 }
 
-/** Pan and pinch move the age window, a tap selects a point, and a double tap resets. */
+/** Pan and pinch move the window, a tap selects a point, and a double tap resets. */
 export function useChartGesture(
   geometry: ChartGeometry,
   { setWindow, selectPoint }: ChartGestureHandlers,
 ) {
-  const { plot, window, model } = geometry;
+  const { area, window, model } = geometry;
   // The pinch event's own focal point is not relative to the view on every platform; touches are.
   const [focalX, setFocalX] = useState(0);
-  const plotWidth = plot.right - plot.left;
+  const plotWidth = area.right - area.left;
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -37,7 +39,7 @@ export function useChartGesture(
     })
     .onChange(({ scaleChange }) =>
       setWindow((current = window) =>
-        zoomWindow(current, scaleChange, (focalX - plot.left) / plotWidth, model.bounds),
+        zoomWindow(current, scaleChange, (focalX - area.left) / plotWidth, model.bounds),
       ),
     );
   const tap = Gesture.Tap()

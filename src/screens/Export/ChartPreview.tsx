@@ -1,51 +1,60 @@
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listChartCaptions } from '../../chart/description';
+import { computeChartGeometry, MAX_LABEL_FONT_SCALE } from '../../chart/geometry';
+import type { ChartModel } from '../../chart/model';
+import { getRangeWindow } from '../../chart/window';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChartCanvas } from '../../components/ChartCanvas';
-import { ChartTitle } from '../../components/ChartTitle';
-import type { Indicator } from '../../growth/types';
+import { useDisplay } from '../../contexts/DisplayContext';
 import { useViewSize } from '../../hooks/useViewSize';
-import { computeExportGeometry } from '../../reports/reportPage';
 import type { ReportInput } from '../../reports/reportText';
-import { COLORS } from '../../styles/themes';
+import { THEMES } from '../../styles/themes';
 import { SPACING } from '../../styles/tokens';
+import { getChartTypeLabel } from '../../text/labels';
+
+const CHART_HEIGHT = 200;
 
 interface ChartPreviewProps {
   input: ReportInput;
-  indicator: Indicator;
+  model: ChartModel;
   /** Receives the opaque view that is captured as the chart image. */
   captureRef: Ref<View>;
 }
 
-export function ChartPreview({ input, indicator, captureRef }: ChartPreviewProps) {
-  const [size, chartAreaProps] = useViewSize();
-  const geometry = size && computeExportGeometry(input, indicator, size);
+/** The picture is sent to others, so it is light whatever the phone's appearance. */
+export function ChartPreview({ input: { baby, formatter }, model, captureRef }: ChartPreviewProps) {
+  const theme = THEMES[baby.theme];
+  const { fontScale } = useDisplay();
+  const [size, areaProps] = useViewSize();
+  const geometry =
+    size && computeChartGeometry(model, getRangeWindow(model), { size, formatter, fontScale });
   return (
     <Card>
-      <View ref={captureRef} collapsable={false} style={styles.picture}>
-        <View style={styles.heading}>
-          <ChartTitle indicator={indicator} />
-          <AppText size="caption" color="softInk" style={styles.caption}>
-            {input.baby.name} · {geometry?.model.tableKey.standard}
-          </AppText>
+      <View
+        ref={captureRef}
+        collapsable={false}
+        style={[styles.picture, { backgroundColor: theme.card }]}
+      >
+        <AppText role="heading" weight="semibold" style={[styles.text, { color: theme.ink }]}>
+          {baby.name} · {getChartTypeLabel(model.chartType)}
+        </AppText>
+        <View
+          {...areaProps}
+          style={{ height: CHART_HEIGHT * Math.min(fontScale, MAX_LABEL_FONT_SCALE) }}
+        >
+          {geometry && <ChartCanvas geometry={geometry} theme={theme} />}
         </View>
-        <View {...chartAreaProps} style={styles.chartArea}>
-          {geometry && <ChartCanvas geometry={geometry} />}
-        </View>
+        <AppText size="caption" style={[styles.text, { color: theme.softInk }]}>
+          {geometry && listChartCaptions(geometry).join(' · ')}
+        </AppText>
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { paddingVertical: SPACING.sm, backgroundColor: COLORS.card },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingHorizontal: SPACING.md,
-  },
-  caption: { flexShrink: 1 },
-  chartArea: { height: 220 },
+  picture: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  text: { paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { View } from 'react-native';
+import { buildChartModel } from '../../chart/model';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
@@ -10,85 +12,92 @@ import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
-import { INDICATORS } from '../../growth/types';
+import { getSourceIndicator } from '../../growth/types';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
+import { useChartSelection, type ChartSelection } from '../Chart/ChartSelectionContext';
 import { ChartPreview } from './ChartPreview';
 import { useExportActions } from './useExportActions';
 
-const FILE_CHOICES = [
-  {
-    action: 'shareReport',
-    icon: 'medkit-outline',
-    title: 'Report for the doctor',
-    subtitle: 'PDF with charts and z-scores',
-  },
-  {
-    action: 'shareCsv',
-    icon: 'grid-outline',
-    title: 'Spreadsheet',
-    subtitle: 'CSV with every entry',
-  },
-  {
-    action: 'shareImage',
-    icon: 'image-outline',
-    title: 'Chart picture',
-    subtitle: 'The chart above, as a PNG',
-  },
-] as const;
+function listFileChoices() {
+  return [
+    {
+      action: 'shareReport',
+      icon: 'medkit-outline',
+      title: t`Report for the doctor`,
+      subtitle: t`PDF with a summary, charts and z-scores`,
+    },
+    {
+      action: 'shareCsv',
+      icon: 'grid-outline',
+      title: t`Spreadsheet`,
+      subtitle: t`CSV with every entry`,
+    },
+    {
+      action: 'shareImage',
+      icon: 'image-outline',
+      title: t`Chart picture`,
+      subtitle: t`The chart above, as a PNG`,
+    },
+  ] as const;
+}
 
-export function ExportSheet({ baby }: { baby: Baby }) {
+interface ExportSheetProps {
+  baby: Baby;
+  /** What the picture starts from. */
+  initialSelection?: Partial<ChartSelection>;
+}
+
+export function ExportSheet({ baby, initialSelection = {} }: ExportSheetProps) {
   const { mailer } = useServices();
   const series = useSeries(baby);
   const formatter = useFormatter().withOptions({ preciseWeights: true });
-  const input = { baby, series, formatter, today: useToday() };
+  const today = useToday();
+  const input = { baby, series, formatter, today };
+  const [selection, setSelection] = useState(initialSelection);
+  const { chartType, standardChoice } = useChartSelection(series, selection);
+  const model = buildChartModel(series, { chartType, standardChoice, today });
   const chartRef = useRef<View>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const actions = useExportActions(input, chartRef);
+  const actions = useExportActions(input, model, chartRef);
   const { runTask, runningTaskName, errorMessage } = useAsyncTask('export');
-  const [indicator, setIndicator] = useState(
-    () => INDICATORS.find((candidate) => series.points[candidate].length > 0) ?? 'weight',
-  );
   const [isMailMissing, setIsMailMissing] = useState(false);
 
-  async function sendByMail() {
-    if (await mailer.hasAccount()) return actions.composeMail();
-    setIsMailMissing(true);
-    scrollRef.current?.scrollToEnd();
+  async function sendLog() {
+    const hasAccount = await mailer.hasAccount();
+    setIsMailMissing(!hasAccount);
+    await (hasAccount ? actions.composeMail() : actions.shareCsv());
   }
 
   const footer = (
     <>
       <Banner tone="error" message={errorMessage} />
-      {isMailMissing ? (
+      {isMailMissing && (
         <Banner
-          tone="notice"
-          title="No mail account on this phone"
-          message="Choose one of the files above to share it another way."
-        />
-      ) : (
-        <Button
-          label="Email the log"
-          icon="mail-outline"
-          isBusy={runningTaskName === 'mail'}
-          onPress={() => runTask(sendByMail, 'mail')}
+          tone="info"
+          message={t`No mail account on this phone, so the spreadsheet goes to the share sheet.`}
         />
       )}
+      <Button
+        label={t`Email the log`}
+        icon="mail-outline"
+        isBusy={runningTaskName === 'mail'}
+        onPress={() => runTask(sendLog, 'mail')}
+      />
     </>
   );
 
   return (
-    <Sheet title="Export" subtitle={baby.name} footer={footer} scrollRef={scrollRef}>
+    <Sheet title={t`Export`} subtitle={baby.name} footer={footer}>
       <Segments
-        label="Chart"
+        label={t`Chart`}
         options={listIndicatorOptions()}
-        value={indicator}
-        onSelect={setIndicator}
+        value={getSourceIndicator(chartType)}
+        onSelect={(value) => setSelection({ ...selection, chartType: value })}
       />
-      <ChartPreview input={input} indicator={indicator} captureRef={chartRef} />
+      <ChartPreview input={input} model={model} captureRef={chartRef} />
       <ListCard>
-        {FILE_CHOICES.map(({ action, ...rowProps }) => (
+        {listFileChoices().map(({ action, ...rowProps }) => (
           <ListRow
             key={action}
             {...rowProps}

@@ -1,13 +1,30 @@
+import { t } from '@lingui/core/macro';
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
+import type { ChartModel } from '../../chart/model';
+import { getRangeWindow } from '../../chart/window';
 import { useServices } from '../../contexts/ServicesContext';
 import { createCsv } from '../../csv/exportCsv';
+import { clipIntervals } from '../../growth/interval';
 import { createHtmlBody, createPlainBody } from '../../reports/mailBody';
 import { createReportPage } from '../../reports/reportPage';
 import { createFileName, type ReportInput } from '../../reports/reportText';
 import type { OutgoingFile } from '../../services/files';
+import { getChartTypeLabel } from '../../text/labels';
+import { formatStandardNames } from '../../text/standardText';
 
-export function useExportActions(input: ReportInput, chartRef: RefObject<View | null>) {
+/** The measure and the standards in the picture: "Weight WHO, CDC". */
+function describePicture(model: ChartModel): string {
+  const segments = clipIntervals(model.segments, getRangeWindow(model));
+  const standards = formatStandardNames(segments.map(({ table }) => table.standard));
+  return `${getChartTypeLabel(model.chartType)} ${standards}`;
+}
+
+export function useExportActions(
+  input: ReportInput,
+  model: ChartModel,
+  chartRef: RefObject<View | null>,
+) {
   const { files, mailer, captureView } = useServices();
 
   function createCsvFile(): OutgoingFile {
@@ -18,7 +35,7 @@ export function useExportActions(input: ReportInput, chartRef: RefObject<View | 
   async function createImageFile(): Promise<OutgoingFile> {
     const content = await captureView(chartRef);
     return {
-      name: createFileName(input, 'png'),
+      name: createFileName(input, 'png', describePicture(model)),
       mimeType: 'image/png',
       content,
       encoding: 'base64',
@@ -27,7 +44,7 @@ export function useExportActions(input: ReportInput, chartRef: RefObject<View | 
 
   async function composeMail() {
     await mailer.composeMail({
-      subject: `Growth log for ${input.baby.name}`,
+      subject: t`Growth log for ${{ name: input.baby.name }}`,
       body: mailer.supportsHtml ? createHtmlBody(input) : createPlainBody(input),
       isHtml: mailer.supportsHtml,
       attachments: [createCsvFile(), await createImageFile()],

@@ -1,113 +1,106 @@
+import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { REFERENCE_PERCENTILES, type TableKey } from '../../growth/reference';
+import { computeReferenceValues } from '../../growth/reference';
+import type { ReferenceTable } from '../../growth/referenceTables';
+import type { CoveredScore } from '../../growth/score';
 import {
-  buildStandardsTable,
   findNearestRowIndex,
+  listStandardsRows,
+  locatePercentile,
   type StandardsRow,
 } from '../../growth/standardsTable';
-import { UNIT_SYMBOLS } from '../../growth/units';
-import { SPACING } from '../../styles/tokens';
+import type { Sex } from '../../growth/types';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
 import type { ValuePart } from '../../text/formatter';
+import { describeCells, formatRowLabel, getXHeading } from './standardsText';
+import { LABEL_WIDTH, TableRow, type RowLayout } from './TableRow';
 
-const MIN_CELL_WIDTH = 39;
-const ROWS_ABOVE_MARKED_ROW = 2;
-const DRAW_DISTANCE = 120;
+/** The widths that keep "102.4" apart from its neighbors, in caption and body text. */
+const MIN_CELL_WIDTH = 45;
+const REGULAR_CELL_WIDTH = 52;
+/** The card's border and a row's padding. */
+const ROW_INSET = 14;
+const DRAW_DISTANCE = 80;
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
-interface TableRowProps {
-  variant: 'head' | 'marked' | 'plain';
-  label: string;
-  cells: string[];
-  accessibleName?: string;
+function chooseLayout(rowWidth: number, columnCount: number): RowLayout {
+  const cellWidth = (rowWidth - LABEL_WIDTH) / columnCount;
+  if (cellWidth < MIN_CELL_WIDTH) return 'stacked';
+  return cellWidth < REGULAR_CELL_WIDTH ? 'compact' : 'regular';
 }
 
-function TableRow({ variant, label, cells, accessibleName }: TableRowProps) {
-  const styles = useStyles();
-  const { isNarrow, hasLargeText } = useDisplay();
-  const isDense = cells.length > REFERENCE_PERCENTILES.WHO.length;
-  const isLabelAbove = hasLargeText || (isDense && isNarrow);
-  const textProps = {
-    size: isDense || isNarrow || variant === 'head' ? 'caption' : 'body',
-    color: variant === 'marked' ? 'primary' : 'ink',
-    maxFontSizeMultiplier: variant === 'head' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE,
-  } as const;
-  return (
-    <View accessible role="group" aria-label={accessibleName} style={[styles.row, styles[variant]]}>
-      <AppText
-        weight="semibold"
-        {...textProps}
-        style={[styles.label, isLabelAbove ? styles.labelAbove : isDense && styles.denseLabel]}
-      >
-        {label}
-      </AppText>
-      {cells.map((cell, index) => (
-        <AppText
-          key={index}
-          weight={variant === 'plain' ? 'medium' : 'semibold'}
-          align="center"
-          {...textProps}
-          style={styles.cell}
-        >
-          {cell}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
-/** The head row names the main unit; ounces take a second line. */
+/** The title names a single unit; pounds and ounces take a line each. */
 function formatCell(parts: ValuePart[]): string {
   return parts
-    .map(({ number, unit }, index) => (index > 0 ? `${number}\u202f${unit}` : number))
+    .map(({ number, unit }) => (parts.length > 1 ? `${number}\u202f${unit}` : number))
     .join('\n');
 }
 
 interface StandardsTableProps {
-  tableKey: TableKey;
-  /** The row nearest to this age is marked and scrolled to. */
-  markedAgeDays: number;
+  table: ReferenceTable;
+  sex: Sex;
+  /** The row nearest to this age or height is marked and scrolled to. */
+  markedX: number | undefined;
+  /** Shown as a dot in the marked row. */
+  latestScore: CoveredScore | undefined;
 }
 
-export function StandardsTable({ tableKey, markedAgeDays }: StandardsTableProps) {
+export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTableProps) {
   const styles = useStyles();
   const formatter = useFormatter().withOptions({ preciseWeights: false });
-  const { fontScale } = useDisplay();
-  const { standard, indicator, sex } = tableKey;
-  const rows = useMemo(
-    () => buildStandardsTable({ standard, indicator, sex }),
-    [standard, indicator, sex],
-  );
-  const markedIndex = findNearestRowIndex(rows, markedAgeDays);
-  const headings = REFERENCE_PERCENTILES[standard].map((percentile) => `P${percentile}`);
-  const unit = UNIT_SYMBOLS[formatter.options.units][indicator];
+  const { fontScale, hasLargeText } = useDisplay();
+  const rowWidth =
+    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - ROW_INSET;
+  const rows = listStandardsRows(table, sex);
+  const markedIndex = markedX === undefined ? -1 : findNearestRowIndex(rows, markedX);
+  const headings = table.percentiles.map((percentile) => `P${percentile}`);
+  const layout = chooseLayout(rowWidth / fontScale, headings.length);
+  const marker = latestScore && {
+    fraction: locatePercentile(latestScore.percentile, table.percentiles),
+    text: formatter.formatScore(latestScore),
+  };
 
-  function renderRow({ item: { label, values }, index }: { item: StandardsRow; index: number }) {
+  function renderRow({ item, index }: { item: StandardsRow; index: number }) {
     const isMarked = index === markedIndex;
-    const cells = values.map((value) => formatCell(formatter.formatValueParts(indicator, value)));
-    const spokenCells = cells.map((cell, cellIndex) => `${headings[cellIndex]} ${cell}`).join(', ');
+    const label = formatRowLabel(item, formatter);
+    const cells = computeReferenceValues(table, sex, item.x).map((value) =>
+      formatCell(formatter.formatValueParts(table.quantity, value)),
+    );
+    const values = cells.map((cell, cellIndex) => `${headings[cellIndex]} ${cell}`).join(', ');
     return (
       <TableRow
         variant={isMarked ? 'marked' : 'plain'}
+        layout={layout}
         label={label}
         cells={cells}
-        accessibleName={`${label}${isMarked ? ', nearest age' : ''}: ${spokenCells}`}
+        accessibleName={isMarked ? t`${label}, marked: ${values}` : `${label}: ${values}`}
+        marker={isMarked ? marker : undefined}
       />
     );
   }
 
-  const minWidth = headings.length * MIN_CELL_WIDTH * fontScale + SPACING.sm;
+  const minWidth =
+    headings.length * MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + ROW_INSET;
+  const rowsAboveMarkedRow = hasLargeText ? 0 : 1;
   return (
     <Card style={styles.fill}>
+      <AppText
+        role="heading"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.title}
+      >
+        {describeCells(table, formatter.options.units)}
+      </AppText>
       <ScrollView horizontal bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.fill, { minWidth }]}>
-          <TableRow variant="head" label={unit ? `Age · ${unit}` : 'Age'} cells={headings} />
+          <TableRow variant="head" layout={layout} label={getXHeading(table)} cells={headings} />
           <FlashList
             tabIndex={0}
             nestedScrollEnabled
@@ -115,7 +108,7 @@ export function StandardsTable({ tableKey, markedAgeDays }: StandardsTableProps)
             renderItem={renderRow}
             drawDistance={DRAW_DISTANCE}
             overrideProps={FIRST_BATCH}
-            initialScrollIndex={Math.max(0, markedIndex - ROWS_ABOVE_MARKED_ROW)}
+            initialScrollIndex={Math.max(0, markedIndex - rowsAboveMarkedRow)}
           />
         </View>
       </ScrollView>
@@ -125,26 +118,10 @@ export function StandardsTable({ tableKey, markedAgeDays }: StandardsTableProps)
 
 const useStyles = createThemedStyles((theme) => ({
   fill: { flex: 1 },
-  scrollContent: { flexGrow: 1 },
-  row: {
-    minHeight: 40,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    paddingVertical: 6,
-    paddingRight: SPACING.xs,
-    borderLeftWidth: 3,
-    borderLeftColor: 'transparent',
-    borderBottomWidth: 1,
-    borderBottomColor: theme.border,
+  title: {
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    backgroundColor: theme.tableHead,
   },
-  head: { backgroundColor: theme.tableHead },
-  marked: { backgroundColor: theme.tint, borderLeftColor: theme.primary },
-  plain: { backgroundColor: theme.card },
-  label: { width: '24%', paddingLeft: SPACING.sm },
-  denseLabel: { width: '19%' },
-  labelAbove: { width: '100%', paddingLeft: SPACING.xs },
-  // Yoga would keep cells with a zero basis on the line of a full-width label.
-  cell: { width: 1, flexGrow: 1 },
+  scrollContent: { flexGrow: 1 },
 }));

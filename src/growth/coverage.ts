@@ -1,0 +1,61 @@
+import type { ReferenceTable } from './referenceTables';
+import { isPretermBirth } from './score';
+import type { GrowthSeries, SeriesPoint } from './series';
+import { listTableSpans, selectNearestTable, selectTable } from './tableSelection';
+import { INDICATORS, STANDARDS, type Standard, type StandardChoice } from './types';
+
+/** The end of a table's ages that a point lies beyond. */
+export interface CoverageLimit {
+  table: ReferenceTable;
+  side: 'start' | 'end';
+}
+
+/** Returns undefined unless the age of `point` is what leaves it unscored under `choice`. */
+export function findCoverageLimit(
+  point: SeriesPoint,
+  choice: StandardChoice,
+): CoverageLimit | undefined {
+  const { indicator, age } = point;
+  if (isPretermBirth(point) || selectTable(choice, indicator, age.days)) return undefined;
+  const table = selectNearestTable(choice, indicator, age.days);
+  return { table, side: age.days < table.ageCoverage.start ? 'start' : 'end' };
+}
+
+/** Whether `choice` leaves `point` unscored and `otherChoice` would score it. */
+export function isScoredOnlyBy(
+  point: SeriesPoint,
+  choice: StandardChoice,
+  otherChoice: StandardChoice,
+): boolean {
+  const { indicator, age } = point;
+  if (isPretermBirth(point) || selectTable(choice, indicator, age.days)) return false;
+  return selectTable(otherChoice, indicator, age.days) !== undefined;
+}
+
+/** Whether turning on WHO 2007 would score any of `points` that `choice` leaves unscored. */
+export function needsWho2007(points: readonly SeriesPoint[], choice: StandardChoice): boolean {
+  const latest = points.at(-1);
+  if (choice !== 'WHO' || !latest || !findCoverageLimit(latest, choice)) return false;
+  return points.some((point) => isScoredOnlyBy(point, choice, 'WHO+2007'));
+}
+
+/** The youngest and the oldest of `points` that a standard could score. They bound all others. */
+export function listOuterPoints(points: readonly SeriesPoint[]): SeriesPoint[] {
+  const first = points.find((point) => !isPretermBirth(point));
+  const last = points.at(-1);
+  return first && last ? [first, last] : [];
+}
+
+/** Lists the standards that apply over the ages of `series`, without scoring its points. */
+export function listSeriesStandards({ points, context }: GrowthSeries): Standard[] {
+  const standards = INDICATORS.flatMap((indicator) => {
+    const [first, last] = listOuterPoints(points[indicator]);
+    if (!first || !last) return [];
+    const firstTable = selectTable(context.standardChoice, indicator, first.age.days);
+    const laterTables = listTableSpans(context.standardChoice, indicator)
+      .filter(({ start }) => start > first.age.days && start <= last.age.days)
+      .map(({ table }) => table);
+    return [firstTable, ...laterTables].map((table) => table?.standard);
+  });
+  return STANDARDS.filter((standard) => standards.includes(standard));
+}
