@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   '@formatjs',
   'd3-',
   'internmap',
+  'yoga-layout',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`];
 

@@ -1,19 +1,22 @@
 import { t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../components/AppText';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, MAX_BAR_FONT_SCALE } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { ToastView } from '../components/ToastView';
 import { Touchable } from '../components/Touchable';
 import { useCurrentBaby } from '../contexts/CurrentBabyContext';
-import { useDisplay } from '../contexts/DisplayContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useMeasurementEditor } from '../screens/MeasurementEditor/useMeasurementEditor';
-import { CONTENT_COLUMN, RADII, RAISED_SHADOW, SPACING } from '../styles/tokens';
+import { CONTENT_COLUMN, RADII, RAISED_SHADOW, SPACING, TEXT_SIZES } from '../styles/tokens';
 import type { DashboardTabParams } from './routes';
 
 const ADD_BUTTON_SIZE = 62;
+/** Below this window width the labels are smaller, and the center button overlaps their gap. */
+const COMPACT_WIDTH = 370;
+/** The width that the longest label needs for each point of its font size. */
+const LABEL_WIDTH_PER_POINT = 5.8;
 
 const TAB_ICONS: Record<keyof DashboardTabParams, { idle: IconName; selected: IconName }> = {
   Logs: { idle: 'list-outline', selected: 'list' },
@@ -36,7 +39,15 @@ interface TabProps {
 
 const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabProps) {
   const styles = useStyles();
-  const { isNarrow } = useDisplay();
+  const { width } = useWindowDimensions();
+  const isCompact = width < COMPACT_WIDTH;
+  const gapWidth = isCompact ? ADD_BUTTON_SIZE - SPACING.lg : ADD_BUTTON_SIZE;
+  const fontSize = isCompact ? 11 : TEXT_SIZES.caption.fontSize;
+  // A label grows with the system text until it fills its tab.
+  const maxFontScale = Math.max(
+    1,
+    (width - gapWidth) / Object.keys(TAB_ICONS).length / (fontSize * LABEL_WIDTH_PER_POINT),
+  );
   const icons = TAB_ICONS[name];
   const label = getTabLabel(name);
   const color = isSelected ? 'primary' : 'ink';
@@ -48,7 +59,7 @@ const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabPro
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={() => onSelect(name)}
-      style={[styles.tab, isAfterGap && (isNarrow ? styles.afterNarrowGap : styles.afterGap)]}
+      style={[styles.tab, isAfterGap && { marginLeft: gapWidth }]}
     >
       <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
         <Icon name={isSelected ? icons.selected : icons.idle} color={color} />
@@ -57,8 +68,8 @@ const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabPro
         size="caption"
         weight="semibold"
         color={color}
-        allowFontScaling={false}
-        style={isNarrow && styles.narrowLabel}
+        maxFontSizeMultiplier={Math.min(maxFontScale, MAX_BAR_FONT_SCALE)}
+        style={{ fontSize }}
       >
         {label}
       </AppText>
@@ -108,9 +119,6 @@ const useStyles = createThemedStyles((theme) => ({
   bar: { backgroundColor: theme.headerEnd },
   tabs: { ...CONTENT_COLUMN, flexDirection: 'row', paddingHorizontal: 2 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
-  afterGap: { marginLeft: ADD_BUTTON_SIZE + SPACING.sm },
-  afterNarrowGap: { marginLeft: ADD_BUTTON_SIZE - SPACING.md },
-  narrowLabel: { fontSize: 11 },
   iconPill: {
     width: 50,
     height: 30,

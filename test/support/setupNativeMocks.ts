@@ -16,9 +16,18 @@ jest.mock(
 );
 
 // FlashList measures native views, which Jest lacks. Its own jestSetup.js mocks a missing export.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
-}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const { Dimensions } = jest.requireActual('react-native');
+  const measureContent = (height) => ({
+    x: 0,
+    y: 0,
+    width: Dimensions.get('window').width - 32,
+    height,
+  });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => measureContent(844),
+    measureFirstChildLayout: () => measureContent(844),
+    measureItemLayout: () => measureContent(60),
+  };
+});

@@ -15,6 +15,14 @@ import type { NotificationTrigger, PlannedNotification } from '../../services/re
 
 const MAX_PENDING_NOTIFICATIONS = MAX_REMINDERS;
 
+/** How late Android may deliver an inexact alarm on an idle phone. */
+const MAX_DELIVERY_DELAY_MS = 6 * 3_600_000;
+
+/** An id changes whenever its notification's timing does. */
+const getDatedId = ({ id, time }: Reminder, date: CalendarDate) => `${id}:${date}:${time}`;
+const getRepeatingId = (reminder: Reminder) =>
+  `${getDatedId(reminder, reminder.startDate)}:${reminder.intervalDays}`;
+
 /** Returns the first date on which `reminder` is due after `now`. */
 export function getNextReminderDate(
   { startDate, intervalDays, time }: Reminder,
@@ -47,14 +55,14 @@ function planReminder(
   };
   const repeatingTrigger = getRepeatingTrigger(reminder, now);
   if (repeatingTrigger)
-    return [{ ...content, id: `${reminder.id}:repeating`, trigger: repeatingTrigger }];
+    return [{ ...content, id: getRepeatingId(reminder), trigger: repeatingTrigger }];
 
   const firstDate = getNextReminderDate(reminder, now);
   return Array.from({ length: dateCount }, (_, index) => {
     const date = addDays(firstDate, index * reminder.intervalDays);
     return {
       ...content,
-      id: `${reminder.id}:${date}`,
+      id: getDatedId(reminder, date),
       body:
         index === dateCount - 1 ? t`Open Inchling to keep these reminders coming.` : content.body,
       trigger: { type: 'date', date: toLocalInstant(date, reminder.time) },
@@ -75,5 +83,15 @@ export function planNotifications(records: Records, now: Date): PlannedNotificat
   return reminders.flatMap((reminder) => {
     const baby = findBaby(records, reminder.babyId);
     return baby ? planReminder(reminder, baby.name, dateCount, now) : [];
+  });
+}
+
+/** The ids of notifications that fell due so recently that the system may still deliver them. */
+export function listOverdueIds(records: Records, now: Date): string[] {
+  const earliestDueTime = new Date(now.getTime() - MAX_DELIVERY_DELAY_MS);
+  return records.reminders.flatMap((reminder) => {
+    const date = getNextReminderDate(reminder, earliestDueTime);
+    const isOverdue = reminder.enabled && toLocalInstant(date, reminder.time) <= now;
+    return isOverdue ? [getDatedId(reminder, date), getRepeatingId(reminder)] : [];
   });
 }

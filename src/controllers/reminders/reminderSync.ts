@@ -4,7 +4,7 @@ import type { LogError } from '../errorLog';
 import { ObservableValue } from '../observableValue';
 import { RecordStore } from '../storage/recordStore';
 import { TaskQueue } from '../taskQueue';
-import { planNotifications } from './reminderPlan';
+import { listOverdueIds, planNotifications } from './reminderPlan';
 
 export type SyncStatus = NotificationPermission | 'failed' | 'pending';
 
@@ -14,8 +14,8 @@ async function findRejection(promises: Promise<void>[]) {
 }
 
 /**
- * Makes the device's pending notifications match the stored reminders: on load, when a reminder or
- * baby changes, and on return to the app.
+ * Makes the device's pending notifications match the stored reminders: on load, when a reminder,
+ * a baby or the language changes, and on return to the app.
  */
 export class ReminderSync {
   readonly status = new ObservableValue<SyncStatus>('pending');
@@ -23,6 +23,7 @@ export class ReminderSync {
 
   /** Undefined until the store has stored records, so that Recovery cancels no notification. */
   private records: Records | undefined;
+  private plannedTitles = new Map<string, string>();
 
   constructor(
     private readonly scheduler: ReminderScheduler,
@@ -34,7 +35,12 @@ export class ReminderSync {
       if (store.getRevision() === undefined) return;
       const previous = this.records;
       this.records = store.getRecords();
-      if (this.records.reminders !== previous?.reminders || this.records.babies !== previous.babies)
+      const { reminders, babies, settings } = this.records;
+      if (
+        reminders !== previous?.reminders ||
+        babies !== previous.babies ||
+        settings.language !== previous.settings.language
+      )
         void this.syncNotifications();
     });
     isForeground.subscribe(() => {
@@ -56,17 +62,30 @@ export class ReminderSync {
     });
   }
 
-  /** Schedules listed notifications again too, because Android lists records and not live alarms. */
+  /**
+   * Schedules listed notifications again too, because Android lists records and not live alarms.
+   * An overdue one is left alone, since cancelling or replacing it would drop its late delivery.
+   */
   private async rebuildNotifications(records: Records): Promise<SyncStatus> {
     const { scheduler } = this;
     const permission = await scheduler.permissionStatus();
     const plan = planNotifications(records, new Date());
-    const plannedIds = new Set(plan.map(({ id }) => id));
-    const staleIds = (await scheduler.listScheduledIds()).filter((id) => !plannedIds.has(id));
+    const scheduledIds = await scheduler.listScheduledIds();
+    const overdueIds = listOverdueIds(records, new Date()).filter((id) =>
+      scheduledIds.includes(id),
+    );
+    const previousTitles = this.plannedTitles;
+    this.plannedTitles = new Map(plan.map(({ id, title }) => [id, title]));
+    const staleIds = scheduledIds.filter(
+      (id) => !this.plannedTitles.has(id) && !overdueIds.includes(id),
+    );
+    const notifications = plan.filter(
+      ({ id, title }) => !overdueIds.includes(id) || (previousTitles.get(id) ?? title) !== title,
+    );
     const cancelRejection = await findRejection(staleIds.map((id) => scheduler.cancel(id)));
     // Scheduling is tried without permission too, in case it is granted while the app is closed.
     const scheduleRejection = await findRejection(
-      plan.map((notification) => scheduler.schedule(notification)),
+      notifications.map((notification) => scheduler.schedule(notification)),
     );
     const rejection = cancelRejection ?? scheduleRejection;
     if (rejection && permission === 'granted') throw rejection.reason;

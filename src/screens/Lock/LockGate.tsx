@@ -1,9 +1,14 @@
-import { useState, type PropsWithChildren } from 'react';
+import { Fragment, useState, type PropsWithChildren } from 'react';
 import { Freeze } from 'react-freeze';
+import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Layer } from '../../components/Layer';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useObservable } from '../../hooks/useObservable';
 import { LockScreen } from './LockScreen';
+
+/** iOS presents the mail composer and share sheet above the app's root view, but below this overlay. */
+const WindowCover = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /**
  * Mounts `children` only after the first unlock. A later lock hides them but keeps them mounted,
@@ -21,7 +26,11 @@ export function LockGate({ children }: PropsWithChildren) {
       <Layer isCovered={!isUnlocked}>
         {wasUnlocked && <Freeze freeze={status === 'locked'}>{children}</Freeze>}
       </Layer>
-      {!isUnlocked && <LockScreen status={status} />}
+      {!isUnlocked && (
+        <WindowCover>
+          <LockScreen status={status} />
+        </WindowCover>
+      )}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { useBlockRepeatTap } from '../../contexts/BlockRepeatTapContext';
 import { useControllers } from '../../contexts/ControllersContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { LockState } from '../../controllers/lock/passcodeLock';
@@ -26,8 +27,13 @@ function LockBadge() {
 function UnlockForm() {
   const { lock } = useControllers();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
-  const submitPasscode = async (passcode: string) =>
-    (await lock.verifyPasscode(passcode)) ? undefined : describeWrongPasscode();
+  const blockRepeatTap = useBlockRepeatTap();
+
+  async function submitPasscode(passcode: string) {
+    if (!(await lock.verifyPasscode(passcode))) return describeWrongPasscode();
+    blockRepeatTap();
+    return undefined;
+  }
 
   if (isHelpOpen) {
     return (

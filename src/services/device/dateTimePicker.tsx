@@ -6,8 +6,9 @@ import type { DateTimePicker, InlinePickerProps, PickerRequest } from '../dateTi
 
 function openAndroidDialog(request: PickerRequest): Promise<Date | undefined> {
   // A native dialog is drawn above the lock screen, so it must not outlive the foreground.
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') void DateTimePickerAndroid.dismiss(request.mode);
+  // Android rejects a dismissal once it has saved the activity's state, so it is repeated on return.
+  const subscription = AppState.addEventListener('change', () => {
+    void Promise.allSettled([DateTimePickerAndroid.dismiss(request.mode)]);
   });
   return new Promise<Date | undefined>((resolve) => {
     DateTimePickerAndroid.open({
@@ -24,7 +25,7 @@ function IosInlinePicker({ onChange, ...pickerProps }: InlinePickerProps) {
     <NativeDateTimePicker
       {...pickerProps}
       display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
-      themeVariant="light"
+
       onValueChange={(_event, value) => onChange(value)}
     />
   );

@@ -1,12 +1,16 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { NotificationTrigger, ReminderScheduler } from '../reminderScheduler';
 
-const CHANNEL_ID = 'reminders';
+/** Expo Go rejects the creation of a channel, and uses a default one for a trigger without an id. */
+const getChannelId = () => (isRunningInExpoGo() ? undefined : 'reminders');
 
 /** Android needs a channel before it prompts for permission. On iOS this does nothing. */
 async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const channelId = getChannelId();
+  if (channelId === undefined) return;
+  await Notifications.setNotificationChannelAsync(channelId, {
     name: 'Measurement reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -47,7 +51,7 @@ export function createDeviceReminderScheduler(): ReminderScheduler {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, data: { babyId } },
-        trigger: { ...convertTrigger(trigger), channelId: CHANNEL_ID },
+        trigger: { ...convertTrigger(trigger), channelId: getChannelId() },
       });
     },
 
