@@ -10,6 +10,11 @@ export const READING_SCREENS: ScreenOpeners = {
     await openBaby(page, 'Theo');
     await getTab(page, 'Chart').click();
   },
+  'full-screen chart': async (page) => {
+    await openBaby(page, LONGEST_NAME);
+    await getTab(page, 'Chart').click();
+    await getButton(page, 'Full screen').click();
+  },
   standards: async (page) => {
     await openBaby(page, 'Theo');
     await getTab(page, 'Standards').click();

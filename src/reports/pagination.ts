@@ -6,17 +6,31 @@ import type { MeasurementText } from './measurementTable';
  * own pages. These sizes are in CSS pixels and fit A4 and Letter in WebKit and Chromium.
  */
 const PAGE_WIDTH = 660;
-const TABLE_HEIGHT = 760;
+const TABLE_HEIGHT = 780;
 export const LINE_HEIGHT = 14;
 const ROW_PADDING = 9;
 const CELL_PADDING = 12;
 /** `estimateTextWidth` is for a wider font, so this is below the size of the table's text. */
 const EQUIVALENT_FONT_SIZE = 8.8;
 
+function countWrappedLines(text: string, width: number): number {
+  const spaceWidth = estimateTextWidth(' ', EQUIVALENT_FONT_SIZE);
+  let lineCount = 0;
+  let remainingWidth = 0;
+  for (const word of text.split(' ')) {
+    const wordWidth = estimateTextWidth(word, EQUIVALENT_FONT_SIZE);
+    if (wordWidth > remainingWidth) {
+      lineCount += Math.ceil(wordWidth / width);
+      remainingWidth = width;
+    }
+    remainingWidth -= wordWidth + spaceWidth;
+  }
+  return lineCount;
+}
+
 function countLines(texts: readonly string[], cellWidth: number): number {
   return texts.reduce(
-    (count, text) =>
-      count + Math.ceil(estimateTextWidth(text, EQUIVALENT_FONT_SIZE) / (cellWidth - CELL_PADDING)),
+    (count, text) => count + countWrappedLines(text, cellWidth - CELL_PADDING),
     0,
   );
 }

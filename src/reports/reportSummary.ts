@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { DAYS_PER_YEAR, TERM_GESTATION_DAYS } from '../growth/age';
-import { assessGrowth } from '../growth/assessment';
+import { assessGrowth, type Assessment } from '../growth/assessment';
 import { addDays, countDaysBetween } from '../growth/calendarDate';
 import { getCurrentFirstWeeks, summarizeFirstWeeks, type FirstWeeks } from '../growth/firstWeeks';
-import { MEASURES, type Indicator } from '../growth/types';
+import { MEASURES } from '../growth/types';
 import { formatGestation, listAges } from '../text/ageText';
-import { describeAssessment } from '../text/assessmentText';
+import { describeAssessment, type AssessmentText } from '../text/assessmentText';
 import { describePercentFromBirth } from '../text/changeText';
 import { describeFirstWeeks } from '../text/firstWeeksText';
 import { getIndicatorLabel, getSexLabel } from '../text/labels';
@@ -102,22 +102,36 @@ function renderFirstWeeks(input: ReportInput): Html | undefined {
     : undefined;
 }
 
-function renderTrend(indicator: Indicator, { baby, series, formatter, today }: ReportInput): Html {
-  const assessment = assessGrowth(series.points[indicator], series.context.standardChoice);
-  const { headline, sentences, chip } = describeAssessment(assessment, baby.sex, formatter, today);
-  const cells = [
-    [html`<b>${getIndicatorLabel(indicator)}</b>`],
-    [html`<b class="${assessment.status}">${headline}</b>`, sentences.join(' ')],
-    [html`<span class="chip">${chip ?? '–'}</span>`],
-  ];
-  return html`<tr>
-    ${cells.map(renderCell)}
-  </tr>`;
+/** Measures with the same findings, such as a newborn's "No trend yet", share a row. */
+function renderTrendTable(input: ReportInput): Html {
+  const { baby, series, formatter, today } = input;
+  const trends = new Map<
+    string,
+    AssessmentText & { labels: string[]; status: Assessment['status'] }
+  >();
+  for (const indicator of listLoggedIndicators(input)) {
+    const assessment = assessGrowth(series.points[indicator], series.context.standardChoice);
+    const text = describeAssessment(assessment, baby.sex, formatter, today);
+    const key = JSON.stringify(text);
+    const labels = [...(trends.get(key)?.labels ?? []), getIndicatorLabel(indicator)];
+    trends.set(key, { ...text, labels, status: assessment.status });
+  }
+
+  const rows = [...trends.values()].map(({ labels, status, headline, sentences, chip = '–' }) => {
+    const cells = [
+      [html`<b>${labels.join(', ')}</b>`],
+      [html`<b class="${status}">${headline}</b><br />${sentences.join(' ')}`],
+      [html`<span class="chip">${chip}</span>`],
+    ];
+    return html`<tr>
+      ${cells.map(renderCell)}
+    </tr>`;
+  });
+  return renderTable([t`Measure`, t`Longer view`, t`Recent trend`], rows);
 }
 
 /** Page one: what a doctor asks first. */
 export function renderSummary(input: ReportInput): Html {
-  const trends = listLoggedIndicators(input).map((indicator) => renderTrend(indicator, input));
   return html`<header>
       <div>${t`Growth report, ${{ date: input.formatter.formatDate(input.today, 'long') }}`}</div>
       <h1>${input.baby.name}</h1>
@@ -126,6 +140,6 @@ export function renderSummary(input: ReportInput): Html {
     <h2>${t`Latest values`}</h2>
     ${renderLatestValuesTable(input)} ${renderFirstWeeks(input)}
     <h2>${t`Trend`}</h2>
-    ${renderTable([t`Measure`, t`Longer view`, t`Recent trend`], trends)}
+    ${renderTrendTable(input)}
     <p class="detail footnote">${createFootnote(input)}</p>`;
 }

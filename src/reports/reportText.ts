@@ -46,6 +46,9 @@ export function createFootnote({ series }: ReportInput): string {
   const outerPoints = Object.values(series.points).flatMap(listOuterPoints);
   return [
     ...(titles ? [t`Percentiles by the LMS method: ${titles}.`] : []),
+    ...(outerPoints.some(({ age }) => age.isCorrected)
+      ? [t`Age is corrected for the early birth until 2 years.`]
+      : []),
     ...listCoverageLimits(outerPoints, series.context.standardChoice).map((limit) => `${limit}.`),
     t`Entered by the family in Inchling. Not medical advice.`,
   ].join(' ');

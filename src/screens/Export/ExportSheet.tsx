@@ -16,6 +16,7 @@ import { getSourceIndicator } from '../../growth/types';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
+import { SendToPhoneRow } from '../Backup/SendToPhoneRow';
 import { useChartSelection, type ChartSelection } from '../Chart/ChartSelectionContext';
 import { ChartPreview } from './ChartPreview';
 import { useExportActions } from './useExportActions';
@@ -105,6 +106,7 @@ export function ExportSheet({ baby, initialSelection = {} }: ExportSheetProps) {
             onPress={() => runTask(actions[action], action)}
           />
         ))}
+        <SendToPhoneRow baby={baby} />
       </ListCard>
     </Sheet>
   );
