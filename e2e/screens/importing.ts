@@ -1,15 +1,12 @@
-import { readFileSync } from 'node:fs';
-import { chooseFile, getButton, getSheet, openBaby } from '../support/app';
+import { chooseFile, getButton, openBaby } from '../support/app';
 import type { ScreenOpeners } from './family';
+
+const CSV = 'Date,Weight,Height (cm),Note\n2026-11-02,14.6,wriggled,At the clinic\nsoon,15,,';
 
 export const IMPORT_SCREENS: ScreenOpeners = {
   import: async (page) => {
     await openBaby(page, 'Theo');
-    await chooseFile(
-      getButton(page, 'Import'),
-      'log.csv',
-      readFileSync('test/fixtures/imports/huckleberry.csv'),
-    );
-    await getSheet(page).waitFor();
+    await chooseFile(getButton(page, 'Import'), 'log.csv', CSV);
+    await page.getByRole('checkbox').waitFor();
   },
 };

@@ -13,12 +13,13 @@ function joinRows(first: ImportedRow, second: ImportedRow): ImportedRow {
     ...first,
     note: isNewNote ? [first.note, second.note].filter(Boolean).join('; ') : first.note,
     sourceTexts: { ...first.sourceTexts, ...second.sourceTexts },
+    problems: [...first.problems, ...second.problems],
   };
 }
 
 /**
  * Sorts `rows` by date. With `shouldMerge`, successive rows of one date are joined where they hold
- * different measures, so that two weighings on a day stay two entries.
+ * different measures, so that two weighings on a day stay two measurements.
  */
 export function arrangeRows(rows: readonly ImportedRow[], shouldMerge: boolean): ImportedRow[] {
   // In a file that lists the newest date first, the rows within a date are newest first too.

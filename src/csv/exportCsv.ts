@@ -25,7 +25,11 @@ function listScoreCells(point: SeriesPoint | undefined): (number | string)[] {
 }
 
 /** The stored SI values are always included; US units add their own columns before them. */
-export function createCsv({ rows, context: { baby } }: GrowthSeries, units: UnitSystem): string {
+export function createCsv(
+  { rows, context: { baby } }: GrowthSeries,
+  units: UnitSystem,
+  babyName = '',
+): string {
   const unitSystems: UnitSystem[] = units === 'US' ? ['US', 'SI'] : ['SI'];
   const valueColumns = unitSystems.flatMap((system) =>
     MEASURES.map((measure) => ({ system, measure })),
@@ -45,6 +49,7 @@ export function createCsv({ rows, context: { baby } }: GrowthSeries, units: Unit
     ]),
     'Note',
     'Inchling entry',
+    'Name',
   ];
   const data = rows.map((row, rowIndex) => {
     const age = (row.weight ?? row.height ?? row.head)?.age;
@@ -57,9 +62,10 @@ export function createCsv({ rows, context: { baby } }: GrowthSeries, units: Unit
       ...INDICATORS.flatMap((indicator) => listScoreCells(row[indicator])),
       escapeFormula(row.measurement.note ?? ''),
       rowIndex + 1,
+      escapeFormula(babyName),
     ];
   });
-  // Notes are always quoted, for spreadsheets that also split on semicolons or spaces.
-  const quotes = fields.map((field) => field === 'Note');
+  // Texts are always quoted, for spreadsheets that also split on semicolons or spaces.
+  const quotes = fields.map((field) => field === 'Note' || field === 'Name');
   return `${BYTE_ORDER_MARK}${Papa.unparse({ fields, data }, { quotes })}\r\n`;
 }

@@ -1,141 +1,161 @@
 import type { CalendarDate } from '../growth/calendarDate';
-import { MEASURE_KEYS, MEASURES } from '../growth/types';
-import { MAX_MEASUREMENTS, MAX_NOTE_LENGTH } from '../records/limits';
-import type { Baby, Measurement } from '../records/schemas';
-import type { Formatter } from '../text/formatter';
-import { getMeasurementDateError, getRangeError } from '../text/validationText';
+import { MEASURES } from '../growth/types';
+import { MAX_MEASUREMENTS } from '../records/limits';
+import { countMeasurements, getMeasurements, type Records } from '../records/records';
+import type { Baby } from '../records/schemas';
 import { arrangeRows } from './arrangeRows';
-import { getLayoutProblem } from './layoutProblem';
+import { findCaptionName } from './babyNames';
+import { applyHeadingNames, selectBabyRows, type Family } from './babyRows';
+import { mapInBatches, scaleProgress, type ReportProgress } from './batches';
+import type { Column } from './columns';
+import { createLogComparer, type PlannedItem } from './logComparison';
+import { CsvFileError, type PlanProblemCode, type SkippedRow } from './problems';
+import { findOpenQuestion, Questionnaire, type Answers, type Question } from './questions';
+import { createRowExtractor, type RawRow } from './rawRows';
+import { createRowReader } from './readRows';
 import {
-  readRows,
-  type ImportAnswers,
-  type ImportedRow,
-  type ImportQuestions,
-  type SkippedRow,
-} from './readRows';
-import type { Table } from './table';
-import type { ColumnRole } from './vocabulary';
+  askSources,
+  groupSources,
+  listDatingColumns,
+  listSources,
+  type SourceGroup,
+} from './sources';
+import { listDistinctCells, type Table } from './table';
 
-export const QUESTION_TOPICS = ['child', 'dateOrder', 'weightUnit', 'lengthUnit'] as const;
+/** A full log has this many values, each of which a file may give in two units. */
+const MAX_VALUE_COUNT = 2 * MEASURES.length * MAX_MEASUREMENTS;
 
-export interface ImportTarget {
-  baby: Pick<Baby, 'name' | 'birthDate'>;
-  measurements: readonly Measurement[];
-  /** The number of entries that the app can still store. */
-  capacity: number;
-  today: CalendarDate;
-  formatter: Formatter;
+export interface ImportInput {
+  fileName: string;
+  table: Table;
+  columns: readonly Column[];
+  answers: Answers;
 }
 
-export interface PlannedEntry extends ImportedRow {
-  isNoteShortened: boolean;
+export interface ImportTarget {
+  records: Records;
+  /** The baby whose log is open. */
+  baby: Baby;
+  today: CalendarDate;
 }
 
 export interface ImportPlan {
-  questions: ImportQuestions;
-  /** Why nothing can be imported with these column roles. */
-  problem?: string;
-  /** Empty while there is a problem or an unanswered question. */
-  entries: PlannedEntry[];
-  /** Rows that were rejected come before rows that hold no measurement for this child. */
+  /** The baby whose log takes the items. */
+  baby: Baby;
+  questions: Question[];
+  problem?: PlanProblemCode;
+  /** Empty while there is a problem or an open question. */
+  items: PlannedItem[];
+  /** Rows that were rejected come before rows that hold no measurement of this baby. */
   skippedRows: SkippedRow[];
+  /** A cell of each column, from the rows that hold this baby's values if any are known. */
+  examples: (string | undefined)[];
 }
 
-export function describeQuestion(topic: keyof ImportAnswers, [example]: string[]): string {
-  return {
-    child: 'This file holds several children. Which one is this?',
-    dateOrder: `Does the day or the month come first in “${example}”?`,
-    weightUnit: `Which unit is the weight “${example}” in?`,
-    lengthUnit: `Which unit is the length “${example}” in?`,
-  }[topic];
-}
-
-export function hasOpenQuestion(questions: ImportQuestions, answers: ImportAnswers): boolean {
-  return QUESTION_TOPICS.some((topic) => questions[topic] && !answers[topic]);
-}
-
-function getRowError(
-  row: ImportedRow,
-  { baby, today, formatter }: ImportTarget,
-): string | undefined {
-  for (const measure of MEASURES) {
-    const value = row[MEASURE_KEYS[measure]];
-    const rangeError = value === undefined ? undefined : getRangeError(measure, value, formatter);
-    if (rangeError) return `${row.sourceTexts[measure]}: ${rangeError}`;
-  }
-  return getMeasurementDateError(row.date, baby, today, formatter);
-}
-
-function shortenNote(row: ImportedRow): PlannedEntry {
-  if (!row.note || row.note.length <= MAX_NOTE_LENGTH) return { ...row, isNoteShortened: false };
-  // The cut must not leave the first half of a surrogate pair.
-  const start = row.note.slice(0, MAX_NOTE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '');
-  return { ...row, note: `${start}…`, isNoteShortened: true };
-}
-
-function getDuplicateKey({
-  date,
-  weightKg,
-  heightCm,
-  headCm,
-  note,
-}: ImportedRow | Measurement): string {
-  return [date, weightKg?.toFixed(6), heightCm?.toFixed(6), headCm?.toFixed(6), note].join('|');
-}
-
-/** Each stored measurement cancels one equal entry, so repeats beyond the stored count are new. */
-function separateDuplicates(entries: PlannedEntry[], measurements: readonly Measurement[]) {
-  const storedCounts = new Map<string, number>();
-  for (const key of measurements.map(getDuplicateKey))
-    storedCounts.set(key, (storedCounts.get(key) ?? 0) + 1);
-
-  const newEntries: PlannedEntry[] = [];
-  const duplicateRows: SkippedRow[] = [];
-  for (const entry of entries) {
-    const key = getDuplicateKey(entry);
-    const storedCount = storedCounts.get(key) ?? 0;
-    storedCounts.set(key, storedCount - 1);
-    if (storedCount > 0) duplicateRows.push({ line: entry.line, reason: 'Already in the log.' });
-    else newEntries.push(entry);
-  }
-  return { newEntries, duplicateRows };
-}
-
-/** Works out what importing `table` would add to `target`, without changing anything. */
-export function planImport(
+async function extractRows(
   table: Table,
-  roles: readonly ColumnRole[],
-  answers: ImportAnswers,
-  target: ImportTarget,
-): ImportPlan {
-  const emptyPlan: ImportPlan = { questions: {}, entries: [], skippedRows: [] };
-  const problem = getLayoutProblem(table.headers, roles);
-  if (problem) return { ...emptyPlan, problem };
-
-  const { questions, rows, skippedRows, unrelatedRows, isOverLimit } = readRows(
-    table,
-    roles,
-    answers,
+  columns: readonly Column[],
+  groups: SourceGroup[],
+  reportProgress: ReportProgress,
+) {
+  const extractRow = createRowExtractor(columns, groups);
+  const rawRows: RawRow[] = [];
+  const unrelatedRows: SkippedRow[] = [];
+  let valueCount = 0;
+  await mapInBatches(
+    table.rows,
+    (row) => {
+      const result = extractRow(row);
+      if ('problems' in result) {
+        unrelatedRows.push(result);
+        return;
+      }
+      rawRows.push(...result);
+      for (const { valueCells } of result) valueCount += valueCells.length;
+      if (valueCount > MAX_VALUE_COUNT) throw new CsvFileError('tooManyRows', row.line);
+    },
+    reportProgress,
   );
-  const limitProblem = `Inchling holds up to ${target.formatter.formatNumber(MAX_MEASUREMENTS)} entries, and this file would go past that.`;
-  if (isOverLimit) return { ...emptyPlan, problem: limitProblem };
-  if (hasOpenQuestion(questions, answers)) return { ...emptyPlan, questions };
+  return { rawRows, unrelatedRows };
+}
 
-  const validRows: ImportedRow[] = [];
-  for (const row of rows) {
-    const reason = getRowError(row, target);
-    if (reason) skippedRows.push({ line: row.line, reason });
-    else validRows.push(row);
-  }
-  const entries = arrangeRows(validRows, !roles.includes('entryNumber')).map(shortenNote);
-  const { newEntries, duplicateRows } = separateDuplicates(entries, target.measurements);
-  if (newEntries.length > target.capacity)
-    return { ...emptyPlan, questions, problem: limitProblem };
+function listExamples({ headers, rows }: Table, rawRows: RawRow[]) {
+  const lines = new Set(rawRows.map(({ line }) => line));
+  const exampleRows = rows.filter(({ line }) => lines.has(line));
+  return headers.map((_, index) => listDistinctCells(exampleRows, index, 1)[0]);
+}
 
-  skippedRows.sort((first, second) => first.line - second.line);
-  return {
-    questions,
-    entries: newEntries,
-    skippedRows: [...skippedRows, ...duplicateRows, ...unrelatedRows],
+/** Works out what an import would add, without changing anything. Throws `CsvFileError`. */
+export async function planImport(
+  { fileName, table, columns, answers }: ImportInput,
+  target: ImportTarget,
+  reportProgress: ReportProgress,
+): Promise<ImportPlan> {
+  const { records, today } = target;
+  const questionnaire = new Questionnaire(answers);
+  const emptyPlan: ImportPlan = {
+    baby: target.baby,
+    questions: questionnaire.questions,
+    items: [],
+    skippedRows: [],
+    examples: columns.map(({ sample }) => sample[0]),
   };
+  const allSources = listSources(table, columns);
+  if (listDatingColumns(columns).length === 0) return { ...emptyPlan, problem: 'noDateColumn' };
+  if (allSources.length === 0) return { ...emptyPlan, problem: 'noMeasureColumn' };
+
+  const sources = askSources(allSources, questionnaire);
+  const groups = groupSources(sources, columns, questionnaire);
+  const { rawRows, unrelatedRows } = await extractRows(
+    table,
+    columns,
+    groups,
+    scaleProgress(reportProgress, 0, 0.4),
+  );
+
+  const otherBabies = records.babies.filter(({ id }) => id !== target.baby.id);
+  const family: Family = [target.baby, ...otherBabies];
+  const { baby, ownRows, otherRows } = selectBabyRows(
+    applyHeadingNames(rawRows, [...table.titleRows, ...table.rows], family),
+    findCaptionName(
+      { titleRows: table.titleRows, headers: sources.map(({ name }) => name) },
+      fileName,
+      otherBabies,
+    ),
+    family,
+    questionnaire,
+  );
+  const readRow = createRowReader(ownRows, sources, baby, today, questionnaire);
+  const plan = {
+    ...emptyPlan,
+    baby,
+    examples: ownRows.length > 0 ? listExamples(table, ownRows) : emptyPlan.examples,
+  };
+  if (findOpenQuestion(plan.questions)) return plan;
+
+  const readings = await mapInBatches(ownRows, readRow, scaleProgress(reportProgress, 0.4, 0.8));
+  const shouldMerge = !columns.some(({ role }) => role === 'measurementNumber');
+  const comparisons = await mapInBatches(
+    arrangeRows(
+      readings.filter((reading) => 'date' in reading),
+      shouldMerge,
+    ),
+    createLogComparer(getMeasurements(records, baby.id)),
+    scaleProgress(reportProgress, 0.8, 1),
+  );
+  const items = comparisons.filter((comparison) => 'row' in comparison);
+  const newCount = items.filter((item) => !item.completedId && !item.conflictingValues).length;
+  if (countMeasurements(records) + newCount > MAX_MEASUREMENTS)
+    return { ...plan, problem: 'tooManyMeasurements' };
+
+  const skippedRows = [
+    ...readings.filter((reading) => !('date' in reading)),
+    ...comparisons.filter((comparison) => 'problems' in comparison),
+    ...otherRows.map(({ line, babyName }): SkippedRow => ({
+      line,
+      problems: [{ code: 'otherBaby', text: babyName }],
+    })),
+    ...unrelatedRows,
+  ];
+  return { ...plan, items, skippedRows };
 }

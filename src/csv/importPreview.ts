@@ -1,49 +1,51 @@
-import { checkPlausibility } from '../growth/plausibility';
-import { buildSeries, type GrowthSeries, type SeriesRow } from '../growth/series';
-import { MEASURES } from '../growth/types';
-import { MAX_NOTE_LENGTH } from '../records/limits';
-import type { Formatter } from '../text/formatter';
-import { describeWarning } from '../text/plausibilityText';
-import type { PlannedEntry } from './importPlan';
+import { checkPlausibility, type PlausibilityWarning } from '../growth/plausibility';
+import { buildSeries, type GrowthSeries, type SeriesPoint } from '../growth/series';
+import { MEASURES, UNIT_SYSTEMS, type Measure } from '../growth/types';
+import { mapInBatches, type ReportProgress } from './batches';
+import type { PlannedItem } from './logComparison';
 
-export interface PreviewedEntry {
-  planned: PlannedEntry;
-  row: SeriesRow;
-  warnings: string[];
+export interface PreviewedValue {
+  measure: Measure;
+  point: SeriesPoint;
+  warning: PlausibilityWarning | undefined;
 }
 
-function listWarnings(planned: PlannedEntry, row: SeriesRow, formatter: Formatter): string[] {
-  const warnings = MEASURES.flatMap((measure) => {
-    const point = row[measure];
-    const warning = point && (checkPlausibility(point, 'SI') ?? checkPlausibility(point, 'US'));
+export interface PreviewedItem extends PlannedItem {
+  values: PreviewedValue[];
+}
+
+function findWarning(point: SeriesPoint): PlausibilityWarning | undefined {
+  for (const units of UNIT_SYSTEMS) {
+    const warning = checkPlausibility(point, units);
+    // The file or the user has stated the unit. Under the other system, the remaining checks run.
+    if (warning?.kind === 'wrongUnit') continue;
     // Sparse records often grow by more than 20% between rows while following their curve.
-    if (!warning || (warning.kind === 'largeChange' && warning.isOnSameCurve)) return [];
-    return describeWarning(point, warning, formatter);
-  });
-  return planned.isNoteShortened
-    ? [...warnings, `The note is shortened to ${MAX_NOTE_LENGTH} characters.`]
-    : warnings;
+    return warning?.kind === 'largeChange' && warning.isOnSameCurve ? undefined : warning;
+  }
+  return undefined;
 }
 
-/** Scores `entries` as they would stand among the entries of `series`, and flags suspicious ones. */
+/** Scores `items` as they would stand in `series`, and flags implausible values. */
 export function previewImport(
-  entries: readonly PlannedEntry[],
+  items: readonly PlannedItem[],
   series: GrowthSeries,
-  formatter: Formatter,
-): PreviewedEntry[] {
-  const plannedById = new Map(
-    entries.map((measurement) => [String(measurement.line), measurement]),
-  );
-  const allEntries = [
-    ...series.rows.map(({ measurement }) => measurement),
-    ...[...plannedById].map(([id, measurement]) => ({
-      ...measurement,
-      id,
-    })),
-  ];
+  reportProgress: ReportProgress,
+): Promise<PreviewedItem[]> {
   const { baby, standardChoice } = series.context;
-  return buildSeries(baby, allEntries, standardChoice).rows.flatMap((row) => {
-    const planned = plannedById.get(row.measurement.id);
-    return planned ? { planned, row, warnings: listWarnings(planned, row, formatter) } : [];
-  });
+  const measurements = [
+    ...series.rows.map(({ measurement }) => measurement),
+    ...items.map(({ row, date, content }) => ({ id: row.id, date, ...content })),
+  ];
+  const rowsById = new Map(
+    buildSeries(baby, measurements, standardChoice).rows.map((row) => [row.measurement.id, row]),
+  );
+
+  function previewItem(item: PlannedItem): PreviewedItem {
+    const values = MEASURES.flatMap((measure) => {
+      const point = rowsById.get(item.row.id)?.[measure];
+      return point ? { measure, point, warning: findWarning(point) } : [];
+    });
+    return { ...item, values };
+  }
+  return mapInBatches(items, previewItem, reportProgress);
 }

@@ -1,161 +1,134 @@
 import type { CalendarDate } from '../growth/calendarDate';
-import { MEASURE_KEYS, MEASURES, type Measure, type MeasureValues } from '../growth/types';
-import { MAX_MEASUREMENTS } from '../records/limits';
+import {
+  MEASURE_KEYS,
+  MEASURES,
+  type GrowthBaby,
+  type Measure,
+  type MeasureValues,
+} from '../growth/types';
+import { isInRange, MEASURE_RANGES } from '../records/limits';
 import { normalizeNote } from '../records/note';
-import { findColumnIndexes, isMeasureRole } from './columns';
-import { createDateCellParser, inferDateOrder, isAmbiguous, type DateOrder } from './dateCell';
-import { unescapeFormula } from './formulaEscape';
-import type { Unit } from './quantity';
-import { createCellExtractor, readMeasure, type MeasureCell } from './rowValues';
-import type { Table, TableRow } from './table';
-import { normalizeWords, type ColumnRole } from './vocabulary';
-
-/** The user's answers to what a file leaves open. */
-export interface ImportAnswers {
-  child?: string;
-  dateOrder?: DateOrder;
-  weightUnit?: Unit;
-  lengthUnit?: Unit;
-}
-
-/** For each open topic, an example cell; for `child`, the names in the file. */
-export type ImportQuestions = Partial<Record<keyof ImportAnswers, string[]>>;
+import { askCellFormat } from './cellFormat';
+import { createDateReader } from './dateReader';
+import type { RowProblem, SkippedRow } from './problems';
+import { convertQuantityToSi } from './quantity';
+import type { Questionnaire } from './questions';
+import type { RawRow, ValueCell } from './rawRows';
+import type { ValueSource } from './sources';
+import { UNITS } from './units';
+import { areEquivalent, parseValueCell, type CellFormat } from './valueCell';
 
 export interface ImportedRow extends MeasureValues {
+  /** Unique within the file, and the same under any answers. */
+  id: string;
   line: number;
   date: CalendarDate;
+  dateText: string;
+  isOrderSwapped?: boolean;
   note?: string;
-  /** The quoted cells that each value was read from. */
+  /** The cell that each value was read from. */
   sourceTexts: Partial<Record<Measure, string>>;
+  /** Why other values of the row are left out. */
+  problems: RowProblem[];
 }
 
-export interface SkippedRow {
-  line: number;
-  reason: string;
+type CellFormats = Map<ValueSource, CellFormat>;
+
+function getSourceText({ text, minorText }: ValueCell): string {
+  return [text, minorText].filter(Boolean).join(' | ');
 }
 
-export interface RowsReading {
-  questions: ImportQuestions;
-  /** Incomplete while any question is unanswered. */
-  rows: ImportedRow[];
-  skippedRows: SkippedRow[];
-  /** Rows without a measurement for this child, such as feeds and sleeps. */
-  unrelatedRows: SkippedRow[];
-  /** True if reading stopped because the rows cannot fit within `MAX_MEASUREMENTS`. */
-  isOverLimit: boolean;
+/** Reads `measure` from its non-empty `cells`, which must agree. A metric one is preferred. */
+function readMeasure(
+  measure: Measure,
+  cells: ValueCell[],
+  formats: CellFormats,
+): { value: number; text: string } | RowProblem {
+  const allText = cells.map(getSourceText).join(' | ');
+  const readings = cells.flatMap((cell) => {
+    const quantity = parseValueCell(cell, formats.get(cell.source) ?? {});
+    return quantity ? { quantity, text: getSourceText(cell) } : [];
+  });
+  const preferred = readings.find(({ quantity }) => UNITS[quantity.unit].isMetric) ?? readings[0];
+  if (!preferred) return { code: 'invalidValue', measure, text: allText };
+  if (!readings.every(({ quantity }) => areEquivalent(quantity, preferred.quantity)))
+    return { code: 'conflictingColumns', measure, text: allText };
+
+  const { text } = preferred;
+  const value = convertQuantityToSi(preferred.quantity);
+  return isInRange(value, MEASURE_RANGES[measure])
+    ? { value, text }
+    : { code: 'valueOutOfRange', measure, text, value };
 }
 
-/** Returns the row's values, or the reason to skip it. Adds any open unit to `questions`. */
-function readValues(cells: MeasureCell[], answers: ImportAnswers, questions: ImportQuestions) {
-  const values: Pick<ImportedRow, keyof MeasureValues | 'sourceTexts'> = { sourceTexts: {} };
-  for (const measure of MEASURES) {
-    const measureCells = cells.filter((cell) => cell.measure === measure);
-    if (measureCells.length === 0) continue;
-    let reading = readMeasure(measure, measureCells, undefined);
-    if (reading.status === 'needsUnit') {
-      const topic = measure === 'weight' ? 'weightUnit' : 'lengthUnit';
-      questions[topic] ??= measureCells.map(({ text }) => text);
-      reading = readMeasure(measure, measureCells, answers[topic]);
-    }
-    if (reading.status === 'invalid') return { reason: reading.reason };
-    if (reading.status === 'read') {
-      values[MEASURE_KEYS[measure]] = reading.value;
-      values.sourceTexts[measure] = reading.sourceText;
-    }
-  }
-  return { values };
-}
-
-/** An unquoted "3,45" overflows the header, or leaves its decimals in the note column. */
-function hasSplitCell({ cells }: TableRow, roles: readonly ColumnRole[]): boolean {
-  const noteIndex = roles.indexOf('note');
-  const hasDecimalsAsNote =
-    isMeasureRole(roles[noteIndex - 1]) &&
-    /^\d+,\d+$/.test(`${cells[noteIndex - 1]},${cells[noteIndex]}`);
-  return hasDecimalsAsNote || cells.slice(roles.length).some(Boolean);
-}
-
-function createTextReader(roles: readonly ColumnRole[], role: ColumnRole) {
-  const indexes = findColumnIndexes(roles, role);
-  return ({ cells }: TableRow) =>
-    indexes
-      .map((index) => cells[index])
-      .filter(Boolean)
-      .join(' ');
-}
-
-/** Reads the dates, values and notes of `table`, and collects what only the user can settle. */
-export function readRows(
-  table: Table,
-  roles: readonly ColumnRole[],
-  answers: ImportAnswers,
-): RowsReading {
-  const extractMeasureCells = createCellExtractor(table, roles);
-  const readDateText = createTextReader(roles, 'date');
-  const readChild = createTextReader(roles, 'child');
-  const readNote = createTextReader(roles, 'note');
-  const parseDateCell = createDateCellParser();
-  const datedRows = table.rows.map((row) => ({ row, dates: parseDateCell(readDateText(row)) }));
-  const inferredOrder = inferDateOrder(datedRows.map(({ dates }) => dates));
-  const dateOrder = inferredOrder ?? answers.dateOrder ?? 'dayFirst';
-  const childNames = new Map<string, string>();
-  const result: RowsReading = {
-    questions: {},
-    rows: [],
-    skippedRows: [],
-    unrelatedRows: [],
-    isOverLimit: false,
+function readValues(valueCells: ValueCell[], formats: CellFormats) {
+  const values: Pick<ImportedRow, keyof MeasureValues | 'sourceTexts' | 'problems'> = {
+    sourceTexts: {},
+    problems: [],
   };
-
-  for (const { row, dates } of datedRows) {
-    if (result.rows.length > MAX_MEASUREMENTS * MEASURES.length)
-      return { ...result, isOverLimit: true };
-    const { line } = row;
-    const cells = extractMeasureCells(row);
-    if (cells.length === 0) {
-      result.unrelatedRows.push({ line, reason: 'No weight, height or head size.' });
-      continue;
+  for (const measure of MEASURES) {
+    const cells = valueCells.filter(({ source }) => source.measure === measure);
+    if (cells.length === 0) continue;
+    const reading = readMeasure(measure, cells, formats);
+    if ('code' in reading) {
+      values.problems.push(reading);
+    } else {
+      values[MEASURE_KEYS[measure]] = reading.value;
+      values.sourceTexts[measure] = reading.text;
     }
-    const child = readChild(row);
-    const childKey = normalizeWords(child);
-    if (child !== '' && !childNames.has(childKey)) childNames.set(childKey, child);
-    if (answers.child !== undefined && childKey !== normalizeWords(answers.child)) {
-      result.unrelatedRows.push({
-        line,
-        reason: child ? `Belongs to ${child}.` : 'Names no child.',
-      });
-      continue;
-    }
-
-    if (hasSplitCell(row, roles)) {
-      result.skippedRows.push({
-        line,
-        reason: 'A comma seems to have split a number or a note across two cells.',
-      });
-      continue;
-    }
-
-    if (!inferredOrder && isAmbiguous(dates)) result.questions.dateOrder ??= [readDateText(row)];
-    const date = dates[dateOrder] ?? dates.dayFirst ?? dates.monthFirst;
-    if (!date) {
-      const dateText = readDateText(row);
-      result.skippedRows.push({
-        line,
-        reason: dateText ? `“${dateText}” isn’t a date.` : 'No date.',
-      });
-      continue;
-    }
-    const { values, reason } = readValues(cells, answers, result.questions);
-    if (values)
-      result.rows.push({
-        line,
-        date,
-        ...values,
-        note: normalizeNote(unescapeFormula(readNote(row))),
-      });
-    else result.skippedRows.push({ line, reason });
   }
+  return values;
+}
 
-  if (childNames.size > 1) result.questions.child = [...childNames.values()];
-  return result;
+function hasMetricCell({ valueCells }: RawRow, measure: Measure): boolean {
+  return valueCells.some(
+    ({ source, unit }) => source.measure === measure && unit && UNITS[unit].isMetric,
+  );
+}
+
+/** Asks what the dates and values of `rows` leave open, and returns a function that reads a row. */
+export function createRowReader(
+  rows: RawRow[],
+  sources: ValueSource[],
+  baby: GrowthBaby,
+  today: CalendarDate,
+  questionnaire: Questionnaire,
+) {
+  const readDate = createDateReader(rows, baby.birthDate, questionnaire);
+  const listDatedCells = (source: ValueSource) =>
+    rows.flatMap((row) => {
+      const cell = row.valueCells.find((candidate) => candidate.source === source);
+      // With its own unit and a metric value to be read in its place, a cell leaves nothing open.
+      if (!cell || (cell.unit && hasMetricCell(row, source.measure))) return [];
+      return { ...cell, date: readDate(row).date };
+    });
+  const formats: CellFormats = new Map(
+    sources.map((source) => [source, askCellFormat(listDatedCells(source), baby, questionnaire)]),
+  );
+
+  return function readRow(row: RawRow): ImportedRow | SkippedRow {
+    const { line, dateText } = row;
+    const { date, isOrderSwapped } = readDate(row);
+    if (!date)
+      return {
+        line,
+        problems: [
+          { code: row.dateColumn.role === 'age' ? 'invalidAge' : 'invalidDate', text: dateText },
+        ],
+      };
+    if (date < baby.birthDate || date > today)
+      return { line, problems: [{ code: 'dateOutOfRange', text: dateText, date }] };
+
+    const values = readValues(row.valueCells, formats);
+    if (Object.keys(values.sourceTexts).length === 0) return { line, problems: values.problems };
+    return {
+      id: `${line}:${row.dateColumn.index}`,
+      line,
+      date,
+      dateText,
+      isOrderSwapped,
+      note: normalizeNote(row.note),
+      ...values,
+    };
+  };
 }

@@ -1,43 +1,26 @@
 import Papa from 'papaparse';
-import { AppError } from '../records/errors';
-import { MAX_CSV_COLUMNS } from '../records/limits';
+import type { ReportProgress } from './batches';
 import { isDateCell } from './dateCell';
-import { normalizeWords, ROLE_PATTERNS } from './vocabulary';
+import { CsvFileError } from './problems';
+import { splitRows, type TableRow } from './splitRows';
+import { findMeasure, isUnitLabel, normalizeWords, PATTERNS } from './vocabulary';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** The delimiter and the header are sought within this many lines and characters. */
+/** The delimiter and the header are sought within this many rows and characters. */
 const HEAD_ROW_COUNT = 50;
-const HEAD_LENGTH = 100_000;
-
-export interface TableRow {
-  /** The line of the file on which the row starts, from 1. */
-  line: number;
-  cells: string[];
-}
+const HEAD_LENGTH = 50_000;
 
 export interface Table {
+  /** The rows above the header. */
+  titleRows: TableRow[];
   /** Empty strings if the file has no header row. */
   headers: string[];
   rows: TableRow[];
 }
 
-/** Returns the non-empty rows, and the line of the first malformed quote, if any. */
-function parseRows(text: string, delimiter: string) {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const rows: TableRow[] = [];
-  let line = 1;
-  let errorLine: number | undefined;
-  data.forEach((rawCells, rowIndex) => {
-    if (rowIndex === errors[0]?.row) errorLine = line;
-    const cells = rawCells.map((cell) => cell.trim());
-    if (cells.some(Boolean)) rows.push({ line, cells });
-    line += 1;
-    for (const cell of rawCells) if (cell.includes('\n')) line += cell.split('\n').length - 1;
-  });
-  return { rows, errorLine };
-}
+const startsWithDigit = (cell: string) => /^\d/.test(cell);
 
-function isDataRow({ cells }: TableRow): boolean {
+function isDatedRow(cells: string[]): boolean {
   return cells.length > 1 && cells.some(isDateCell);
 }
 
@@ -51,49 +34,104 @@ function findHighestScoring<Item>(
   return highestScore > 0 ? items[scores.indexOf(highestScore)] : undefined;
 }
 
-/** Counts a row's labels, weighting those with a known meaning. Titles and data rows score 0. */
-function scoreHeaderRow(row: TableRow): number {
-  const labels = row.cells.filter((cell) => /^\D/.test(cell)).map(normalizeWords);
-  const knownLabels = labels.filter((label) =>
-    ROLE_PATTERNS.some(([role, pattern]) => role !== 'ignore' && pattern.test(label)),
+/** Counts a row's labels, and counts twice those that name a date, a measure or a unit. */
+function scoreHeaderRow(cells: string[]): number {
+  const labels = cells.filter((cell) => /^\D/.test(cell)).map(normalizeWords);
+  if (labels.length < 2 || isDatedRow(cells)) return 0;
+  const knownLabels = labels.filter(
+    (label) => PATTERNS.date.test(label) || findMeasure(label) || isUnitLabel(label),
   );
-  return labels.length < 2 || isDataRow(row) ? 0 : labels.length + knownLabels.length;
+  return labels.length + knownLabels.length;
 }
 
-/** A table below the first one can have other columns, units or another child. */
-function assertSingleTable(headers: string[], bodyRows: TableRow[]): void {
-  const columnIndex = headers.findIndex(Boolean);
-  const label = headers[columnIndex]?.toLowerCase();
-  const headerRow =
-    label &&
-    bodyRows.find((row) => row.cells[columnIndex]?.toLowerCase() === label && !isDataRow(row));
-  if (headerRow) throw new AppError('secondTable', { line: headerRow.line });
+/** Papa Parse's own guess is misled by title rows and decimal commas. */
+function detectDelimiter(text: string): string | undefined {
+  const head = text.trimStart().slice(0, HEAD_LENGTH);
+  const parseHead = (delimiter: string) =>
+    Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' })
+      .data.slice(0, HEAD_ROW_COUNT)
+      .map((cells) => cells.map((cell) => cell.trim()));
+  return (
+    findHighestScoring(DELIMITERS, (delimiter) => parseHead(delimiter).filter(isDatedRow).length) ??
+    findHighestScoring(DELIMITERS, (delimiter) =>
+      Math.max(...parseHead(delimiter).map(scoreHeaderRow)),
+    )
+  );
 }
 
-/** Splits CSV `text` into its header and data rows. Title rows and empty rows are dropped. */
-export function parseTable(text: string): Table {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
-  // Papa Parse's own guess is misled by title rows and decimal commas; the right delimiter is the
-  // one that isolates the dates.
-  const delimiter = findHighestScoring(DELIMITERS, (candidate) => {
-    const { rows } = parseRows(normalizedText.slice(0, HEAD_LENGTH), candidate);
-    return rows.slice(0, HEAD_ROW_COUNT).filter(isDataRow).length;
-  });
-  if (!delimiter) throw new AppError('notCsv');
+/** Whether `lowerRow` continues the header `upperRow`, with units below the measures. */
+function isUnitRow(upperRow: TableRow | undefined, lowerRow: TableRow | undefined): boolean {
+  if (!upperRow || !lowerRow || lowerRow.cells.some(startsWithDigit)) return false;
+  return lowerRow.cells.some(
+    (cell, index) =>
+      isUnitLabel(normalizeWords(cell)) && findMeasure(normalizeWords(upperRow.cells[index] ?? '')),
+  );
+}
 
-  const { rows, errorLine } = parseRows(normalizedText, delimiter);
-  if (errorLine) throw new AppError('unclosedQuote', { line: errorLine });
-
+/** Returns the range of rows that make up the header, which is empty if there is none. */
+function findHeaderRange(rows: TableRow[]): [start: number, end: number] {
   const headRows = rows.slice(0, HEAD_ROW_COUNT);
-  const headerRow = findHighestScoring(
-    headRows.slice(0, headRows.findLastIndex(isDataRow)),
-    scoreHeaderRow,
+  const lastDataIndex = headRows.findLastIndex(({ cells }) => cells.some(startsWithDigit));
+  if (lastDataIndex === -1) throw new CsvFileError('noTable', 1);
+  const headerRow = findHighestScoring(headRows.slice(0, lastDataIndex), ({ cells }) =>
+    scoreHeaderRow(cells),
   );
-  const headers =
-    headerRow?.cells ??
-    Array<string>(Math.max(...headRows.map(({ cells }) => cells.length))).fill('');
-  if (headers.length > MAX_CSV_COLUMNS) throw new AppError('tooManyColumns');
-  const bodyRows = rows.filter(({ line }) => line > (headerRow?.line ?? 0));
-  assertSingleTable(headers, bodyRows);
-  return { headers, rows: bodyRows };
+  if (!headerRow) return [0, 0];
+  const index = rows.indexOf(headerRow);
+  if (isUnitRow(headerRow, rows[index + 1])) return [index, index + 2];
+  return [isUnitRow(rows[index - 1], headerRow) ? index - 1 : index, index + 1];
+}
+
+/** A table below the first one can have other columns, other units or another baby. */
+function assertSingleTable({ headers, rows }: Table): void {
+  const labels = headers.map(normalizeWords);
+  const isHeaderCell = (cell: string, index: number) => {
+    const label = normalizeWords(cell);
+    const headerLabel = labels[index] ?? '';
+    return (
+      label !== '' &&
+      (label === headerLabel ||
+        (findMeasure(headerLabel) && (findMeasure(label) || isUnitLabel(label))))
+    );
+  };
+  const headerRow = rows.find(
+    ({ cells }) => !cells.some(startsWithDigit) && cells.some(isHeaderCell) && !isDatedRow(cells),
+  );
+  if (headerRow) throw new CsvFileError('secondTable', headerRow.line);
+}
+
+/** Splits CSV `text` into its titles, header and data rows. Throws `CsvFileError`. */
+export async function parseTable(text: string, reportProgress: ReportProgress): Promise<Table> {
+  const delimiter = detectDelimiter(text);
+  if (!delimiter) throw new CsvFileError('noTable', 1);
+  const rows = await splitRows(text, delimiter, reportProgress);
+
+  const [start, end] = findHeaderRange(rows);
+  const headerRows = rows.slice(start, end);
+  const widthRows = headerRows.length > 0 ? headerRows : rows.slice(0, HEAD_ROW_COUNT);
+  const columnCount = Math.max(...widthRows.map(({ cells }) => cells.length));
+  const headers = Array.from({ length: columnCount }, (_, index) =>
+    headerRows
+      .map(({ cells }) => cells[index])
+      .join(' ')
+      .trim(),
+  );
+  const table = { titleRows: rows.slice(0, start), headers, rows: rows.slice(end) };
+  assertSingleTable(table);
+  return table;
+}
+
+/** Lists the first `maxCount` distinct non-empty cells of the column at `columnIndex`. */
+export function listDistinctCells(
+  rows: readonly TableRow[],
+  columnIndex: number,
+  maxCount: number,
+): string[] {
+  const distinctCells = new Set<string>();
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex];
+    if (cell) distinctCells.add(cell);
+    if (distinctCells.size === maxCount) break;
+  }
+  return [...distinctCells];
 }

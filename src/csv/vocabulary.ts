@@ -1,68 +1,125 @@
-import type { Measure } from '../growth/types';
+// The words that headers and cells use, in English, Spanish, French and German. Every pattern
+// applies to the result of `normalizeWords`.
+import { MEASURES, type Measure } from '../growth/types';
+import { findUnit, type Unit } from './units';
 
-/**
- * What a column holds. A file has either a column for each measure, or a row for each measure with
- * `type` and `value` columns. `entryNumber` marks rows as complete entries that must not be merged.
- */
-export type ColumnRole =
-  Measure | 'date' | 'note' | 'child' | 'type' | 'value' | 'unit' | 'entryNumber' | 'ignore';
-
-/** Lowercases `text` and splits it into words: "headCirc_CM" becomes "head circ cm". */
+/** Reduces `text` to lowercase words without accents: "Größe_CM" becomes "grosse cm". */
 export function normalizeWords(text: string): string {
   return text
-    .normalize('NFKC')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
-    .replace('%', ' percent ')
-    .replace(/(weight|height|length|head|circumference)(?=[a-z]{2})/g, '$1 ')
-    .replace(/[^a-z0-9\u00c0-\uffff]+/g, ' ')
+    .replaceAll('ß', 'ss')
+    .replaceAll('%', ' percent ')
+    .replace(/(weight|height|length|head|circumference)(?=kg|lb|cm|in$|circ|size|unit)/g, '$1 ')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim();
 }
 
-/** Matches what is not a measurement: derived figures, targets, durations and profile details. */
-export const NON_MEASUREMENT_PATTERN =
-  /\b(percent\w*|centile|pctl?|ile|z|zscore|sds?|standard|bmi|age|gain\w*|change|diff\w*|delta|median|average|p\d\d?|birth\w*|dob|born|due|epoch|zone|caregiver|for (length|height)|target|goal|ideal|expected|diaper|sleep|nap|min|mins|minutes|hours)\b/;
-
-/** The first match wins. */
-export const MEASURE_PATTERNS: [Measure, RegExp][] = [
-  ['head', /\b(head(?! ache)|hc|ofc)\b|^circumference\b/],
-  ['weight', /\b(weights?|wt|mass)\b/],
-  ['height', /\b(heights?|lengths?|stature|ht|len)\b/],
-];
-
-/** The first match wins. */
-export const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
-  ['entryNumber', /^inchling entry$/],
-  ['ignore', NON_MEASUREMENT_PATTERN],
-  ['note', /\b(notes?|comments?|remarks?|memo)\b/],
-  ['unit', /\b(units?|uom)\b/],
-  ...MEASURE_PATTERNS,
-  ['weight', /^(kgs?|kilograms|g|grams|lbs?|pounds|oz|ounces)$/],
-  ['date', /\b(date|datetime|timestamp|time|day|when|start|measured)\b/],
-  ['value', /\b(value|amount|reading|result|quantity)\b/],
-  ['type', /\b(type|kind|category|measure|measurement|metric|indicator|activity|event)\b/],
-  ['child', /\b(child|baby|kid|twin|patient|person)\b|^((first|profile) )?name$|^who$/],
-];
-
-/** Matches a `type` cell whose row holds measurements. */
-export const GROWTH_ROW_PATTERN = /growth|measure/i;
-
-/** A layout whose headers do not say what its columns hold. */
-export interface KnownLayout {
-  /** Keyed by normalized header. A file has this layout if it has all of these headers. */
-  roles: Record<string, ColumnRole>;
+/** Matches any of the `|`-separated `alternatives` as whole words. */
+function createPattern(...alternatives: string[]): RegExp {
+  return new RegExp(`\\b(${alternatives.join('|')})\\b`);
 }
 
-/** In these layouts other activities share the measure columns, so only growth rows are read. */
-export const KNOWN_LAYOUTS: KnownLayout[] = [
-  // Huckleberry
-  {
-    roles: {
-      type: 'type',
-      start: 'date',
-      'start condition': 'weight',
-      'start location': 'height',
-      'end condition': 'head',
-    },
-  },
-];
+const MEASURE_PATTERNS: Record<Measure, RegExp> = {
+  weight: createPattern('weights?|weigh|wt|mass|peso|poids|(ko?e?rper)?gewicht'),
+  height: createPattern(
+    'heights?|lengths?|stature|ht|len|talla|altura|estatura|longitud|taille|longueur',
+    '(ko?e?rper)?(groe?sse|lae?nge)',
+  ),
+  head: createPattern(
+    'head(?! ache)|hc|ofc|^circumference|cabeza|cefalic[oa]|craneal|pc|tete|cranien|kopf(umfang)?|ku',
+  ),
+};
+
+export const PATTERNS = {
+  /** Figures that look like a measure of the baby, and are not. */
+  notMeasure: createPattern(
+    // Derived figures
+    'per[cz]ent[a-z]*|centiles?|pctl?|ile|z|zscore|score|sds?|p\\d\\d?|standard|bmi|imc|index|indice|ratio',
+    'gain[a-z]*|loss|lost|change|increase|diff?[a-z]*|delta|velocity|rate|per|since|for age',
+    'ganancia|aumento|prise|perte|[a-z]*(zu|ab)nahme',
+    // Targets and references
+    'median|average|avg|mean|max|target|goal|ideal|expected|predicted|previous|prev|objetivo|objectif|ziel[a-z]*',
+    // Other body parts and other people
+    'fat|bone|muscle|lean|arm|leg|waist|chest|foot length|tour de taille|mum|mom|mother|dad|father',
+    // Other activities
+    'diaper|nappy|sleep|nap|feed|feeding|nursing|bottle|pump|mins?|minutes|hours',
+  ),
+  /** Headers of details that belong to the baby or the file, and not to the row's date. */
+  metadata: createPattern(
+    'birth[a-z]*|dob|d o b|born|due|nacimiento|naissance|geburt[a-z]*|geboren',
+    'sex[eo]?|gender|geschlecht|id|epoch|zone|corrected|adjusted|gestation[a-z]*',
+  ),
+  date: createPattern('date|datetime|fecha|[a-z]*datum'),
+  /** Dates that are not the day of the measurement, if the file has any other. */
+  secondaryDate: createPattern(
+    '(creat|updat|modif|export|sync)[a-z]*|entered|added|end(date)?|next|last|utc',
+    'fin|proxim[ao]|prochaine?|ende|erstellt|nachste[rs]?',
+  ),
+  age: createPattern('age|old|of life|edad|alter|lebens(tag|woche|monat)'),
+  note: createPattern(
+    'notes?|comments?|remarks?|memo|notas?|comentarios?|observaciones|remarques?|commentaires?',
+    'notiz(en)?|(be|an)merkung(en)?|kommentare?',
+  ),
+  unit: createPattern('units?|uom|unidad(es)?|unites?|einheit'),
+  value: createPattern(
+    'value|amount|reading|result|quantity|measure(ment)?|valor|medida|valeur|mesure|(mess)?wert',
+  ),
+  type: createPattern('type|kind|category|activity|tipo|typ|art'),
+  baby: createPattern(
+    'child|baby|kid|twin|patient|person|nin[oa]|bebe|enfant|^kind$',
+    '^((first|last|full|profile) )?name$|^(nombre|nom|prenom|vorname)$',
+  ),
+  /** A header that may stand over the babies or over those who measured them. */
+  who: createPattern('^(who|quien|qui|wer)$'),
+  caregiver: createPattern(
+    'mum|mom|mummy|mommy|mother|dad|daddy|father|me|midwife|nurse|doctor|dr|gp|hv|visitor|pa?ediatr[a-z]*',
+    'clinic|hospital|home|mama|maman|papa|matrona|enfermera|sage femme|medecin|hebamme|[a-z]*arzt(in)?',
+  ),
+  summary: createPattern(
+    '^((grand |sub)?totals?|sum|average|mean|promedio|moyenne|summe|gesamt|durchschnitt)$',
+  ),
+  growthRow: createPattern('growth'),
+};
+
+/** Words that do not change what a measure's label means. */
+const FILLER_PATTERN = createPattern(
+  'baby|child|s|body|growth|birth|size|circ[a-z]*|lying|standing|recumbent|value|total|decimal|of|or|and',
+  'perimetro|perimetre|tour|umfang|de|del|du|la|en',
+);
+
+/** A layout whose headers do not say what its columns hold, and which other activities share. */
+export const HUCKLEBERRY_MEASURES = new Map<string, Measure>([
+  ['start condition', 'weight'],
+  ['start location', 'height'],
+  ['end condition', 'head'],
+]);
+
+/** Returns the measure that `label` names. A label that names two is a ratio. */
+export function findMeasure(label: string): Measure | undefined {
+  const measures = MEASURES.filter((measure) => MEASURE_PATTERNS[measure].test(label));
+  return measures.length === 1 && !PATTERNS.notMeasure.test(label) ? measures[0] : undefined;
+}
+
+/** Lists the units that `label` names: those of `measure`, or of any measure. */
+export function listNamedUnits(label: string, measure?: Measure): Unit[] {
+  // Before another word, as in "height in cm", "in" is a preposition.
+  return label
+    .replace(/\bin /g, '')
+    .split(' ')
+    .flatMap((word) => findUnit(word, measure) ?? []);
+}
+
+export function isUnitLabel(label: string): boolean {
+  return label.split(' ').every((word) => findUnit(word) !== undefined);
+}
+
+/** Returns what `label` says besides a measure and a unit: "ava" for "ava s weight kg". */
+export function getQualifier(label: string): string {
+  return label
+    .split(' ')
+    .filter((word) => !findMeasure(word) && !findUnit(word) && !FILLER_PATTERN.test(word))
+    .join(' ');
+}

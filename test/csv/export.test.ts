@@ -15,14 +15,15 @@ const selectContent = ({ date, weightKg, heightCm, headCm, note }) => ({
   headCm,
   note,
 });
-const exportFirstRow = (series) => Papa.parse(createCsv(series, 'SI'), { header: true }).data[0];
+const exportFirstRow = (series, babyName = 'Maya') =>
+  Papa.parse(createCsv(series, 'SI', babyName), { header: true }).data[0];
 
 describe.each(['SI', 'US'])('an export in %s units', (units) => {
-  test('imports as the same entries', () => {
-    fc.assert(
-      fc.property(seriesArbitrary, (series) => {
-        const { entries } = planCsv(createCsv(series, units));
-        expect(entries.map(selectContent)).toEqual(
+  test('imports as the same measurements', async () => {
+    await fc.assert(
+      fc.asyncProperty(seriesArbitrary, async (series) => {
+        const { items } = await planCsv(createCsv(series, units, 'Maya'));
+        expect(items.map(({ date, content }) => ({ date, ...content }))).toEqual(
           series.rows.map(({ measurement }) => selectContent(measurement)),
         );
       }),
@@ -30,11 +31,12 @@ describe.each(['SI', 'US'])('an export in %s units', (units) => {
     );
   });
 
-  test('adds nothing to the log that it came from', () => {
-    fc.assert(
-      fc.property(seriesArbitrary, (series) => {
+  test('adds nothing to the log that it came from', async () => {
+    await fc.assert(
+      fc.asyncProperty(seriesArbitrary, async (series) => {
         const measurements = series.rows.map(({ measurement }) => measurement);
-        expect(planCsv(createCsv(series, units), { measurements }).entries).toEqual([]);
+        const { items } = await planCsv(createCsv(series, units, 'Maya'), { measurements });
+        expect(items).toEqual([]);
       }),
       PROPERTY_OPTIONS,
     );
@@ -58,6 +60,17 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the note %s stays text in a spreads
   expect(exportFirstRow(createSeries([{ weightKg: 3, note }])).Note).toBe(`'${note}`);
 });
 
+test('a name stays text in a spreadsheet', () => {
+  expect(exportFirstRow(createSeries([{ weightKg: 3 }]), '=Leo').Name).toBe("'=Leo");
+});
+
+test('an export of another baby is not imported unasked', async () => {
+  expect(await planCsv(createCsv(createSeries([{ weightKg: 3 }]), 'SI', 'Leo'))).toMatchObject({
+    questions: [{ topic: { kind: 'targetBaby', name: 'Leo' } }],
+    items: [],
+  });
+});
+
 test('the file starts with a byte-order mark', () => {
-  expect(createCsv(createSeries([{ weightKg: 3 }]), 'SI')).toMatch(/^\ufeffDate,/);
+  expect(createCsv(createSeries([{ weightKg: 3 }]), 'SI', 'Maya')).toMatch(/^\ufeffDate,/);
 });

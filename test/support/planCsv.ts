@@ -1,17 +1,34 @@
-import { detectColumnRoles } from '../../src/csv/columns';
+import { ignoreProgress } from '../../src/csv/batches';
+import { detectColumns } from '../../src/csv/columns';
 import { planImport } from '../../src/csv/importPlan';
 import { parseTable } from '../../src/csv/table';
-import { createBaby } from './builders';
-import { SI_FORMATTER } from './formatters';
+import { createBaby, createRecords } from './builders';
 
-export function planCsv(text: string, { roles = undefined, answers = {}, ...target } = {}) {
-  const table = parseTable(text);
-  const defaults = {
-    baby: createBaby(),
-    measurements: [],
-    capacity: 20_000,
-    today: '2027-01-08',
-    formatter: SI_FORMATTER,
-  };
-  return planImport(table, roles ?? detectColumnRoles(table), answers, { ...defaults, ...target });
+export const MAYA = createBaby();
+export const LEO = createBaby({ name: 'Leo', sex: 'male' });
+
+/** Plans an import from the log of `baby`, who has the twin `LEO`. */
+export async function planCsv(
+  text: string,
+  { baby = MAYA, measurements = [], fileName = 'log.csv', answers = {} } = {},
+) {
+  const records = createRecords([
+    [baby, measurements],
+    [LEO, []],
+  ]);
+  const table = await parseTable(text, ignoreProgress);
+  const columns = detectColumns(table, records.babies);
+  return planImport(
+    { fileName, table, columns, answers },
+    { records, baby, today: '2027-01-08' },
+    ignoreProgress,
+  );
+}
+
+/** The planned rows in the format of the `.expected.csv` fixtures. */
+export async function readCsvLines(text: string, options = {}) {
+  const { items } = await planCsv(text, options);
+  return items.map(({ row: { date, heightCm, weightKg, headCm } }) =>
+    [date, heightCm?.toFixed(3), weightKg?.toFixed(4), headCm?.toFixed(3)].join(),
+  );
 }

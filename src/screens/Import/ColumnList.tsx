@@ -1,78 +1,57 @@
-import { useMemo, useState } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { Button } from '../../components/Button';
-import type { Option } from '../../components/options';
+import { createOptions } from '../../components/options';
 import { Section } from '../../components/Section';
 import { Select } from '../../components/Select';
-import type { Table } from '../../csv/table';
-import type { ColumnRole } from '../../csv/vocabulary';
-import { formatCount } from '../../text/labels';
+import { COLUMN_ROLES, type Column, type ColumnRole } from '../../csv/columns';
+import { getColumnName, getRoleLabels, shortenCell } from './importText';
 
-const MAX_LABEL_LENGTH = 60;
-
-const ROLE_OPTIONS: Option<ColumnRole>[] = [
-  { value: 'ignore', label: 'Ignore' },
-  { value: 'date', label: 'Date' },
-  { value: 'weight', label: 'Weight' },
-  { value: 'height', label: 'Height' },
-  { value: 'head', label: 'Head' },
-  { value: 'note', label: 'Note' },
-  { value: 'child', label: 'Child' },
-  { value: 'type', label: 'Type of row' },
-  { value: 'value', label: 'Value for that type' },
-  { value: 'unit', label: 'Unit' },
-  { value: 'entryNumber', label: 'Entry number' },
-];
-
-/** Labels each column that has any content with its header and its first value. */
-function listColumns({ headers, rows }: Table) {
-  return headers.flatMap((header, index) => {
-    const example = rows.find(({ cells }) => cells[index])?.cells[index];
-    return example
-      ? {
-          index,
-          label: `${header || `Column ${index + 1}`}: ${example}`.slice(0, MAX_LABEL_LENGTH),
-        }
-      : [];
-  });
+function getColumnLabel({ header, index }: Column, example: string | undefined): string {
+  const column = getColumnName(header, index);
+  return example ? t`${column}: ${{ example: shortenCell(example) }}` : column;
 }
 
 interface ColumnListProps {
-  table: Table;
-  roles: readonly ColumnRole[];
+  columns: readonly Column[];
+  /** By column index. */
+  examples: readonly (string | undefined)[];
   /** Lists the ignored columns from the start. */
   isInitiallyExpanded: boolean;
   onAssign(columnIndex: number, role: ColumnRole): void;
 }
 
-export function ColumnList({ table, roles, isInitiallyExpanded, onAssign }: ColumnListProps) {
-  const columns = useMemo(() => listColumns(table), [table]);
-  const [shownColumns, setShownColumns] = useState(() =>
-    columns.filter(({ index }) => isInitiallyExpanded || roles[index] !== 'ignore'),
+export function ColumnList({ columns, examples, isInitiallyExpanded, onAssign }: ColumnListProps) {
+  // A column that the user sets to Ignore stays in the list.
+  const [hiddenColumns, setHiddenColumns] = useState(() =>
+    isInitiallyExpanded
+      ? []
+      : columns.filter(({ role, sample }) => role === 'ignore' && sample.length > 0),
   );
-  const hiddenHeaders = columns
-    .filter((column) => !shownColumns.includes(column))
-    .map(({ index }) => table.headers[index]);
-  const hiddenCount = hiddenHeaders.length;
+  const shownColumns = columns.filter(
+    (column) =>
+      (column.role !== 'ignore' || column.sample.length > 0) && !hiddenColumns.includes(column),
+  );
+  const count = hiddenColumns.length;
+  const names = hiddenColumns.map(({ header, index }) => getColumnName(header, index)).join(', ');
+  const roleOptions = createOptions(COLUMN_ROLES, getRoleLabels());
   return (
-    <Section
-      label="Columns"
-      hint={hiddenCount > 0 ? `Ignored: ${hiddenHeaders.filter(Boolean).join(', ')}` : undefined}
-    >
-      {shownColumns.map(({ index, label }) => (
+    <Section label={t`Columns`} hint={count > 0 ? t`Ignored: ${names}` : undefined}>
+      {shownColumns.map((column) => (
         <Select
-          key={index}
-          label={label}
-          options={ROLE_OPTIONS}
-          value={roles[index] ?? 'ignore'}
-          onSelect={(role) => onAssign(index, role)}
+          key={column.index}
+          label={getColumnLabel(column, examples[column.index])}
+          options={roleOptions}
+          value={column.role}
+          onSelect={(role) => onAssign(column.index, role)}
         />
       ))}
-      {hiddenCount > 0 && (
+      {count > 0 && (
         <Button
-          label={`Show ${formatCount(hiddenCount, 'ignored column')}`}
+          label={plural(count, { one: 'Show # ignored column', other: 'Show # ignored columns' })}
           variant="plain"
           isCompact
-          onPress={() => setShownColumns(columns)}
+          onPress={() => setHiddenColumns([])}
         />
       )}
     </Section>

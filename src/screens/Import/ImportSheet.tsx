@@ -1,120 +1,114 @@
-import { useMemo, useState } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useOverlay } from '../../contexts/OverlayContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { useShowToast } from '../../contexts/ToastContext';
-import { useToday } from '../../contexts/TodayContext';
-import { detectColumnRoles, reassignColumn } from '../../csv/columns';
-import { hasOpenQuestion, planImport, type ImportPlan } from '../../csv/importPlan';
-import type { ImportAnswers } from '../../csv/readRows';
-import type { Table } from '../../csv/table';
-import type { ColumnRole } from '../../csv/vocabulary';
-import { useAsyncTask } from '../../hooks/useAsyncTask';
-import { useRecordStore } from '../../hooks/useRecords';
-import { selectSeries } from '../../hooks/useSeries';
-import { useTryCommit } from '../../hooks/useTryCommit';
-import { MAX_MEASUREMENTS } from '../../records/limits';
-import { addMeasurements, deleteMeasurements } from '../../records/measurementChanges';
-import { countMeasurements, getMeasurements } from '../../records/records';
+import { reassignColumn } from '../../csv/columns';
+import type { PreviewedItem } from '../../csv/importPreview';
+import { findOpenQuestion, type Question } from '../../csv/questions';
 import type { Baby } from '../../records/schemas';
-import { formatCount, formatMeasurementCount } from '../../text/labels';
 import { ColumnList } from './ColumnList';
+import { describePlanProblem, shortenCell } from './importText';
 import { PlanPreview } from './PlanPreview';
 import { QuestionList } from './QuestionList';
+import { ReadingProgress } from './ReadingProgress';
+import { useImportPreview } from './useImportPreview';
+import { useSaveImport } from './useSaveImport';
 
-function getButtonLabel(
-  { entries, skippedRows, questions }: ImportPlan,
-  answers: ImportAnswers,
-): string {
-  if (hasOpenQuestion(questions, answers)) return 'Answer to continue';
-  if (entries.length === 0) return 'Nothing to import';
-  const label = `Import ${formatMeasurementCount(entries.length)}`;
-  return skippedRows.length > 0
-    ? `${label}, skip ${formatCount(skippedRows.length, 'row')}`
-    : label;
+function getButtonLabel(questions: readonly Question[], count: number): string {
+  if (findOpenQuestion(questions)) return t`Answer to continue`;
+  if (count === 0) return t`Nothing to import`;
+  return plural(count, { one: `Import ${count} entry`, other: `Import ${count} entries` });
 }
 
 interface ImportSheetProps {
   baby: Baby;
   fileName: string;
-  table: Table;
+  text: string;
+  onPickFile(): void;
 }
 
-export function ImportSheet({ baby, fileName, table }: ImportSheetProps) {
-  const store = useRecordStore();
-  const { haptics } = useServices();
-  const { closeOverlay } = useOverlay();
+export function ImportSheet({ baby, fileName, text, onPickFile }: ImportSheetProps) {
   const formatter = useFormatter();
-  const today = useToday();
-  const showToast = useShowToast();
-  const tryCommit = useTryCommit();
-  const { runTask, runningTaskName, errorMessage } = useAsyncTask('save');
-  const [roles, setRoles] = useState(() => detectColumnRoles(table));
-  const [answers, setAnswers] = useState<ImportAnswers>({});
-  // A snapshot, so that the import's own commit does not plan the whole file again.
-  const [records] = useState(store.getRecords);
-  const [series] = useState(() => selectSeries(records, baby));
+  const { closeOverlay } = useOverlay();
+  const { input, setInput, preview, progress, errorMessage } = useImportPreview(
+    baby,
+    fileName,
+    text,
+  );
+  const { saveImport, isSaving, saveErrorMessage } = useSaveImport(baby.id);
+  const [selectionByRowId, setSelectionByRowId] = useState<Record<string, boolean>>({});
+  const title = t`Import preview`;
+  const file = shortenCell(fileName);
 
-  const plan = useMemo(() => {
-    const capacity = MAX_MEASUREMENTS - countMeasurements(records);
-    return planImport(table, roles, answers, {
-      baby,
-      measurements: getMeasurements(records, baby.id),
-      capacity,
-      today,
-      formatter,
-    });
-  }, [table, roles, answers, baby, records, today, formatter]);
-
-  function assignColumn(columnIndex: number, role: ColumnRole) {
-    if (role === 'child' || roles[columnIndex] === 'child')
-      setAnswers({ ...answers, child: undefined });
-    setRoles(reassignColumn(roles, columnIndex, role));
-  }
-
-  async function importMeasurements() {
-    const inputs = plan.entries.map((planned) => ({ ...planned, babyId: baby.id }));
-    const savedRecords = await store.commitChange((current, context) =>
-      addMeasurements(current, inputs, context),
-    );
-    const measurements = getMeasurements(savedRecords, baby.id).slice(-inputs.length);
-    haptics.playFeedback('success');
+  function pickAnotherFile() {
     closeOverlay();
-
-    const importedIds = measurements.map(({ id }) => id);
-    const undoImport = () =>
-      tryCommit((current, context) => deleteMeasurements(current, importedIds, context));
-    showToast({
-      message: `Imported ${formatMeasurementCount(importedIds.length)}`,
-      action: { label: 'Undo', onPress: undoImport },
-    });
+    onPickFile();
   }
 
+  if (errorMessage) {
+    return (
+      <Sheet
+        title={title}
+        subtitle={file}
+        footer={<Button label={t`Choose another file`} onPress={pickAnotherFile} />}
+      >
+        <Banner tone="error" message={errorMessage} />
+      </Sheet>
+    );
+  }
+  if (!input || !preview)
+    return (
+      <Sheet title={title} subtitle={file} footer={<ReadingProgress fraction={progress ?? 0} />} />
+    );
+
+  const isSelected = (item: PreviewedItem) =>
+    selectionByRowId[item.row.id] ?? !item.conflictingValues;
+  const selectedItems = preview.items.filter(isSelected);
   const footer = (
     <>
-      <Banner tone="notice" message={plan.problem} />
-      <Banner tone="error" message={errorMessage} />
-      <Button
-        label={getButtonLabel(plan, answers)}
-        disabled={plan.entries.length === 0}
-        isBusy={runningTaskName === 'import'}
-        onPress={() => runTask(importMeasurements, 'import')}
+      <Banner
+        tone="notice"
+        message={preview.problem && describePlanProblem(preview.problem, formatter)}
       />
+      <Banner tone="error" message={saveErrorMessage} />
+      {progress === undefined ? (
+        <Button
+          label={getButtonLabel(preview.questions, selectedItems.length)}
+          disabled={selectedItems.length === 0 || preview.input !== input}
+          isBusy={isSaving}
+          onPress={() => saveImport(preview.baby.id, selectedItems)}
+        />
+      ) : (
+        <ReadingProgress fraction={progress} />
+      )}
     </>
   );
 
   return (
-    <Sheet title="Import preview" subtitle={`${fileName} · for ${baby.name}`} footer={footer}>
-      <QuestionList questions={plan.questions} answers={answers} onChange={setAnswers} />
-      <PlanPreview plan={plan} series={series} />
+    <Sheet title={title} subtitle={t`${file} · for ${{ name: preview.baby.name }}`} footer={footer}>
+      <QuestionList
+        questions={preview.questions}
+        onAnswer={(questionId, answer) =>
+          setInput({ ...input, answers: { ...input.answers, [questionId]: answer } })
+        }
+      />
+      <PlanPreview
+        preview={preview}
+        isSelected={isSelected}
+        onToggle={(item) =>
+          setSelectionByRowId({ ...selectionByRowId, [item.row.id]: !isSelected(item) })
+        }
+      />
       <ColumnList
-        table={table}
-        roles={roles}
-        isInitiallyExpanded={plan.problem !== undefined}
-        onAssign={assignColumn}
+        columns={input.columns}
+        examples={preview.examples}
+        isInitiallyExpanded={preview.problem !== undefined}
+        onAssign={(columnIndex, role) =>
+          setInput({ ...input, columns: reassignColumn(input.columns, columnIndex, role) })
+        }
       />
     </Sheet>
   );

@@ -1,94 +1,76 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PagedList } from '../../components/PagedList';
-import { PercentileBadge } from '../../components/PercentileBadge';
 import { Section } from '../../components/Section';
 import { useFormatter } from '../../contexts/FormatterContext';
-import type { ImportPlan } from '../../csv/importPlan';
-import { previewImport, type PreviewedEntry } from '../../csv/importPreview';
-import type { SkippedRow } from '../../csv/readRows';
-import type { GrowthSeries } from '../../growth/series';
-import { MEASURES } from '../../growth/types';
+import type { PreviewedItem } from '../../csv/importPreview';
+import type { SkippedRow } from '../../csv/problems';
 import { SPACING } from '../../styles/tokens';
-import { getIndicatorLabel } from '../../text/labels';
+import { describeRowProblem } from './importText';
+import { hasWarning, ItemRow } from './ItemRow';
+import type { ImportPreview } from './useImportPreview';
 
-function PreviewRow({ planned, row, warnings }: PreviewedEntry) {
-  const formatter = useFormatter().withOptions({ preciseWeights: true });
-  return (
-    <View style={styles.row}>
-      <View style={styles.line}>
-        <AppText weight="semibold" style={styles.fill}>
-          {formatter.formatDate(planned.date)}
-        </AppText>
-        <AppText size="caption" color="softInk">
-          Line {planned.line}
-        </AppText>
-      </View>
-      {MEASURES.map(
-        (measure) =>
-          row[measure] && (
-            <View key={measure} style={styles.line}>
-              <AppText size="caption" color="softInk" style={styles.fill}>
-                {getIndicatorLabel(measure)}{' '}
-                <AppText weight="bold">
-                  {formatter.formatValue(measure, row[measure].value)}
-                </AppText>{' '}
-                from {planned.sourceTexts[measure]}
-              </AppText>
-              <PercentileBadge point={row[measure]} isStacked />
-            </View>
-          ),
-      )}
-      {planned.note !== undefined && (
-        <AppText size="caption" color="softInk">
-          Note: {planned.note}
-        </AppText>
-      )}
-      {warnings.length > 0 && (
-        <AppText size="caption" weight="semibold" color="notice">
-          {warnings.join(' ')}
-        </AppText>
-      )}
-    </View>
-  );
+interface PlanPreviewProps {
+  preview: ImportPreview;
+  isSelected(item: PreviewedItem): boolean;
+  onToggle(item: PreviewedItem): void;
 }
 
-function renderMeasurement(measurement: PreviewedEntry) {
-  return <PreviewRow key={measurement.planned.line} {...measurement} />;
-}
-
-function renderSkippedRow({ line, reason }: SkippedRow) {
-  return (
-    <AppText key={line} size="caption" style={styles.row}>
-      Line {line}: {reason}
-    </AppText>
-  );
-}
-
-export function PlanPreview({ plan, series }: { plan: ImportPlan; series: GrowthSeries }) {
+export function PlanPreview({ preview, isSelected, onToggle }: PlanPreviewProps) {
   const formatter = useFormatter();
-  const entries = useMemo(
-    () => previewImport(plan.entries, series, formatter),
-    [plan, series, formatter],
-  );
-  const groups = {
-    'To import, worth a look': entries.filter(({ warnings }) => warnings.length > 0),
-    'To import': entries.filter(({ warnings }) => warnings.length === 0),
-  };
+  const { baby, items, skippedRows } = preview;
+  const formatLength = ({ length }: unknown[]) => formatter.formatNumber(length);
+  const conflictingItems = items.filter((item) => item.conflictingValues);
+  const flaggedItems = items.filter((item) => !item.conflictingValues && hasWarning(item));
+  const plainItems = items.filter((item) => !item.conflictingValues && !hasWarning(item));
+
+  function renderItems(groupItems: PreviewedItem[], label: string, hint?: string) {
+    if (groupItems.length === 0) return null;
+    return (
+      <Section label={label} hint={hint}>
+        <PagedList
+          items={groupItems}
+          renderItem={(item) => (
+            <ItemRow
+              key={item.row.id}
+              item={item}
+              baby={baby}
+              isSelected={isSelected(item)}
+              onToggle={() => onToggle(item)}
+            />
+          )}
+        />
+      </Section>
+    );
+  }
+
+  function renderSkippedRow({ line, problems }: SkippedRow) {
+    const reason = problems
+      .map((problem) => describeRowProblem(problem, baby, formatter))
+      .join(' ');
+    return (
+      <AppText key={line} size="caption" style={styles.skippedRow}>
+        {t`Line ${line}: ${reason}`}
+      </AppText>
+    );
+  }
+
   return (
     <>
-      {Object.entries(groups).map(
-        ([label, items]) =>
-          items.length > 0 && (
-            <Section key={label} label={`${label} (${formatter.formatNumber(items.length)})`}>
-              <PagedList items={items} renderItem={renderMeasurement} />
-            </Section>
-          ),
+      {renderItems(
+        conflictingItems,
+        t`Different from the log (${{ count: formatLength(conflictingItems) }})`,
+        t`These are left out. Tick one to add it as a second entry for its day.`,
       )}
-      {plan.skippedRows.length > 0 && (
-        <Section label={`Skipped (${formatter.formatNumber(plan.skippedRows.length)})`}>
-          <PagedList items={plan.skippedRows} renderItem={renderSkippedRow} />
+      {renderItems(
+        flaggedItems,
+        t`To import, worth a look (${{ count: formatLength(flaggedItems) }})`,
+      )}
+      {renderItems(plainItems, t`To import (${{ count: formatLength(plainItems) }})`)}
+      {skippedRows.length > 0 && (
+        <Section label={t`Skipped (${{ count: formatLength(skippedRows) }})`}>
+          <PagedList items={skippedRows} renderItem={renderSkippedRow} />
         </Section>
       )}
     </>
@@ -96,7 +78,5 @@ export function PlanPreview({ plan, series }: { plan: ImportPlan; series: Growth
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs, padding: SPACING.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  fill: { flex: 1 },
+  skippedRow: { padding: SPACING.md },
 });

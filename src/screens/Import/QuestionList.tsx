@@ -1,50 +1,50 @@
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { createOptions, type Option } from '../../components/options';
+import { ListCard } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { Segments } from '../../components/Segments';
-import { describeQuestion, QUESTION_TOPICS } from '../../csv/importPlan';
-import { WEIGHT_UNITS } from '../../csv/quantity';
-import type { ImportAnswers, ImportQuestions } from '../../csv/readRows';
-import { MAX_BABIES } from '../../records/limits';
-
-function listOptions(topic: keyof ImportAnswers, examples: string[]): Option<string>[] {
-  switch (topic) {
-    case 'child':
-      // A column that was wrongly taken for names can hold thousands of distinct values.
-      return createOptions(examples.slice(0, MAX_BABIES));
-    case 'dateOrder':
-      return createOptions(['dayFirst', 'monthFirst'], {
-        dayFirst: 'Day first',
-        monthFirst: 'Month first',
-      });
-    case 'weightUnit':
-      return createOptions(WEIGHT_UNITS);
-    case 'lengthUnit':
-      return createOptions(['cm', 'mm', 'in']);
-  }
-}
+import type { Question } from '../../csv/questions';
+import { SPACING } from '../../styles/tokens';
+import { describeQuestion, getOptionLabel } from './questionText';
 
 interface QuestionListProps {
-  questions: ImportQuestions;
-  answers: ImportAnswers;
-  onChange(answers: ImportAnswers): void;
+  questions: readonly Question[];
+  onAnswer(questionId: string, answer: string): void;
 }
 
-export function QuestionList({ questions, answers, onChange }: QuestionListProps) {
-  return QUESTION_TOPICS.map((topic) => {
-    const examples = questions[topic];
-    if (!examples) return null;
-    const question = describeQuestion(topic, examples);
-    return (
-      <Card key={topic} isPadded>
-        <AppText weight="semibold">{question}</AppText>
-        <Segments
-          label={question}
-          options={listOptions(topic, examples)}
-          value={answers[topic]}
-          onSelect={(answer) => onChange({ ...answers, [topic]: answer })}
-        />
-      </Card>
-    );
-  });
+export function QuestionList({ questions, onAnswer }: QuestionListProps) {
+  if (questions.length === 0) return null;
+  return (
+    <ListCard>
+      {questions.map(({ id, topic, options, answer }) => (
+        <View key={id} style={styles.question}>
+          <View style={styles.title}>
+            {answer === undefined && <Icon name="help-circle" size={20} color="notice" />}
+            <AppText
+              weight="semibold"
+              color={answer === undefined ? 'notice' : 'ink'}
+              style={styles.text}
+            >
+              {describeQuestion(topic)}
+            </AppText>
+          </View>
+          <Segments
+            label={describeQuestion(topic)}
+            options={options.map((option) => ({
+              value: option.value,
+              label: getOptionLabel(option, options),
+            }))}
+            value={answer}
+            onSelect={(value) => onAnswer(id, value)}
+          />
+        </View>
+      ))}
+    </ListCard>
+  );
 }
+
+const styles = StyleSheet.create({
+  question: { gap: SPACING.sm, padding: SPACING.md },
+  title: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
+});

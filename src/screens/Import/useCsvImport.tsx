@@ -1,11 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { readFileText } from '../../controllers/incomingFile';
-import { parseTable } from '../../csv/table';
+import { isDocumentName } from '../../csv/fileKind';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useReportError } from '../../hooks/useReportError';
 import type { Baby } from '../../records/schemas';
+import type { IncomingFile } from '../../services/files';
 import { ImportSheet } from './ImportSheet';
 
 /** Returns a function that lets the user pick a CSV file and opens its preview. */
@@ -16,15 +18,29 @@ export function useCsvImport(baby: Baby) {
   const { runTask } = useAsyncTask('openFile');
   const reportError = useReportError();
 
-  async function pickAndPreview() {
-    try {
-      const file = await files.pickFile();
-      if (!file) return;
-      const table = parseTable(await readFileText(file, 'notUtf8Csv'));
-      openOverlay(<ImportSheet baby={baby} fileName={file.name} table={table} />);
-    } catch (error) {
-      showToast({ message: reportError('openFile', error), isError: true });
+  async function openFile(file: IncomingFile) {
+    if (isDocumentName(file.name)) {
+      showToast({
+        message: t`Inchling can’t read measurements from a photo, PDF or other document. Choose a CSV file, or add them with the + button.`,
+        isError: true,
+      });
+      return;
     }
+    const text = await readFileText(file, 'notUtf8Csv');
+    openOverlay(
+      <ImportSheet baby={baby} fileName={file.name} text={text} onPickFile={startImport} />,
+    );
   }
-  return () => runTask(pickAndPreview);
+
+  function startImport(): Promise<void> {
+    return runTask(async () => {
+      try {
+        const file = await files.pickFile();
+        if (file) await openFile(file);
+      } catch (error) {
+        showToast({ message: reportError('openFile', error), isError: true });
+      }
+    });
+  }
+  return startImport;
 }

@@ -1,0 +1,175 @@
+import { MEASURES, type Measure } from '../growth/types';
+import {
+  filterByRole,
+  findDateColumn,
+  hasTablePerDateColumn,
+  isMeasureRole,
+  type Column,
+} from './columns';
+import { ALL_OPTION, type Questionnaire } from './questions';
+import { listDistinctCells, type Table } from './table';
+import { UNITS, type Unit } from './units';
+import { findMeasure, getQualifier, listNamedUnits, normalizeWords } from './vocabulary';
+
+const MAX_TYPE_COUNT = 200;
+
+/** Where one series of values stands: a measure's column, or a value column in the rows of one type. */
+export interface ValueSource {
+  id: string;
+  measure: Measure;
+  /** The header or type cell that names the measure, as written. */
+  name: string;
+  column: Column;
+  /** The column of ounces or inches that completes `column`. */
+  minorColumn?: Column;
+  /** Only the rows that have `name` in this column belong to the source. */
+  typeColumn?: Column;
+  unitColumn?: Column;
+  /** The units that the header or the type names. */
+  units: Unit[];
+}
+
+/** A column of dates or ages, and the values that it dates. */
+export interface SourceGroup {
+  dateColumn: Column;
+  sources: ValueSource[];
+}
+
+function findUnitColumn(
+  columns: readonly Column[],
+  { index }: Column,
+  measure: Measure,
+): Column | undefined {
+  const unitColumns = filterByRole(columns, 'unit');
+  const sharedColumns = unitColumns.filter(({ label }) => !findMeasure(label));
+  return (
+    unitColumns.find(({ label }) => findMeasure(label) === measure) ??
+    sharedColumns.find((column) => column.index > index) ??
+    sharedColumns[0]
+  );
+}
+
+function findMinorColumn(
+  columns: readonly Column[],
+  { index, label, role }: Column,
+): Column | undefined {
+  const [unit] = listNamedUnits(label);
+  const [right, left] = [columns[index + 1], columns[index - 1]].map((column) =>
+    column?.role === role ? column : undefined,
+  );
+  if (!unit) return right && /^(oz|ounces|in|inches)?$/.test(right.label) ? right : undefined;
+  const { minorUnit } = UNITS[unit];
+  if (!minorUnit) return undefined;
+  if (right?.label === '') return right;
+  return [right, left].find((column) => column && listNamedUnits(column.label)[0] === minorUnit);
+}
+
+function listColumnSources(columns: readonly Column[]): ValueSource[] {
+  const sources = columns.flatMap((column) => {
+    const { index, header, label, role: measure } = column;
+    if (!isMeasureRole(measure)) return [];
+    return {
+      id: String(index),
+      measure,
+      name: header,
+      column,
+      minorColumn: findMinorColumn(columns, column),
+      unitColumn: findUnitColumn(columns, column, measure),
+      units: listNamedUnits(label, measure),
+    };
+  });
+  return sources.filter(
+    (source) =>
+      source.minorColumn || !sources.some(({ minorColumn }) => minorColumn === source.column),
+  );
+}
+
+function listRowSources(
+  { rows }: Table,
+  columns: readonly Column[],
+  column: Column,
+): ValueSource[] {
+  return filterByRole(columns, 'type').flatMap((typeColumn) =>
+    listDistinctCells(rows, typeColumn.index, MAX_TYPE_COUNT).flatMap((name) => {
+      const label = normalizeWords(name);
+      const measure = findMeasure(label);
+      if (!measure) return [];
+      const typeUnits = listNamedUnits(label, measure);
+      return {
+        id: `${column.index}:${typeColumn.index}:${name}`,
+        measure,
+        name,
+        column,
+        typeColumn,
+        unitColumn: findUnitColumn(columns, column, measure),
+        units: typeUnits.length > 0 ? typeUnits : listNamedUnits(column.label, measure),
+      };
+    }),
+  );
+}
+
+export function listSources(table: Table, columns: readonly Column[]): ValueSource[] {
+  return [
+    ...listColumnSources(columns),
+    ...filterByRole(columns, 'value').flatMap((column) => listRowSources(table, columns, column)),
+  ];
+}
+
+/** "Weight (kg)" and "Weight (lb)" are one series. "Ava weight" and "Mia weight" may be two. */
+function areOneSeries(sources: ValueSource[]): boolean {
+  const qualifiers = new Set(sources.map(({ name }) => getQualifier(normalizeWords(name))));
+  const hasRepeatedName = sources.some((first) =>
+    sources.some((second) => first.name === second.name && first.column !== second.column),
+  );
+  return qualifiers.size <= 1 && !hasRepeatedName;
+}
+
+/** Asks which source to read wherever those of one measure may belong to different babies. */
+export function askSources(allSources: ValueSource[], questionnaire: Questionnaire): ValueSource[] {
+  return MEASURES.flatMap((measure) => {
+    const sources = allSources.filter((source) => source.measure === measure);
+    if (areOneSeries(sources)) return sources;
+    const options = sources.map(({ id, name, column }) => ({
+      value: id,
+      text: name,
+      columnIndex: column.index,
+    }));
+    const answer = questionnaire.askQuestion(
+      { kind: 'source', measure },
+      [...options, ALL_OPTION],
+      { scope: measure },
+    );
+    return answer === ALL_OPTION.value ? sources : sources.filter(({ id }) => id === answer);
+  });
+}
+
+export function listDatingColumns(columns: readonly Column[]): Column[] {
+  return columns.filter(({ role }) => role === 'date' || role === 'age');
+}
+
+/** Gives each source the date column of its own table, or asks which column dates them all. */
+export function groupSources(
+  sources: ValueSource[],
+  columns: readonly Column[],
+  questionnaire: Questionnaire,
+): SourceGroup[] {
+  const dateColumns = listDatingColumns(columns);
+  if (dateColumns.length === 1) return dateColumns.map((dateColumn) => ({ dateColumn, sources }));
+  if (filterByRole(columns, 'age').length === 0 && hasTablePerDateColumn(columns)) {
+    return dateColumns.map((dateColumn) => ({
+      dateColumn,
+      sources: sources.filter(({ column }) => findDateColumn(columns, column.index) === dateColumn),
+    }));
+  }
+  const answer = questionnaire.askQuestion(
+    { kind: 'dateColumn' },
+    dateColumns.map(({ index, header }) => ({
+      value: String(index),
+      text: header,
+      columnIndex: index,
+    })),
+  );
+  return dateColumns
+    .filter(({ index }) => String(index) === answer)
+    .map((dateColumn) => ({ dateColumn, sources }));
+}

@@ -1,0 +1,5 @@
+/** Cuts `text` to `maxLength` with an ellipsis, and never within a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
