@@ -11,7 +11,7 @@ import * as v from 'valibot';
 import { readFileText } from '../src/controllers/incomingFile';
 import { AGE_UNITS } from '../src/csv/ageCell';
 import { ignoreProgress } from '../src/csv/batches';
-import { detectColumns } from '../src/csv/columns';
+import { detectColumns } from '../src/csv/detectColumns';
 import { planImport, type ImportPlan, type ImportTarget } from '../src/csv/importPlan';
 import {
   CsvFileError,

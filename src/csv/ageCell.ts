@@ -7,9 +7,9 @@ export const AGE_UNITS = ['days', 'weeks', 'months', 'years'] as const;
 export type AgeUnit = (typeof AGE_UNITS)[number];
 
 const AGE_UNIT_PATTERNS: Record<AgeUnit, RegExp> = {
-  days: /^(d|days?|dias?|j|jours?|(lebens)?tag(en?)?)$/,
-  weeks: /^(w|wks?|weeks?|sem|semanas?|semaines?|(lebens)?wochen?)$/,
-  months: /^(m|mos?|mths?|months?|mes(es)?|mois|(lebens)?monat(en?)?)$/,
+  days: /^(d|days?|dias?|j|jours?|tag(en?)?)$/,
+  weeks: /^(w|wks?|weeks?|sem|semanas?|semaines?|wochen?)$/,
+  months: /^(m|mos?|mths?|months?|mes(es)?|mois|monat(en?)?)$/,
   years: /^(y|yrs?|years?|anos?|ans?|annees?|jahr(en?)?)$/,
 };
 const BIRTH_PATTERN = /^((at )?birth|born|newborn|nacimiento|naissance|geburt)$/i;
@@ -22,27 +22,35 @@ export function findAgeUnit(name: string): AgeUnit | undefined {
   return AGE_UNITS.find((unit) => AGE_UNIT_PATTERNS[unit].test(word));
 }
 
-/**
- * Returns the date on which the baby reached the age in `cell`: "birth", "6 weeks", "week 6",
- * "1y 3m", or a number of `columnUnit`. Whole months are calendar months.
- */
-export function parseAgeCell(
-  cell: string,
-  columnUnit: AgeUnit | undefined,
-  birthDate: CalendarDate,
-): CalendarDate | undefined {
-  if (BIRTH_PATTERN.test(cell)) return birthDate;
+/** Parses "birth", "6 weeks", "week 6", "1y 3m", or a number of `columnUnit`. */
+function parseAge(cell: string, columnUnit?: AgeUnit): Record<AgeUnit, number> | undefined {
+  const age = { days: 0, weeks: 0, months: 0, years: 0 };
+  if (BIRTH_PATTERN.test(cell)) return age;
   const text = cell.replace(/ old$/i, '').replace(/^(\p{L}+) ?(\d+)$/u, '$2 $1');
   if (text === '' || text.replace(AGE_PART_PATTERN, '') !== '') return undefined;
 
   const parts = [...text.matchAll(AGE_PART_PATTERN)];
-  const age = { days: 0, weeks: 0, months: 0, years: 0 };
   for (const [, number = '', unitName = ''] of parts) {
     const unit = unitName === '' && parts.length === 1 ? columnUnit : findAgeUnit(unitName);
     const amount = parseNumber(number);
     if (!unit || amount === undefined) return undefined;
     age[unit] += amount;
   }
+  return age;
+}
+
+export function isAgeCell(cell: string): boolean {
+  return parseAge(cell) !== undefined;
+}
+
+/** Returns the date on which the baby reached the age in `cell`. Whole months are calendar months. */
+export function parseAgeCell(
+  cell: string,
+  columnUnit: AgeUnit | undefined,
+  birthDate: CalendarDate,
+): CalendarDate | undefined {
+  const age = parseAge(cell, columnUnit);
+  if (!age) return undefined;
   const monthCount = age.years * 12 + age.months;
   if (monthCount > MAX_AGE_MONTHS) return undefined;
   const dayCount = (monthCount % 1) * DAYS_PER_MONTH + age.weeks * DAYS_PER_WEEK + age.days;

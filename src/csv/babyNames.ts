@@ -5,6 +5,9 @@ import { normalizeWords, PATTERNS } from './vocabulary';
 /** Inchling names an export "Leo-growth-2027-01-08.csv". Format 1 has the name nowhere else. */
 const EXPORT_NAME_PATTERN = /^(.+)-growth-\d{4}-\d{2}-\d{2}/;
 
+/** One or two words. */
+export const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’-]*( \S+)?$/u;
+
 function containsWords(label: string, words: string): boolean {
   return words !== '' && ` ${label} `.includes(` ${words} `);
 }
@@ -23,14 +26,15 @@ export function findNamedBaby(name: string, babies: readonly Baby[]): Baby | und
 
 /** Returns a name from outside the data rows. Within a longer text, only those of `otherBabies` are found. */
 export function findCaptionName(
-  { titleRows, headers }: Pick<Table, 'titleRows' | 'headers'>,
   fileName: string,
+  titleRows: Table['titleRows'],
+  sourceNames: string[],
   otherBabies: readonly Baby[],
 ): string | undefined {
   const exportName = EXPORT_NAME_PATTERN.exec(fileName)?.[1];
   if (exportName) return exportName.replaceAll('-', ' ');
   const caption = normalizeWords(
-    [fileName, ...titleRows.flatMap(({ cells }) => cells), ...headers].join(' '),
+    [fileName, ...titleRows.flatMap(({ cells }) => cells), ...sourceNames].join(' '),
   );
   const nameRow = titleRows.find(
     ({ cells: [label = '', name] }) => name && PATTERNS.baby.test(normalizeWords(label)),

@@ -17,21 +17,23 @@ const OFFERED_UNITS: Record<Measure, Unit[]> = {
 const FIT_SAMPLE_SIZE = 20;
 const MAX_FITTING_Z = 4;
 
-export interface DatedCell extends ValueCell {
-  date: CalendarDate | undefined;
+/** The baby, and the date of each cell. */
+export interface AgeContext {
+  baby: GrowthBaby;
+  getDate(cell: ValueCell): CalendarDate | undefined;
 }
 
-function fitsAge(cell: DatedCell, unit: Unit, baby: GrowthBaby): boolean {
-  const { measure } = cell.source;
+function readSiValue(cell: ValueCell, unit: Unit): number | undefined {
   const quantity = parseValueCell(cell, { unit });
-  const value = quantity && convertQuantityToSi(quantity);
-  if (value === undefined || !isInRange(value, MEASURE_RANGES[measure])) return false;
-  if (!cell.date) return true;
-  const { points } = buildSeries(
-    baby,
-    [{ id: '', date: cell.date, [MEASURE_KEYS[measure]]: value }],
-    'auto',
-  );
+  return quantity && convertQuantityToSi(quantity);
+}
+
+function fitsAge(cell: ValueCell, unit: Unit, { baby, getDate }: AgeContext): boolean {
+  const { measure } = cell.source;
+  const value = readSiValue(cell, unit);
+  const date = getDate(cell);
+  if (!date || value === undefined || !isInRange(value, MEASURE_RANGES[measure])) return false;
+  const { points } = buildSeries(baby, [{ id: '', date, [MEASURE_KEYS[measure]]: value }], 'auto');
   const score = points[measure][0]?.score;
   return score?.status !== 'scored' || Math.abs(score.z) <= MAX_FITTING_Z;
 }
@@ -42,8 +44,8 @@ function describeExample({ source, text, line }: ValueCell) {
 
 /** Suggests a unit if it is the only one in which most of the values fit the baby's age. */
 function askUnit(
-  cells: DatedCell[],
-  baby: GrowthBaby,
+  cells: ValueCell[],
+  context: AgeContext,
   questionnaire: Questionnaire,
 ): Unit | undefined {
   const sample = cells
@@ -53,20 +55,22 @@ function askUnit(
   if (!example) return undefined;
   const units = OFFERED_UNITS[example.source.measure];
   const fittingUnits = units.filter(
-    (unit) => sample.filter((cell) => fitsAge(cell, unit, baby)).length > sample.length / 2,
+    (unit) => sample.filter((cell) => fitsAge(cell, unit, context)).length > sample.length / 2,
   );
+  // "3.350" is the same weight in kilograms and in grams.
+  const fittingValues = new Set(fittingUnits.map((unit) => readSiValue(example, unit)));
   return questionnaire.askQuestion(
     { kind: 'unit', ...describeExample(example) },
     listCodeOptions(units),
     {
       scope: example.source.id,
-      suggestion: fittingUnits.length === 1 ? fittingUnits[0] : undefined,
+      suggestion: fittingValues.size === 1 ? fittingUnits[0] : undefined,
     },
   );
 }
 
 /** Suggests decimal pounds, unless the label or decimals such as .10 to .15 point to ounces. */
-function askPoundNotation(poundCells: DatedCell[], questionnaire: Questionnaire) {
+function askPoundNotation(poundCells: ValueCell[], questionnaire: Questionnaire) {
   const decimalCells = poundCells
     .map((cell) => ({ cell, decimals: splitDecimal(cell.text)?.decimals ?? '0' }))
     .filter(({ decimals }) => Number(decimals) > 0);
@@ -90,11 +94,11 @@ function askPoundNotation(poundCells: DatedCell[], questionnaire: Questionnaire)
 
 /** Asks what the `cells` of one source leave open. */
 export function askCellFormat(
-  cells: DatedCell[],
-  baby: GrowthBaby,
+  cells: ValueCell[],
+  context: AgeContext,
   questionnaire: Questionnaire,
 ): CellFormat {
-  const unit = askUnit(cells, baby, questionnaire);
+  const unit = askUnit(cells, context, questionnaire);
   const poundCells = cells.filter((cell) => (cell.unit ?? unit) === 'lb' && !cell.minorText);
   return { unit, poundNotation: askPoundNotation(poundCells, questionnaire) };
 }

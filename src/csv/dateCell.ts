@@ -2,10 +2,9 @@ import { isCalendarDate, type CalendarDate } from '../growth/calendarDate';
 import { memoizeByText } from './memoize';
 import { normalizeWords } from './vocabulary';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
-/** The date under each order. Both are equal if the order is irrelevant, and absent if invalid. */
+/** The date under each order, absent where it is invalid. Only a two-digit year has `yearFirst`. */
 export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
 
 const MAX_DATE_LENGTH = 60;
@@ -62,10 +61,15 @@ function parseDayText(dayText: string): DateReadings {
   if (!year) return {};
   const dayFirst = composeDate(year, second, first);
   const monthFirst = composeDate(year, first, second);
-  const hasMonthName = /[a-z]/.test(text);
-  return hasMonthName
-    ? { dayFirst: dayFirst ?? monthFirst, monthFirst: dayFirst ?? monthFirst }
-    : { dayFirst, monthFirst };
+  if (/[a-z]/.test(text)) {
+    const namedMonthDate = dayFirst ?? monthFirst;
+    return { dayFirst: namedMonthDate, monthFirst: namedMonthDate };
+  }
+  return {
+    dayFirst,
+    monthFirst,
+    yearFirst: first?.length === 2 ? composeDate(first, second, year) : undefined,
+  };
 }
 
 /** The returned function reads the calendar day as written; a time and a time zone are ignored. */

@@ -7,19 +7,13 @@ import { arrangeRows } from './arrangeRows';
 import { findCaptionName } from './babyNames';
 import { applyHeadingNames, selectBabyRows, type Family } from './babyRows';
 import { mapInBatches, scaleProgress, type ReportProgress } from './batches';
-import type { Column } from './columns';
+import { holdsDates, type Column } from './columns';
 import { createLogComparer, type PlannedItem } from './logComparison';
 import { CsvFileError, type PlanProblemCode, type SkippedRow } from './problems';
 import { findOpenQuestion, Questionnaire, type Answers, type Question } from './questions';
 import { createRowExtractor, type RawRow } from './rawRows';
 import { createRowReader } from './readRows';
-import {
-  askSources,
-  groupSources,
-  listDatingColumns,
-  listSources,
-  type SourceGroup,
-} from './sources';
+import { askSources, groupSources, listSources, type SourceGroup } from './sources';
 import { listDistinctCells, type Table } from './table';
 
 /** A full log has this many values, each of which a file may give in two units. */
@@ -101,7 +95,7 @@ export async function planImport(
     examples: columns.map(({ sample }) => sample[0]),
   };
   const allSources = listSources(table, columns);
-  if (listDatingColumns(columns).length === 0) return { ...emptyPlan, problem: 'noDateColumn' };
+  if (!columns.some(holdsDates)) return { ...emptyPlan, problem: 'noDateColumn' };
   if (allSources.length === 0) return { ...emptyPlan, problem: 'noMeasureColumn' };
 
   const sources = askSources(allSources, questionnaire);
@@ -118,8 +112,9 @@ export async function planImport(
   const { baby, ownRows, otherRows } = selectBabyRows(
     applyHeadingNames(rawRows, [...table.titleRows, ...table.rows], family),
     findCaptionName(
-      { titleRows: table.titleRows, headers: sources.map(({ name }) => name) },
       fileName,
+      table.titleRows,
+      sources.map(({ name }) => name),
       otherBabies,
     ),
     family,

@@ -32,12 +32,17 @@ export function previewImport(
   reportProgress: ReportProgress,
 ): Promise<PreviewedItem[]> {
   const { baby, standardChoice } = series.context;
+  const toMeasurement = ({ row, date, content }: PlannedItem) => ({ id: row.id, date, ...content });
   const measurements = [
     ...series.rows.map(({ measurement }) => measurement),
-    ...items.map(({ row, date, content }) => ({ id: row.id, date, ...content })),
+    ...items.filter((item) => !item.conflictingValues).map(toMeasurement),
   ];
+  // These are left out by default, so no other value is compared with them.
+  const conflictingMeasurements = items.filter((item) => item.conflictingValues).map(toMeasurement);
   const rowsById = new Map(
-    buildSeries(baby, measurements, standardChoice).rows.map((row) => [row.measurement.id, row]),
+    [measurements, conflictingMeasurements]
+      .flatMap((list) => buildSeries(baby, list, standardChoice).rows)
+      .map((row) => [row.measurement.id, row]),
   );
 
   function previewItem(item: PlannedItem): PreviewedItem {

@@ -57,6 +57,10 @@ export function isBareNumber(cell: string): boolean {
   return splitQuantity(cell)?.unitName === '';
 }
 
+export function isQuantityCell(cell: string): boolean {
+  return isBareNumber(cell) || findCellUnit(cell) !== undefined;
+}
+
 export function convertQuantityToSi({ amount, unit }: Quantity): number {
   const { factor } = UNITS[unit];
   return factor === 1 ? amount : trimFloatError(amount * factor);

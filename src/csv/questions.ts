@@ -35,6 +35,9 @@ export type Answers = Readonly<Record<string, string | undefined>>;
 
 /** The option that accepts every name, or every column. */
 export const ALL_OPTION = { value: '*' };
+export const NONE_OPTION = { value: 'none' };
+/** Tables side by side each take their own date column. */
+export const EACH_TABLE_OPTION = { value: 'eachTable' };
 
 /** Collects the questions that come up while a file is read. */
 export class Questionnaire {

@@ -80,10 +80,12 @@ function readValues(valueCells: ValueCell[], formats: CellFormats) {
   return values;
 }
 
-function hasMetricCell({ valueCells }: RawRow, measure: Measure): boolean {
-  return valueCells.some(
-    ({ source, unit }) => source.measure === measure && unit && UNITS[unit].isMetric,
-  );
+/** A cell leaves nothing open if it states its unit and the row has its measure in a metric one. */
+function listOpenCells({ valueCells }: RawRow): ValueCell[] {
+  const metricMeasures = valueCells
+    .filter(({ unit }) => unit && UNITS[unit].isMetric)
+    .map(({ source }) => source.measure);
+  return valueCells.filter(({ unit, source }) => !unit || !metricMeasures.includes(source.measure));
 }
 
 /** Asks what the dates and values of `rows` leave open, and returns a function that reads a row. */
@@ -95,16 +97,16 @@ export function createRowReader(
   questionnaire: Questionnaire,
 ) {
   const readDate = createDateReader(rows, baby.birthDate, questionnaire);
-  const listDatedCells = (source: ValueSource) =>
-    rows.flatMap((row) => {
-      const cell = row.valueCells.find((candidate) => candidate.source === source);
-      // With its own unit and a metric value to be read in its place, a cell leaves nothing open.
-      if (!cell || (cell.unit && hasMetricCell(row, source.measure))) return [];
-      return { ...cell, date: readDate(row).date };
-    });
-  const formats: CellFormats = new Map(
-    sources.map((source) => [source, askCellFormat(listDatedCells(source), baby, questionnaire)]),
-  );
+  const formats: CellFormats = new Map();
+  function getDate(cell: ValueCell) {
+    const row = rows.find(({ valueCells }) => valueCells.includes(cell));
+    return row && readDate(row).date;
+  }
+  const openCells = rows.filter((row) => readDate(row).date).flatMap(listOpenCells);
+  for (const source of sources) {
+    const cells = openCells.filter((cell) => cell.source === source);
+    formats.set(source, askCellFormat(cells, { baby, getDate }, questionnaire));
+  }
 
   return function readRow(row: RawRow): ImportedRow | SkippedRow {
     const { line, dateText } = row;

@@ -3,10 +3,18 @@ import {
   filterByRole,
   findDateColumn,
   hasTablePerDateColumn,
+  holdsDates,
   isMeasureRole,
+  isSeparator,
   type Column,
 } from './columns';
-import { ALL_OPTION, type Questionnaire } from './questions';
+import {
+  ALL_OPTION,
+  EACH_TABLE_OPTION,
+  NONE_OPTION,
+  type Questionnaire,
+  type QuestionOption,
+} from './questions';
 import { listDistinctCells, type Table } from './table';
 import { UNITS, type Unit } from './units';
 import { findMeasure, getQualifier, listNamedUnits, normalizeWords } from './vocabulary';
@@ -115,6 +123,11 @@ export function listSources(table: Table, columns: readonly Column[]): ValueSour
   ];
 }
 
+/** A type such as "Weight rank" names a measure, and may be something else. */
+function isUnknownType({ typeColumn, name }: ValueSource): boolean {
+  return typeColumn !== undefined && getQualifier(normalizeWords(name)) !== '';
+}
+
 /** "Weight (kg)" and "Weight (lb)" are one series. "Ava weight" and "Mia weight" may be two. */
 function areOneSeries(sources: ValueSource[]): boolean {
   const qualifiers = new Set(sources.map(({ name }) => getQualifier(normalizeWords(name))));
@@ -124,52 +137,57 @@ function areOneSeries(sources: ValueSource[]): boolean {
   return qualifiers.size <= 1 && !hasRepeatedName;
 }
 
-/** Asks which source to read wherever those of one measure may belong to different babies. */
+/** Asks which source to read wherever one may hold another baby's values, or no measure at all. */
 export function askSources(allSources: ValueSource[], questionnaire: Questionnaire): ValueSource[] {
   return MEASURES.flatMap((measure) => {
     const sources = allSources.filter((source) => source.measure === measure);
-    if (areOneSeries(sources)) return sources;
-    const options = sources.map(({ id, name, column }) => ({
+    if (areOneSeries(sources) && !sources.some(isUnknownType)) return sources;
+    const options: QuestionOption[] = sources.map(({ id, name, column }) => ({
       value: id,
       text: name,
       columnIndex: column.index,
     }));
+    if (sources.length > 1) options.push(ALL_OPTION);
     const answer = questionnaire.askQuestion(
       { kind: 'source', measure },
-      [...options, ALL_OPTION],
+      [...options, NONE_OPTION],
       { scope: measure },
     );
     return answer === ALL_OPTION.value ? sources : sources.filter(({ id }) => id === answer);
   });
 }
 
-export function listDatingColumns(columns: readonly Column[]): Column[] {
-  return columns.filter(({ role }) => role === 'date' || role === 'age');
-}
-
-/** Gives each source the date column of its own table, or asks which column dates them all. */
+/** Asks whether one column dates all `sources`, or each table has its own. */
 export function groupSources(
   sources: ValueSource[],
   columns: readonly Column[],
   questionnaire: Questionnaire,
 ): SourceGroup[] {
-  const dateColumns = listDatingColumns(columns);
+  const dateColumns = columns.filter(holdsDates);
   if (dateColumns.length === 1) return dateColumns.map((dateColumn) => ({ dateColumn, sources }));
-  if (filterByRole(columns, 'age').length === 0 && hasTablePerDateColumn(columns)) {
-    return dateColumns.map((dateColumn) => ({
-      dateColumn,
-      sources: sources.filter(({ column }) => findDateColumn(columns, column.index) === dateColumn),
-    }));
-  }
-  const answer = questionnaire.askQuestion(
-    { kind: 'dateColumn' },
-    dateColumns.map(({ index, header }) => ({
-      value: String(index),
-      text: header,
-      columnIndex: index,
-    })),
-  );
+
+  const options: QuestionOption[] = dateColumns.map(({ index, header }) => ({
+    value: String(index),
+    text: header,
+    columnIndex: index,
+  }));
+  const mayBeTables = hasTablePerDateColumn(columns);
+  if (mayBeTables) options.push(EACH_TABLE_OPTION);
+  const looksLikeTables =
+    columns.slice(dateColumns[0]?.index, dateColumns.at(-1)?.index).some(isSeparator) ||
+    dateColumns.every(({ label }) => label === dateColumns[0]?.label);
+  const answer = questionnaire.askQuestion({ kind: 'dateColumn' }, options, {
+    suggestion: mayBeTables && looksLikeTables ? EACH_TABLE_OPTION.value : undefined,
+  });
+
+  const isDatedBy = ({ column }: ValueSource, dateColumn: Column) =>
+    answer === EACH_TABLE_OPTION.value
+      ? findDateColumn(columns, column.index) === dateColumn
+      : answer === String(dateColumn.index);
   return dateColumns
-    .filter(({ index }) => String(index) === answer)
-    .map((dateColumn) => ({ dateColumn, sources }));
+    .map((dateColumn) => ({
+      dateColumn,
+      sources: sources.filter((source) => isDatedBy(source, dateColumn)),
+    }))
+    .filter((group) => group.sources.length > 0);
 }

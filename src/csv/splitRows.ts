@@ -37,11 +37,14 @@ function assertBoundedRows(text: string, delimiter: string): void {
 
 /** Puts a space before a cell such as `"big" girl`, so that its quotes are read as text. */
 function escapeLeadingQuotes(text: string, delimiter: string): string {
-  const pattern = new RegExp(
-    `(^|[${delimiter}])("[^"${delimiter}\n]+" *[^"${delimiter}\\s])`,
-    'gm',
-  );
-  return text.replace(pattern, '$1 $2');
+  const pattern = new RegExp(`(^|[${delimiter}])"[^"${delimiter}\n]+" *[^"${delimiter}\\s]`, 'gm');
+  const startIndexes = [0];
+  for (const { index } of text.matchAll(pattern)) {
+    if (startIndexes.push(text.indexOf('"', index)) > MAX_ROW_COUNT) break;
+  }
+  return startIndexes
+    .map((startIndex, position) => text.slice(startIndex, startIndexes[position + 1]))
+    .join(' ');
 }
 
 /** Passes each chunk's rows to `handleChunk`, and parses on when its promise resolves. */
@@ -55,6 +58,7 @@ function parseChunks(
       delimiter,
       // The carriage return of a CRLF is trimmed from the last cell.
       newline: text.includes('\n') ? ('\n' as const) : ('\r' as const),
+
       chunkSize: Math.max(MIN_CHUNK_LENGTH, Math.ceil(text.length / MAX_CHUNK_COUNT)),
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
@@ -78,7 +82,7 @@ export async function splitRows(
   let line = 1;
   let cellCount = 0;
 
-  function addRow(rawCells: string[]) {
+  function addRow(rawCells: string[]): void {
     const lastIndex = rawCells.findLastIndex((cell) => cell.trim() !== '');
     if (lastIndex === -1) return;
     if (lastIndex >= MAX_CSV_COLUMNS) throw new CsvFileError('tooManyColumns', line);
@@ -102,6 +106,8 @@ export async function splitRows(
         addRow(rawCells);
         line += rawCells.reduce((count, cell) => count + countLineBreaks(cell), 1);
       });
+      // The end of a chunk can cause one false error in the row that it cuts, but not two.
+      if (errors.length > 1) throw new CsvFileError('unclosedQuote', line);
       await reportProgress(meta.cursor / text.length);
     },
   );

@@ -46,7 +46,8 @@ function scoreHeaderRow(cells: string[]): number {
 
 /** Papa Parse's own guess is misled by title rows and decimal commas. */
 function detectDelimiter(text: string): string | undefined {
-  const head = text.trimStart().slice(0, HEAD_LENGTH);
+  const startIndex = text.lastIndexOf('\n', text.search(/[^\s,;|"]/)) + 1;
+  const head = text.slice(startIndex, startIndex + HEAD_LENGTH);
   const parseHead = (delimiter: string) =>
     Papa.parse<string[]>(head, { delimiter, skipEmptyLines: 'greedy' })
       .data.slice(0, HEAD_ROW_COUNT)

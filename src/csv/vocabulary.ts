@@ -50,15 +50,15 @@ export const PATTERNS = {
   /** Headers of details that belong to the baby or the file, and not to the row's date. */
   metadata: createPattern(
     'birth[a-z]*|dob|d o b|born|due|nacimiento|naissance|geburt[a-z]*|geboren',
-    'sex[eo]?|gender|geschlecht|id|epoch|zone|corrected|adjusted|gestation[a-z]*',
+    'sex[eo]?|gender|geschlecht|id|by$|care[a-z]+er|epoch|zone|corrected|adjusted|gestation[a-z]*',
   ),
   date: createPattern('date|datetime|fecha|[a-z]*datum'),
   /** Dates that are not the day of the measurement, if the file has any other. */
   secondaryDate: createPattern(
-    '(creat|updat|modif|export|sync)[a-z]*|entered|added|end(date)?|next|last|utc',
+    '(creat|updat|modif|export|sync)[a-z]*|entered|added|end(date)?|next|utc',
     'fin|proxim[ao]|prochaine?|ende|erstellt|nachste[rs]?',
   ),
-  age: createPattern('age|old|of life|edad|alter|lebens(tag|woche|monat)'),
+  age: createPattern('age|old|edad|alter'),
   note: createPattern(
     'notes?|comments?|remarks?|memo|notas?|comentarios?|observaciones|remarques?|commentaires?',
     'notiz(en)?|(be|an)merkung(en)?|kommentare?',
@@ -72,6 +72,7 @@ export const PATTERNS = {
     'child|baby|kid|twin|patient|person|nin[oa]|bebe|enfant|^kind$',
     '^((first|last|full|profile) )?name$|^(nombre|nom|prenom|vorname)$',
   ),
+  babyId: createPattern('(child|baby|kid|patient) id'),
   /** A header that may stand over the babies or over those who measured them. */
   who: createPattern('^(who|quien|qui|wer)$'),
   caregiver: createPattern(
@@ -88,6 +89,8 @@ export const PATTERNS = {
 const FILLER_PATTERN = createPattern(
   'baby|child|s|body|growth|birth|size|circ[a-z]*|lying|standing|recumbent|value|total|decimal|of|or|and',
   'perimetro|perimetre|tour|umfang|de|del|du|la|en',
+  // Apple Health's "HKQuantityTypeIdentifierBodyMass"
+  'hkquantity|type|identifier',
 );
 
 /** A layout whose headers do not say what its columns hold, and which other activities share. */

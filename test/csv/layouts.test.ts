@@ -151,6 +151,13 @@ test.each([
   expect(await readCsvLines(text)).toEqual(['2026-01-20,,3.4000,35.000']);
 });
 
+test('a table of ages beside a table of dates keeps its own', async () => {
+  expect(await readCsvLines('Date,kg,,Age (months),cm\n2026-01-15,3.4,,2,57')).toEqual([
+    '2026-01-15,,3.4000,',
+    '2026-03-15,57.000,,',
+  ]);
+});
+
 test('column examples come from the rows of measurements', async () => {
   const { examples } = await planCsv(readSample('babyconnect'));
   expect(examples.slice(2, 6)).toEqual(['Weight', undefined, '10.125', 'lbs']);

@@ -75,6 +75,14 @@ describe('preview warnings', () => {
     expect(await getWarningKind('2026-07-15,7.3')).toBeUndefined();
   });
 
+  test('do not compare a value with a conflicting row', async () => {
+    const { items } = await planCsv('Date,kg\n2026-03-04,59\n2026-03-20,6.2', {
+      measurements: [STORED],
+    });
+    const [, { values }] = await previewImport(items, createSeries([STORED]), ignoreProgress);
+    expect(values[0].warning).toBeUndefined();
+  });
+
   test('do not doubt a stated unit', async () => {
     expect(await getWarningKind('2026-01-15,1.5', [])).toBeUndefined();
   });

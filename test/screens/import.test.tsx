@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { serializeBackup } from '../../src/records/backupFile';
 import { createBaby, createRecords } from '../support/builders';
 import {
   advanceTime,
@@ -66,6 +67,11 @@ test('the rows of a twin can go into that twin’s log', async () => {
 test('a photo is refused as a photo', async () => {
   await pickFile('', 'IMG_0042.HEIC');
   expect(screen.getByText(/can’t read measurements from a photo/)).toBeOnTheScreen();
+});
+
+test('a backup goes on to Merge and Restore', async () => {
+  await pickFile(serializeBackup({ exportedAt: new Date(), records }), 'backup.json');
+  expect(screen.getAllByText(/Merge/)).not.toHaveLength(0);
 });
 
 test('a refused file names its line', async () => {

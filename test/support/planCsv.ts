@@ -1,5 +1,5 @@
 import { ignoreProgress } from '../../src/csv/batches';
-import { detectColumns } from '../../src/csv/columns';
+import { detectColumns } from '../../src/csv/detectColumns';
 import { planImport } from '../../src/csv/importPlan';
 import { parseTable } from '../../src/csv/table';
 import { createBaby, createRecords } from './builders';

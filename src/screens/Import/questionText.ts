@@ -1,5 +1,11 @@
 import { select, t } from '@lingui/core/macro';
-import { ALL_OPTION, type QuestionOption, type QuestionTopic } from '../../csv/questions';
+import {
+  ALL_OPTION,
+  EACH_TABLE_OPTION,
+  NONE_OPTION,
+  type QuestionOption,
+  type QuestionTopic,
+} from '../../csv/questions';
 import { getIndicatorLabel } from '../../text/labels';
 import { getColumnName, shortenCell } from './importText';
 
@@ -15,9 +21,9 @@ export function describeQuestion(topic: QuestionTopic): string {
     case 'source': {
       const { measure } = topic;
       return select(measure, {
-        weight: 'This file has several sets of weights. Which do you want to import?',
-        height: 'This file has several sets of heights. Which do you want to import?',
-        other: 'This file has several sets of head sizes. Which do you want to import?',
+        weight: 'Which of these holds this child’s weight?',
+        height: 'Which of these holds this child’s height?',
+        other: 'Which of these holds this child’s head size?',
       });
     }
     case 'dateOrder':
@@ -44,8 +50,11 @@ export function getOptionLabel(
   }
   const labels: Record<string, string> = {
     [ALL_OPTION.value]: t`All: it’s one child`,
+    [NONE_OPTION.value]: t`None`,
+    [EACH_TABLE_OPTION.value]: t`Each table has its own`,
     dayFirst: t`Day first`,
     monthFirst: t`Month first`,
+    yearFirst: t`Year first`,
     days: t`Days`,
     weeks: t`Weeks`,
     months: t`Months`,

@@ -3,17 +3,19 @@ import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { readFileText } from '../../controllers/incomingFile';
-import { isDocumentName } from '../../csv/fileKind';
+import { isBackupText, isDocumentName } from '../../csv/fileKind';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useReportError } from '../../hooks/useReportError';
 import type { Baby } from '../../records/schemas';
 import type { IncomingFile } from '../../services/files';
+import { useOpenBackupFile } from '../Backup/useOpenBackupFile';
 import { ImportSheet } from './ImportSheet';
 
 /** Returns a function that lets the user pick a CSV file and opens its preview. */
 export function useCsvImport(baby: Baby) {
   const { files } = useServices();
   const openOverlay = useOpenOverlay();
+  const openBackupFile = useOpenBackupFile();
   const showToast = useShowToast();
   const { runTask } = useAsyncTask('openFile');
   const reportError = useReportError();
@@ -27,6 +29,10 @@ export function useCsvImport(baby: Baby) {
       return;
     }
     const text = await readFileText(file, 'notUtf8Csv');
+    if (isBackupText(text)) {
+      openBackupFile(file);
+      return;
+    }
     openOverlay(
       <ImportSheet baby={baby} fileName={file.name} text={text} onPickFile={startImport} />,
     );

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useToday } from '../../contexts/TodayContext';
 import { scaleProgress, type ReportProgress } from '../../csv/batches';
-import { detectColumns } from '../../csv/columns';
+import { detectColumns } from '../../csv/detectColumns';
 import {
   planImport,
   type ImportInput,
