@@ -60,6 +60,7 @@ const MESSAGES: Record<
   invalidAge: 'Invalid age',
   dateOutOfRange: 'Date before birth or in the future',
   invalidValue: 'Unreadable value',
+  incompletePair: 'Half of a pair of columns is empty',
   conflictingColumns: 'Columns of one measure disagree',
   valueOutOfRange: 'Value out of range',
   babyName: 'Which baby is to be imported',

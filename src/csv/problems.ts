@@ -24,7 +24,11 @@ export type RowProblem =
   | { code: 'noValues' | 'splitCell' | 'alreadyLogged' }
   | { code: 'otherType' | 'otherBaby' | 'invalidDate' | 'invalidAge'; text: string }
   | { code: 'dateOutOfRange'; text: string; date: CalendarDate }
-  | { code: 'invalidValue' | 'conflictingColumns'; text: string; measure: Measure }
+  | {
+      code: 'invalidValue' | 'incompletePair' | 'conflictingColumns';
+      text: string;
+      measure: Measure;
+    }
   | { code: 'valueOutOfRange'; text: string; measure: Measure; value: number };
 
 export interface SkippedRow {

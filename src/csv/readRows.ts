@@ -16,7 +16,7 @@ import type { Questionnaire } from './questions';
 import type { RawRow, ValueCell } from './rawRows';
 import type { ValueSource } from './sources';
 import { UNITS } from './units';
-import { areEquivalent, parseValueCell, type CellFormat } from './valueCell';
+import { areEquivalent, isIncompletePair, parseValueCell, type CellFormat } from './valueCell';
 
 export interface ImportedRow extends MeasureValues {
   /** Unique within the file, and the same under any answers. */
@@ -50,7 +50,10 @@ function readMeasure(
     return quantity ? { quantity, text: getSourceText(cell) } : [];
   });
   const preferred = readings.find(({ quantity }) => UNITS[quantity.unit].isMetric) ?? readings[0];
-  if (!preferred) return { code: 'invalidValue', measure, text: allText };
+  if (!preferred) {
+    const code = cells.some(isIncompletePair) ? 'incompletePair' : 'invalidValue';
+    return { code, measure, text: allText };
+  }
   if (!readings.every(({ quantity }) => areEquivalent(quantity, preferred.quantity)))
     return { code: 'conflictingColumns', measure, text: allText };
 

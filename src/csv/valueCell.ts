@@ -44,10 +44,18 @@ function applyMinorColumn(major: Quantity, minorText: string): Quantity | undefi
   return total && areEquivalent(major, total) ? major : addMinorPart(major, minorText);
 }
 
-/** Returns undefined if `cell` is unreadable. Ounces without their pounds are. */
+/** Whole pounds without their ounces are no weight, and neither are ounces without their pounds. */
+export function isIncompletePair({ source, text, minorText }: ValueCell): boolean {
+  return (
+    source.minorColumn !== undefined &&
+    (text === '' || (/^\d+$/.test(text) && !/[\d¼½¾]/.test(minorText)))
+  );
+}
+
+/** Returns undefined if `cell` is unreadable. */
 export function parseValueCell(cell: ValueCell, format: CellFormat): Quantity | undefined {
   const { text, minorText, isPair, unit = format.unit } = cell;
-  if (!unit) return undefined;
+  if (!unit || isIncompletePair(cell)) return undefined;
 
   const decimal = UNITS[unit].minorUnit && splitDecimal(text);
   if (decimal && unit === 'lb' && format.poundNotation === 'poundsAndOunces')

@@ -15,13 +15,23 @@ describe('skipped rows', () => {
     ['Weight (kg)', '2026-03-04,5,4', 'splitCell'],
     ['Weight (kg),Note', '2026-03-04,5,4', 'splitCell'],
     ['Weight (lb)', '2026-03-04,7/8', 'invalidValue'],
-    ['Pound,Oz', '2026-03-04,,14', 'invalidValue'],
+
     ['Weight (kg),Weight (lb)', '2026-03-04,5,14', 'conflictingColumns'],
     ['Weight (kg),Type', '2026-03-04,45,Percentile', 'otherType'],
   ])('under %s, "%s" is skipped as %s', async (header, row, code) => {
     const { skippedRows } = await planCsv(`Date,${header}\n2026-02-01,4\n\n${row}`);
     expect(skippedRows).toMatchObject([{ line: 4, problems: [{ code }] }]);
   });
+
+  test.each([',14', '7,', '7,n/a'])(
+    '"%s" is half of a pair of pounds and ounces',
+    async (cells) => {
+      const { skippedRows } = await planCsv(
+        `Date,Pound,Oz\n2026-02-01,8,2\n2026-02-12,9,0\n2026-03-04,${cells}`,
+      );
+      expect(skippedRows).toMatchObject([{ line: 4, problems: [{ code: 'incompletePair' }] }]);
+    },
+  );
 
   test('line numbers count the line breaks inside quoted notes', async () => {
     const { skippedRows } = await planCsv('Date,kg,Note\n2026-02-01,4,"a\nb"\nsoon,5,');

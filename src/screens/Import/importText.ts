@@ -98,6 +98,11 @@ export function describeRowProblem(
         height: `“${cell}” isn’t a clear height, so it is left out.`,
         other: `“${cell}” isn’t a clear head size, so it is left out.`,
       });
+    case 'incompletePair':
+      return select(measure, {
+        weight: `“${cell}” is left out: it needs both pounds and ounces. Write 0 where there are none.`,
+        other: `“${cell}” is left out: it needs both feet and inches. Write 0 where there are none.`,
+      });
     case 'conflictingColumns':
       return select(measure, {
         weight: `The weight columns disagree: “${cell}”. Set one of them to Ignore.`,
