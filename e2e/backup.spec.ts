@@ -19,7 +19,7 @@ import {
 import { expect, test } from './support/fixtures';
 
 const records = createRecords([[createBaby(), [{ weightKg: 3.3 }]]]);
-const leo = createBaby({ name: 'Leo' });
+const leo = createBaby({ name: 'Leo', sex: 'male' });
 const otherBackupJson = serializeBackup({
   exportedAt: NOW,
   records: createRecords([[leo, []]], { reminders: [createReminder(leo)] }),
@@ -106,7 +106,7 @@ test('a backup file holds neither the passcode nor the token', async ({ page }) 
   await getButton(page, 'Connect Dropbox').click();
   await expect(page.getByText('No backups yet')).toBeVisible();
   const json = (await downloadFile(getButton(page, 'Save a backup file'))).toString();
-  expect({ ...JSON.parse(json), exportedAt: NOW.toISOString() }).toEqual(
+  expect({ ...JSON.parse(json), exportedAt: NOW.toISOString(), phoneId: undefined }).toEqual(
     JSON.parse(serializeBackup({ exportedAt: NOW, records })),
   );
 });
@@ -123,4 +123,14 @@ test('a snapshot brings the records back after the store resets itself', async (
   await page.reload();
   await getButton(page, /^Recover my records/).click();
   await expect(getButton(page, /^Maya/)).toContainText(/3\.3\skg.*74\.0\scm/);
+});
+
+test('a file dropped on the page opens at the merge preview', async ({ page }) => {
+  await openDashboard(page, records);
+  await page.evaluate((json) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File([json], 'Leo.inchling'));
+    dispatchEvent(new DragEvent('drop', { dataTransfer }));
+  }, otherBackupJson);
+  await expect(getDialog(page)).toContainText('LeoNew on this phone');
 });

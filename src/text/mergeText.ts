@@ -9,7 +9,8 @@ function describeDetailChanges(previous: Baby, baby: Baby, formatter: Formatter)
   const hasChanged = (field: BabyField) => previous[field] !== baby[field];
   const { sex, gestationWeeks: weeks, gestationDays: days = 0, usesCorrectedAge = true } = baby;
   const lines: string[] = [];
-  if (hasChanged('name')) lines.push(t`Name changes from ${{ previousName: previous.name }}`);
+  if (hasChanged('name'))
+    lines.push(t`Name changes from ${{ previousName: previous.name }} to ${{ name: baby.name }}`);
   if (hasChanged('sex'))
     lines.push(select(sex, { female: 'Sex changes to girl', other: 'Sex changes to boy' }));
   if (hasChanged('birthDate'))

@@ -257,3 +257,32 @@ describe('the files of 1.0.0', () => {
     expect([...texts.values()].join()).not.toContain(records.babies[0].name);
   });
 });
+
+describe('a merge', () => {
+  const remote = createRecords([[maya, [{ day: 50, weightKg: 5 }]]]);
+  const commitMerge = () => app.snapshots.commitMerge(remote, []);
+
+  test('is preceded by a snapshot', async () => {
+    await commitMerge();
+    expect(await readSnapshots('beforeMerge')).toEqual([family]);
+  });
+
+  test('changes nothing if that snapshot fails', async () => {
+    jest.spyOn(app.documents, 'writeDocument').mockRejectedValue(new Error('ENOSPC'));
+    await expect(commitMerge()).rejects.toThrow('ENOSPC');
+    expect(app.store.getRecords()).toEqual(family);
+  });
+
+  test('is undone without a tombstone, keeping a setting that changed since', async () => {
+    await commitMerge();
+    await app.store.commitChange((records) => updateSettings(records, { units: 'US' }));
+    await app.snapshots.undoMerge();
+    expect(app.store.getRecords()).toEqual(updateSettings(family, { units: 'US' }));
+  });
+
+  test('cannot be undone after the next change', async () => {
+    await commitMerge();
+    await addWeighing();
+    await expect(app.snapshots.undoMerge()).rejects.toThrow('changedSinceMerge');
+  });
+});

@@ -17,7 +17,6 @@ import { getLogsByName, mergeFile } from '../support/phones';
 
 const CLOCK_SKEWS_MS = [0, -86_400_000, 90_000];
 const START_TIME = Date.parse('2026-06-01T12:00:00Z');
-const OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 200 };
 const BASIC_ACTIONS = [
   'add',
   'add',
@@ -63,6 +62,7 @@ function applyStep(phones, { action, phoneIndex, itemIndex, value }, context) {
   };
   return {
     add: () => addMeasurements(records, [visit], context),
+    addDistinct: () => addMeasurements(records, [{ ...visit, heightCm: 50 + phoneIndex }], context),
     editWeight: () => applyEdit({ weightKg: 4 + value }),
     editNote: () => applyEdit({ note: value ? `note ${itemIndex}` : undefined }),
     addHead: () => applyEdit({ headCm: 36 + value }),
@@ -113,7 +113,7 @@ const listValues = ({ weightKg, headCm, note }) =>
 const assertProperty = (actions, assertOutcome) =>
   fc.assert(
     fc.property(createStepsArbitrary(actions), (steps) => assertOutcome(simulatePhones(steps))),
-    OPTIONS,
+    PROPERTY_OPTIONS,
   );
 
 test('A into B gives the same log as B into A', () => {
@@ -128,6 +128,15 @@ test('the same file again changes nothing', () => {
   assertProperty(ALL_ACTIONS, ({ phones: [first, second] }) => {
     const merged = mergePhone(first, second);
     expect(differOnlyInSettings(mergePhone(merged, second), merged)).toBe(true);
+  });
+});
+
+test('additions, edits and moves give the same log in either order of files', () => {
+  const actions = ['addDistinct', 'editWeight', 'editNote', 'addHead', 'move', 'merge'];
+  assertProperty(actions, ({ phones: [first, second, third] }) => {
+    expect(getLogsByName([second, third].reduce(mergePhone, first))).toEqual(
+      getLogsByName([third, second].reduce(mergePhone, first)),
+    );
   });
 });
 

@@ -61,7 +61,7 @@ export class AutomaticBackup {
   }
 
   private async isBackupDue(): Promise<boolean> {
-    const { isAutomatic, isReviewPending, lastBackupAt, contentHash } =
+    const { isAutomatic, isReviewPending, lastBackupAt, recordsHash } =
       await this.backupState.readState();
     const records = this.store.getRecords();
     // The absolute value keeps a clock that was set back from suspending backups.
@@ -71,6 +71,6 @@ export class AutomaticBackup {
     const isBusy = this.dropbox.status.getValue().runningAction !== undefined;
     if (!isAutomatic || isReviewPending || isRecent || isBusy || records.babies.length === 0)
       return false;
-    return (await this.dropbox.computeContentHash(records)) !== contentHash;
+    return (await this.dropbox.computeRecordsHash(records)) !== recordsHash;
   }
 }

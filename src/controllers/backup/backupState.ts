@@ -8,12 +8,12 @@ import { TaskQueue } from '../taskQueue';
 
 const BACKUP_STATE_KEY = 'inchling/last-backup';
 
-/** Version 1 wrote only the first three fields, which describe this phone's last upload. */
+/** The first three fields describe this phone's last upload. Version 1 wrote the first two as well. */
 const BackupStateSchema = v.partial(
   v.object({
     lastBackupAt: TimestampSchema,
     fileName: v.string(),
-    contentHash: v.string(),
+    recordsHash: v.string(),
     /** Undefined for a connection that predates automatic backup, until the user has answered. */
     isAutomatic: v.boolean(),
     /** True from a new connection until the backups that it already holds have been offered. */

@@ -37,7 +37,7 @@ function compareNewestFirst(first: RemoteBackup, second: RemoteBackup): number {
 /** The Dropbox connection and its backups. It outlives the screens, and so does a failure. */
 export class DropboxBackups {
   readonly status = new ObservableValue<DropboxStatus>({});
-  private readonly contentHashes = new WeakMap<Records, string>();
+  private readonly recordsHashes = new WeakMap<Records, string>();
   /** Rises with whatever makes a running list request stale. */
   private listGeneration = 0;
 
@@ -107,7 +107,7 @@ export class DropboxBackups {
     const records = this.store.getRecords();
     const phoneId = this.store.getPhoneId();
     const exportedAt = new Date();
-    const contentHash = await this.computeContentHash(records);
+    const recordsHash = await this.computeRecordsHash(records);
     const json = serializePortableBackup({ exportedAt, phoneId, records });
     const name = createBackupName(exportedAt, { isAutomatic, phoneId });
     const fileName = await this.callStore((backupStore) => backupStore.upload(name, json));
@@ -115,7 +115,7 @@ export class DropboxBackups {
     await this.backupState.updateState({
       lastBackupAt: exportedAt.toISOString(),
       fileName,
-      contentHash,
+      recordsHash,
       isReviewPending: false,
     });
     this.updateStatus({ actionError: undefined });
@@ -132,12 +132,12 @@ export class DropboxBackups {
     }
   }
 
-  /** Equal to the state's `contentHash` if the last backup holds `records`. */
-  async computeContentHash(records: Records): Promise<string> {
+  /** Equal to the state's `recordsHash` if the last backup holds `records`. */
+  async computeRecordsHash(records: Records): Promise<string> {
     const hash =
-      this.contentHashes.get(records) ??
+      this.recordsHashes.get(records) ??
       (await this.services.computeSha256(serializeCanonically(records)));
-    this.contentHashes.set(records, hash);
+    this.recordsHashes.set(records, hash);
     return hash;
   }
 
@@ -155,7 +155,7 @@ export class DropboxBackups {
         : {
             lastBackupAt: ownBackups[0]?.modifiedAt.toISOString(),
             fileName: ownBackups[0]?.name,
-            contentHash: undefined,
+            recordsHash: undefined,
           },
     );
     if (ownBackups.length === backups.length)

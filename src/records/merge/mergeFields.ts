@@ -49,7 +49,9 @@ export function mergeFields<Field extends string, Item extends Mergeable<Field>>
   fields: readonly Field[],
 ): Item {
   if (isSameVersion(first, second, fields)) return first;
-  const values = fields.map((field) => [field, selectLaterCopy(first, second, [field])[field]]);
+  const values = fields
+    .filter((field) => first[field] !== second[field])
+    .map((field) => [field, selectLaterCopy(first, second, [field])[field]]);
   const stamps = fields
     .map((field) => [field, findLatest([first.stamps?.[field], second.stamps?.[field]])])
     .filter(([, stamp]) => stamp);

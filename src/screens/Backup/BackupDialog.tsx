@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -20,8 +21,8 @@ import { createMergeStep, createRestoreStep, type DialogStep } from './dialogSte
 import { SummaryRow } from './SummaryRow';
 import { useMergePreview } from './useMergePreview';
 
-/** The next step's button appears under the finger, so a press this soon after an answer is ignored. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+/** The next step's button appears under the finger, so it ignores touches this long after an answer. */
+const ANSWER_DELAY_MS = 300;
 
 export type BackupMode = 'merge' | 'restore';
 
@@ -73,7 +74,7 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
   const { preview, computePreview, clearPreview } = useMergePreview();
   const loading = useAsyncTask('openFile');
   const saving = useAsyncTask(preview ? 'merge' : 'restore');
-  const lastPressTimeRef = useRef(-Infinity);
+  const [isInert, setIsInert] = useState(false);
   const isSaving = saving.runningTaskName !== undefined;
   const { mergeBackup } = target;
 
@@ -102,10 +103,10 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
     else clearPreview();
   }
 
-  function pressAction(onPress: () => void) {
-    if (performance.now() - lastPressTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPressTimeRef.current = performance.now();
-    onPress();
+  function submitAnswers(remote: Records, answers: readonly MergeAnswer[]) {
+    computePreview(remote, answers);
+    setIsInert(true);
+    setTimeout(() => setIsInert(false), ANSWER_DELAY_MS);
   }
 
   function createStep(): DialogStep {
@@ -118,7 +119,7 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
         saveAndClose(() => target.restoreBackup(backup, source)),
       );
     return createMergeStep(preview, target.getRecords(), formatter, {
-      onAnswer: (answers) => computePreview(backup.records, answers),
+      onAnswer: (answers) => submitAnswers(backup.records, answers),
       onMerge: () => saveAndClose(() => mergeBackup(backup, source, preview.answers)),
     });
   }
@@ -127,14 +128,8 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
   const isLoading = !backup && errorMessage === undefined;
   const buttons = (
     <>
-      {actions.map(({ label, variant, onPress }) => (
-        <Button
-          key={label}
-          label={label}
-          variant={variant}
-          isBusy={isSaving}
-          onPress={() => pressAction(onPress)}
-        />
+      {actions.map((action) => (
+        <Button key={action.label} {...action} isBusy={isSaving} style={isInert && styles.inert} />
       ))}
       <Button
         label={isLoading || actions.length > 0 ? t`Cancel` : t`Close`}
@@ -169,8 +164,12 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
         </ListCard>
       )}
       {isLoading && <ListRow title={t`Opening the backup…`} isBusy />}
-      {backup && <FutureDateBanner records={backup.records} />}
+      {backup && rows.length > 0 && <FutureDateBanner records={backup.records} />}
       <Banner tone="error" message={errorMessage ?? saving.errorMessage} />
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+});

@@ -66,7 +66,7 @@ function ConsentNotice() {
 }
 
 /** At most one notice about this phone's own backups, the most specific first. */
-function StatusNotice({ state }: { state: BackupState }) {
+function StatusNotice({ state, hasOffers }: { state: BackupState; hasOffers: boolean }) {
   const navigation = useNavigation();
   const { backupState, dropbox } = useControllers();
   const { isConnected, backups } = useObservable(dropbox.status);
@@ -86,7 +86,7 @@ function StatusNotice({ state }: { state: BackupState }) {
     );
   }
   if (isConnected && state.isAutomatic === undefined) return <ConsentNotice />;
-  if (backups && state.isReviewPending) {
+  if (backups && state.isReviewPending && !hasOffers) {
     return (
       <Notice
         tone="info"
@@ -102,7 +102,7 @@ function StatusNotice({ state }: { state: BackupState }) {
     <Notice
       tone="notice"
       icon="cloud-upload-outline"
-      message={t`No backup in the last ${OVERDUE_DAYS} days`}
+      message={t`No backup for ${OVERDUE_DAYS}+ days`}
       onPress={openBackupScreen}
       onDismiss={() => backupState.updateState({ overdueDismissedAt: new Date().toISOString() })}
     />
@@ -119,7 +119,7 @@ export function BackupNotices() {
       {offers.map((offer) => (
         <OfferNotice key={offer.phoneId} offer={offer} />
       ))}
-      {state && <StatusNotice state={state} />}
+      {state && <StatusNotice state={state} hasOffers={offers.length > 0} />}
     </>
   );
 }

@@ -16,14 +16,14 @@ import { useRecords } from '../../hooks/useRecords';
 import { AppError } from '../../records/errors';
 import { describeError } from '../../text/errorText';
 
-function LastBackupRow({ state: { lastBackupAt, contentHash } }: { state: BackupState }) {
+function LastBackupRow({ state: { lastBackupAt, recordsHash } }: { state: BackupState }) {
   const { dropbox } = useControllers();
   const formatter = useFormatter();
   const records = useRecords((current) => current);
   const [currentHash, setCurrentHash] = useState<string>();
 
   useEffect(() => {
-    dropbox.computeContentHash(records).then(setCurrentHash, (error) => dropbox.logFailure(error));
+    dropbox.computeRecordsHash(records).then(setCurrentHash, (error) => dropbox.logFailure(error));
   }, [dropbox, records]);
 
   if (!lastBackupAt)
@@ -35,12 +35,12 @@ function LastBackupRow({ state: { lastBackupAt, contentHash } }: { state: Backup
       />
     );
   const changeText =
-    currentHash === contentHash ? t`Nothing has changed since.` : t`There are changes since then.`;
+    currentHash === recordsHash ? t`Nothing has changed since.` : t`There are changes since then.`;
   return (
     <ListRow
       icon="logo-dropbox"
       title={t`Last backup ${{ time: formatter.formatInstant(new Date(lastBackupAt)) }}`}
-      subtitle={currentHash && contentHash && changeText}
+      subtitle={currentHash && recordsHash && changeText}
     />
   );
 }

@@ -6,11 +6,15 @@ export function SummaryRow({ title, summary }: { title: string; summary: string 
   return (
     <View accessible style={styles.row}>
       <AppText weight="semibold">{title}</AppText>
-      <AppText color="softInk">{summary}</AppText>
+      {summary.split('\n').map((line, index) => (
+        <AppText key={index} size="caption" color="softInk">
+          {line}
+        </AppText>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, padding: SPACING.md },
+  row: { gap: 6, padding: SPACING.md },
 });
