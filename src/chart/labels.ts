@@ -17,7 +17,7 @@ import { estimateTextWidth } from './textWidth';
 const LABEL_LINE_HEIGHT = 1.2;
 export const LATEST_LABEL_SCALE = 1.1;
 export const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
-const LABEL_GAP = 6;
+const LABEL_GAP = 7;
 const LINE_CLEARANCE = 5;
 const LATEST_MARKER_CLEARANCE = 11;
 const MIN_LABELLED_WIDTH = 70;
@@ -84,45 +84,27 @@ function listInnerCurveLabels(group: CurveGroup, { fontSize }: ChartGeometry): C
   ];
 }
 
-/** Names what lies on each side of the seam between `before` and `after`. */
-function listSeamLabels(before: CurveGroup, after: CurveGroup, y: number): ChartLabel[] {
-  const beforeName = getStandardName(before.table.standard);
-  const afterName = getStandardName(after.table.standard);
-  const isOneStandard = beforeName === afterName;
-  return [
-    {
-      kind: 'seam',
-      text: isOneStandard ? t`Actual age` : afterName,
-      x: after.left + LABEL_GAP,
-      y,
-      anchor: 'start',
-    },
-    {
-      kind: 'seam',
-      text: isOneStandard ? t`Corrected` : beforeName,
-      x: after.left - LABEL_GAP,
-      y,
-      anchor: 'end',
-    },
-  ];
+/** Names each group beside a seam: the first before its seam, and the others after theirs. */
+function listSeamLabels({ curveGroups }: ChartGeometry, y: number): ChartLabel[] {
+  if (curveGroups.length < 2) return [];
+  return curveGroups.map(({ table, left, right }, index): ChartLabel => {
+    const name = getStandardName(table.standard);
+    const previousGroup = curveGroups[index - 1];
+    if (!previousGroup) return { kind: 'seam', text: name, x: right - LABEL_GAP, y, anchor: 'end' };
+    // A seam within one table is the end of age correction.
+    const text = previousGroup.table === table ? t`Actual age` : name;
+    return { kind: 'seam', text, x: left + LABEL_GAP, y, anchor: 'start' };
+  });
 }
 
-function listTopLabels({
-  curveGroups,
-  model,
-  area,
-  fontSize,
-  formatter,
-}: ChartGeometry): ChartLabel[] {
+function listTopLabels(geometry: ChartGeometry): ChartLabel[] {
+  const { model, area, fontSize, formatter } = geometry;
   const y = (fontSize * LABEL_LINE_HEIGHT) / 2;
   const unit = UNIT_SYMBOLS[formatter.options.units][model.quantity];
-  const seamLabels = curveGroups.flatMap((group, index) => {
-    const nextGroup = curveGroups[index + 1];
-    return nextGroup ? listSeamLabels(group, nextGroup, y) : [];
-  });
+  // Where names collide, that of the older age is kept.
   return [
     { kind: 'unit', text: unit, x: area.left - LABEL_GAP, y, anchor: 'end' },
-    ...seamLabels.reverse(),
+    ...listSeamLabels(geometry, y).reverse(),
   ];
 }
 

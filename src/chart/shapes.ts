@@ -63,7 +63,7 @@ function createSmoothPath(plottedLine: PlottedPoint[]): string {
 }
 
 function createCirclesPath(centers: Position[], radius: number): string {
-  const arcs = `a${radius},${radius} 0 1 0 ${2 * radius},0a${radius},${radius} 0 1 0 ${-2 * radius},0`;
+  const arcs = `a${radius},${radius},0,1,0,${2 * radius},0a${radius},${radius},0,1,0,${-2 * radius},0`;
   return centers.map(({ x, y }) => `M${(x - radius).toFixed(1)},${y.toFixed(1)}${arcs}`).join('');
 }
 

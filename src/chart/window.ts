@@ -45,7 +45,12 @@ function getRangeExtent(model: ChartModel, range: ChartRange): Interval {
       return lastX === undefined ? bounds : { start: firstX, end: lastX };
     case 'sinceBirth': {
       const start = Math.max(birthX, Math.min(firstX, curveStart));
-      if (lastX === undefined) return { start, end: Math.max(start + DAYS_PER_YEAR, todayX) };
+      const curveEnd = segments.at(-1)?.end ?? bounds.end;
+      if (lastX === undefined)
+        return {
+          start,
+          end: clampToInterval(todayX, { start: start + DAYS_PER_YEAR, end: curveEnd }),
+        };
       // Before the due date, the frame extends far enough to show where the curves begin.
       return { start, end: Math.max(lastX, Math.min(0, curveStart) + MIN_FRAME_SPANS.age) };
     }

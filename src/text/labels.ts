@@ -40,6 +40,7 @@ export function formatMeasurementCount(count: number): string {
   return plural(count, { one: '# entry', other: '# entries' });
 }
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- The product name is never translated.
 export const APP_NAME = 'Inchling';
 
 export function getPercentileLabel(indicator: Indicator): string {

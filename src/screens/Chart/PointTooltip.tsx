@@ -35,7 +35,11 @@ export function PointTooltip({ geometry, anchor, description, onEdit }: PointToo
       <View
         {...sizeProps}
         testID="chart-tooltip"
-        style={[styles.tooltip, { transform: [{ translateX: left }, { translateY: top }] }]}
+        style={[
+          styles.tooltip,
+          top < 0 && styles.aboveChart,
+          { transform: [{ translateX: left }, { translateY: top }] },
+        ]}
       >
         <View style={[styles.text, !onEdit && styles.lastText]}>
           {owner !== undefined && (
@@ -87,6 +91,8 @@ const useStyles = createThemedStyles((theme) => ({
     pointerEvents: 'box-none',
   },
   text: { flexShrink: 1, paddingLeft: SPACING.md, paddingVertical: 6, pointerEvents: 'none' },
+  // There it covers the card's controls, which must not be tapped unseen.
+  aboveChart: { pointerEvents: 'auto' },
   lastText: { paddingRight: SPACING.md },
   editButton: {
     width: TOUCH_TARGET,

@@ -10,11 +10,10 @@ import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
-import type { GrowthSeries } from '../../growth/series';
+import { SeriesPoint } from '../../growth/series';
 import { INDICATORS, type Indicator } from '../../growth/types';
 import { useSeries } from '../../hooks/useSeries';
 import { RADII, SPACING } from '../../styles/tokens';
-import { formatCorrectedAge } from '../../text/ageText';
 import { getIndicatorLabel } from '../../text/labels';
 import { describeNewestDate, describeOlderDate, isOutdated } from '../../text/latestValueText';
 import { listStandardNotes } from '../../text/standardText';
@@ -24,16 +23,13 @@ const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE 
 
 const VALUE_HIT_SLOP = { top: 10 };
 
-function describeCorrection({ points, rows, context }: GrowthSeries): string | undefined {
-  const latestDate = rows.at(-1)?.measurement.date;
-  const latestAge = latestDate && formatCorrectedAge(context.baby, latestDate, 'short');
-  if (latestAge) return t`Last measured at ${latestAge}`;
-  const correctedLabels = INDICATORS.filter(
-    (indicator) => points[indicator].at(-1)?.age.isCorrected,
-  ).map((indicator) => getIndicatorLabel(indicator));
-  return correctedLabels.length > 0
-    ? t`${{ measures: correctedLabels.join(', ') }} at corrected age`
-    : undefined;
+function describeCorrection(latestPoints: readonly SeriesPoint[]): string | undefined {
+  const correctedPoints = latestPoints.filter(({ age }) => age.isCorrected);
+  if (correctedPoints.length === 0) return undefined;
+  if (latestPoints.every(({ age }) => age.days < 0)) return t`By gestational age`;
+  if (correctedPoints.length === latestPoints.length) return t`By corrected age`;
+  const measures = correctedPoints.map(({ indicator }) => getIndicatorLabel(indicator)).join(', ');
+  return t`${measures} by corrected age`;
 }
 
 export function LatestValues() {
@@ -53,7 +49,7 @@ export function LatestValues() {
   const footnotes = [
     ...listStandardNotes(standards, latestPoints, series.context.standardChoice),
     isOutdated(newestDate, today) ? describeNewestDate(series, formatter, today) : undefined,
-    describeCorrection(series),
+    describeCorrection(latestPoints),
   ].filter((footnote) => footnote !== undefined);
 
   function openChart(chartType: Indicator) {

@@ -27,7 +27,7 @@ function listFileChoices() {
       action: 'shareReport',
       icon: 'medkit-outline',
       title: t`Report for the doctor`,
-      subtitle: t`PDF with a summary, charts and z-scores`,
+      subtitle: t`PDF with a summary and charts`,
     },
     {
       action: 'shareCsv',

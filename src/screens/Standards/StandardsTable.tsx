@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -16,18 +16,21 @@ import {
   type StandardsRow,
 } from '../../growth/standardsTable';
 import type { Sex } from '../../growth/types';
-import { MAX_CONTENT_WIDTH, SPACING } from '../../styles/tokens';
+import { MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '../../styles/tokens';
 import type { ValuePart } from '../../text/formatter';
 import { describeCells, formatRowLabel, getXHeading } from './standardsText';
-import { LABEL_WIDTH, TableRow, type RowLayout } from './TableRow';
+import { computeRowHeight, LABEL_WIDTH, TableRow, type RowLayout } from './TableRow';
 
 /** The widths that keep "102.4" apart from its neighbors, in caption and body text. */
 const MIN_CELL_WIDTH = 45;
 const REGULAR_CELL_WIDTH = 52;
 /** The card's border and a row's padding. */
 const ROW_INSET = 14;
-const DRAW_DISTANCE = 80;
-const FIRST_BATCH = { initialDrawBatchSize: 12 };
+/** In screens of rows. Off-screen rows are mounted only once the table is touched. */
+const WINDOW_SIZES = { untouched: 1, touched: 7 };
+const INITIAL_ROW_COUNT = 7;
+/** Leaves the marked row in view on the smallest phone. */
+const MAX_HEIGHT_ABOVE_MARKED_ROW = 50;
 
 function chooseLayout(rowWidth: number, columnCount: number): RowLayout {
   const cellWidth = (rowWidth - LABEL_WIDTH) / columnCount;
@@ -54,9 +57,10 @@ interface StandardsTableProps {
 export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTableProps) {
   const styles = useStyles();
   const formatter = useFormatter().withOptions({ preciseWeights: false });
-  const { fontScale, hasLargeText } = useDisplay();
+  const fontScale = Math.min(useDisplay().fontScale, MAX_FONT_SCALE);
   const rowWidth =
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - ROW_INSET;
+  const [isTouched, setIsTouched] = useState(false);
   const rows = listStandardsRows(table, sex);
   const markedIndex = markedX === undefined ? -1 : findNearestRowIndex(rows, markedX);
   const headings = table.percentiles.map((percentile) => `P${percentile}`);
@@ -65,6 +69,15 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
     fraction: locatePercentile(latestScore.percentile, table.percentiles),
     text: formatter.formatScore(latestScore),
   };
+
+  const valueLineCount = formatter.formatValueParts(table.quantity, 0).length;
+  const rowHeight = computeRowHeight(layout, valueLineCount, fontScale);
+  const markerHeight = marker ? TEXT_SIZES.caption.lineHeight * fontScale : 0;
+
+  function getRowLayout(index: number) {
+    const length = rowHeight + (index === markedIndex ? markerHeight : 0);
+    return { index, length, offset: index * rowHeight + (index > markedIndex ? markerHeight : 0) };
+  }
 
   function renderRow({ item, index }: { item: StandardsRow; index: number }) {
     const isMarked = index === markedIndex;
@@ -77,6 +90,7 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
       <TableRow
         variant={isMarked ? 'marked' : 'plain'}
         layout={layout}
+        height={getRowLayout(index).length}
         label={label}
         cells={cells}
         accessibleName={isMarked ? t`${label}, marked: ${values}` : `${label}: ${values}`}
@@ -85,9 +99,8 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
     );
   }
 
-  const minWidth =
-    headings.length * MIN_CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) + ROW_INSET;
-  const rowsAboveMarkedRow = hasLargeText ? 0 : 1;
+  const minWidth = headings.length * MIN_CELL_WIDTH * fontScale + ROW_INSET;
+  const rowsAboveMarkedRow = Math.floor(MAX_HEIGHT_ABOVE_MARKED_ROW / rowHeight);
   return (
     <Card style={styles.fill}>
       <AppText
@@ -101,13 +114,16 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
       <ScrollView horizontal bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.fill, { minWidth }]}>
           <TableRow variant="head" layout={layout} label={getXHeading(table)} cells={headings} />
-          <FlashList
+          {/* Exact row heights open the list at the marked row; FlashList's estimates can leave it blank. */}
+          <FlatList
             tabIndex={0}
             nestedScrollEnabled
             data={rows}
             renderItem={renderRow}
-            drawDistance={DRAW_DISTANCE}
-            overrideProps={FIRST_BATCH}
+            getItemLayout={(_rows, index) => getRowLayout(index)}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={isTouched ? WINDOW_SIZES.touched : WINDOW_SIZES.untouched}
+            onTouchStart={() => setIsTouched(true)}
             initialScrollIndex={Math.max(0, markedIndex - rowsAboveMarkedRow)}
           />
         </View>

@@ -10,7 +10,22 @@ export type RowLayout = 'regular' | 'compact' | 'stacked';
 export const LABEL_WIDTH = 84;
 const MARKER_SIZE = 12;
 
+const MIN_ROW_HEIGHT = 40;
+const VERTICAL_PADDING = 12;
+
+export function computeRowHeight(
+  layout: RowLayout,
+  valueLineCount: number,
+  fontScale: number,
+): number {
+  const { lineHeight } = layout === 'regular' ? TEXT_SIZES.body : TEXT_SIZES.caption;
+  const lineCount = valueLineCount + (layout === 'stacked' ? 1 : 0);
+  return Math.max(MIN_ROW_HEIGHT, Math.ceil(lineCount * lineHeight * fontScale) + VERTICAL_PADDING);
+}
+
 interface TableRowProps {
+  /** Without it, the row is as high as its content. */
+  height?: number;
   variant: 'head' | 'marked' | 'plain';
   layout: RowLayout;
   label: string;
@@ -46,7 +61,15 @@ function RowMarker({
 }
 
 /** Cells are bare `Text`, because a screen of rows holds about a hundred. */
-export function TableRow({ variant, layout, label, cells, accessibleName, marker }: TableRowProps) {
+export function TableRow({
+  height,
+  variant,
+  layout,
+  label,
+  cells,
+  accessibleName,
+  marker,
+}: TableRowProps) {
   const styles = useStyles();
   const { fontScale } = useDisplay();
   const isStacked = layout === 'stacked';
@@ -63,7 +86,12 @@ export function TableRow({ variant, layout, label, cells, accessibleName, marker
   ];
   const cellStyle = [textStyle, styles.cell, variant === 'plain' && styles.plainCell];
   return (
-    <View accessible role="group" aria-label={accessibleName} style={[styles.row, styles[variant]]}>
+    <View
+      accessible
+      role="group"
+      aria-label={accessibleName}
+      style={[styles.row, styles[variant], { height }]}
+    >
       <Text maxFontSizeMultiplier={maxFontScale} style={labelStyle}>
         {label}
       </Text>
@@ -79,22 +107,21 @@ export function TableRow({ variant, layout, label, cells, accessibleName, marker
 
 const useStyles = createThemedStyles((theme) => ({
   row: {
-    minHeight: 40,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    paddingVertical: 6,
+
     paddingHorizontal: 6,
     borderBottomWidth: 1,
     borderBottomColor: theme.border,
   },
-  head: { minHeight: 0, paddingTop: 2, backgroundColor: theme.tableHead },
+  head: { paddingTop: 2, paddingBottom: 6, backgroundColor: theme.tableHead },
   marked: { backgroundColor: theme.tint },
   plain: { backgroundColor: theme.card },
   text: { color: theme.ink, fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
   markedText: { color: theme.primary },
-  label: { paddingLeft: 6 },
+  label: { ...TEXT_SIZES.caption, paddingLeft: 6 },
   // Yoga would keep cells with a zero basis on the line of a full-width label.
   cell: { width: 1, flexGrow: 1, textAlign: 'center' },
   plainCell: { fontFamily: FONT_FAMILIES.medium },
