@@ -19,21 +19,8 @@ export function getChartTypeLabel(chartType: ChartType): string {
   return chartType === 'weightForLength' ? t`Weight-for-length` : t`Weight-for-height`;
 }
 
-/** For use within a sentence. */
-export const INDICATOR_NOUNS: Record<Indicator, string> = {
-  weight: 'weight',
-  height: 'height',
-  head: 'head size',
-  bmi: 'BMI',
-};
-
 export function getSexLabel(sex: Sex): string {
   return select(sex, { female: 'Girl', other: 'Boy' });
-}
-
-/** Joins `count` and the matching noun form: "1 day", "3 days". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
 }
 
 export function formatMeasurementCount(count: number): string {

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../components/AppText';
@@ -6,20 +5,18 @@ import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { computeReferenceValues } from '../../growth/reference';
 import type { ReferenceTable } from '../../growth/referenceTables';
 import type { CoveredScore } from '../../growth/score';
 import {
   findNearestRowIndex,
   listStandardsRows,
-  locatePercentile,
   type StandardsRow,
 } from '../../growth/standardsTable';
 import type { Sex } from '../../growth/types';
 import { MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '../../styles/tokens';
-import type { ValuePart } from '../../text/formatter';
-import { describeCells, formatRowLabel, getXHeading } from './standardsText';
+import { describeCells, getXHeading } from './standardsText';
 import { computeRowHeight, LABEL_WIDTH, TableRow, type RowLayout } from './TableRow';
+import { ValuesRow } from './ValuesRow';
 
 /** The widths that keep "102.4" apart from its neighbors, in caption and body text. */
 const MIN_CELL_WIDTH = 45;
@@ -38,13 +35,6 @@ function chooseLayout(rowWidth: number, columnCount: number): RowLayout {
   return cellWidth < REGULAR_CELL_WIDTH ? 'compact' : 'regular';
 }
 
-/** The title names a single unit; pounds and ounces take a line each. */
-function formatCell(parts: ValuePart[]): string {
-  return parts
-    .map(({ number, unit }) => (parts.length > 1 ? `${number}\u202f${unit}` : number))
-    .join('\n');
-}
-
 interface StandardsTableProps {
   table: ReferenceTable;
   sex: Sex;
@@ -56,7 +46,7 @@ interface StandardsTableProps {
 
 export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTableProps) {
   const styles = useStyles();
-  const formatter = useFormatter().withOptions({ preciseWeights: false });
+  const formatter = useFormatter();
   const fontScale = Math.min(useDisplay().fontScale, MAX_FONT_SCALE);
   const rowWidth =
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - ROW_INSET;
@@ -65,14 +55,10 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
   const markedIndex = markedX === undefined ? -1 : findNearestRowIndex(rows, markedX);
   const headings = table.percentiles.map((percentile) => `P${percentile}`);
   const layout = chooseLayout(rowWidth / fontScale, headings.length);
-  const marker = latestScore && {
-    fraction: locatePercentile(latestScore.percentile, table.percentiles),
-    text: formatter.formatScore(latestScore),
-  };
 
   const valueLineCount = formatter.formatValueParts(table.quantity, 0).length;
   const rowHeight = computeRowHeight(layout, valueLineCount, fontScale);
-  const markerHeight = marker ? TEXT_SIZES.caption.lineHeight * fontScale : 0;
+  const markerHeight = latestScore ? TEXT_SIZES.caption.lineHeight * fontScale : 0;
 
   function getRowLayout(index: number) {
     const length = rowHeight + (index === markedIndex ? markerHeight : 0);
@@ -80,21 +66,15 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
   }
 
   function renderRow({ item, index }: { item: StandardsRow; index: number }) {
-    const isMarked = index === markedIndex;
-    const label = formatRowLabel(item, formatter);
-    const cells = computeReferenceValues(table, sex, item.x).map((value) =>
-      formatCell(formatter.formatValueParts(table.quantity, value)),
-    );
-    const values = cells.map((cell, cellIndex) => `${headings[cellIndex]} ${cell}`).join(', ');
     return (
-      <TableRow
-        variant={isMarked ? 'marked' : 'plain'}
+      <ValuesRow
+        table={table}
+        sex={sex}
+        row={item}
         layout={layout}
         height={getRowLayout(index).length}
-        label={label}
-        cells={cells}
-        accessibleName={isMarked ? t`${label}, marked: ${values}` : `${label}: ${values}`}
-        marker={isMarked ? marker : undefined}
+        isMarked={index === markedIndex}
+        latestScore={latestScore}
       />
     );
   }
