@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COLORS } from '../src/styles/themes';
+import { useWindowDimensions, View } from 'react-native';
+import { createThemedStyles } from '../src/contexts/ThemeContext';
 import { DevPanel } from './DevPanel';
 
 const MIN_FRAMED_WINDOW_WIDTH = 900;
@@ -10,6 +10,7 @@ export function PhoneFrame({
   isPanelForced,
   children,
 }: PropsWithChildren<{ isPanelForced: boolean }>) {
+  const styles = useStyles();
   const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
   return (
     <View role="main" style={styles.window}>
@@ -19,14 +20,14 @@ export function PhoneFrame({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   window: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: COLORS.border,
+    backgroundColor: theme.border,
   },
-  screen: { width: '100%', height: '100%', overflow: 'hidden', backgroundColor: COLORS.page },
+  screen: { width: '100%', height: '100%', overflow: 'hidden', backgroundColor: theme.page },
   framedScreen: {
     width: 390,
     height: '96%',
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
     borderRadius: 32,
     boxShadow: '0 16px 48px rgba(45, 55, 72, 0.25)',
   },
-});
+}));

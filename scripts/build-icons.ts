@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../e2e/support/chromium';
 import { MARK } from '../src/styles/mark';
-import { COLORS, THEMES } from '../src/styles/themes';
+import { THEMES } from '../src/styles/themes';
 
 interface ImageSpec {
   size: number;
@@ -28,7 +28,9 @@ const IMAGES: Record<string, ImageSpec> = {
 
 function createSvg({ size, markScale, hasBackground, isMonochrome }: ImageSpec): string {
   const { body, head, antennae, smile, dots, ruler } = MARK;
-  const [wormColor, rulerColor] = isMonochrome ? ['white', 'white'] : [COLORS.babyLine, COLORS.ink];
+  const [wormColor, rulerColor] = isMonochrome
+    ? ['white', 'white']
+    : [THEMES.blue.babyLine, THEMES.blue.ink];
   const side = MARK.size / markScale;
   const x = (MARK.size - side) / 2;
   // The drawing's center lies below the center of its own view box.

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { Button } from '../../src/components/Button';
+import { createThemedStyles } from '../../src/contexts/ThemeContext';
 import { ObservableValue } from '../../src/controllers/observableValue';
 import { useObservable } from '../../src/hooks/useObservable';
 import { html, Html } from '../../src/reports/html';
@@ -24,6 +25,7 @@ export const standInMailer: Mailer = {
 
 /** Shows the composed mail in place of the device's mail app. */
 export function MailPreview() {
+  const styles = useStyles();
   const mail = useObservable(openMail);
   if (!mail) return null;
   const body = mail.isHtml
@@ -58,12 +60,12 @@ export function MailPreview() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   preview: {
     position: 'absolute',
     inset: 0,
     gap: SPACING.sm,
     padding: SPACING.lg,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
   },
-});
+}));

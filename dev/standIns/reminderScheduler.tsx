@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../src/components/IconButton';
 import { ListRow } from '../../src/components/ListRow';
+import { createThemedStyles } from '../../src/contexts/ThemeContext';
 import { ObservableValue } from '../../src/controllers/observableValue';
 import { useObservable } from '../../src/hooks/useObservable';
 import type {
@@ -9,7 +10,6 @@ import type {
   PlannedNotification,
   ReminderScheduler,
 } from '../../src/services/reminderScheduler';
-import { COLORS } from '../../src/styles/themes';
 import { RADII, RAISED_SHADOW, SPACING } from '../../src/styles/tokens';
 import { conditions, updateConditions } from '../conditions';
 
@@ -67,6 +67,7 @@ function openNotification({ babyId }: PlannedNotification) {
 }
 
 export function NotificationBanner() {
+  const styles = useStyles();
   const notification = useObservable(shownNotification);
   if (!notification) return null;
   return (
@@ -89,14 +90,14 @@ export function NotificationBanner() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   banner: {
     position: 'absolute',
     top: SPACING.sm,
     left: SPACING.sm,
     right: SPACING.sm,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
     boxShadow: RAISED_SHADOW,
   },
-});
+}));

@@ -1,10 +1,11 @@
-import { Animated, Pressable, StyleSheet } from 'react-native';
+import { Animated, Pressable } from 'react-native';
 import { useOverlay } from '../contexts/OverlayContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
 import { useBackButton } from '../hooks/useBackButton';
-import { COLORS } from '../styles/themes';
 
 /** Dims the screen behind an overlay. A tap on it, or Android's back button, calls `onDismiss`. */
 export function Backdrop({ onDismiss }: { onDismiss(): void }) {
+  const styles = useStyles();
   const { progress } = useOverlay();
   useBackButton(onDismiss);
 
@@ -15,7 +16,7 @@ export function Backdrop({ onDismiss }: { onDismiss(): void }) {
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: COLORS.backdrop },
+const useStyles = createThemedStyles((theme) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: theme.backdrop },
   target: { flex: 1 },
-});
+}));

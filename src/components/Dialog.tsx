@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
-import { COLORS } from '../styles/themes';
+import { createThemedStyles } from '../contexts/ThemeContext';
 import { RADII, SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
@@ -16,6 +16,7 @@ interface DialogProps extends PropsWithChildren {
 
 /** A centered dialog; render it through `useOpenOverlay`. */
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps) {
+  const styles = useStyles();
   const { progress } = useOverlay();
   const insets = useSafeAreaInsets();
   const dismissDialog = useDismissHandler(onDismiss);
@@ -45,7 +46,7 @@ export function Dialog({ title, message, buttons, onDismiss, children }: DialogP
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   container: {
     flex: 1,
     alignItems: 'center',
@@ -58,8 +59,8 @@ const styles = StyleSheet.create({
     maxWidth: 350,
     flexShrink: 1,
     borderRadius: RADII.sheet,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
   },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
   buttons: { gap: SPACING.sm, marginTop: SPACING.sm },
-});
+}));

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../contexts/ThemeContext';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { COLORS } from '../styles/themes';
 import { CONTENT_COLUMN, SPACING, TOUCH_TARGET } from '../styles/tokens';
 import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
 import { Header } from './Header';
@@ -29,6 +29,7 @@ export function Screen({
   submitCount,
   children,
 }: ScreenProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = {
     paddingBottom: SPACING.md + (useIsKeyboardVisible() ? 0 : insets.bottom),
@@ -63,8 +64,8 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.page },
+const useStyles = createThemedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.page },
   titleRow: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -80,4 +81,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
   },
-});
+}));

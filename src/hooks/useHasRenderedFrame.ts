@@ -4,8 +4,11 @@ import { useEffect, useState } from 'react';
 export function useHasRenderedFrame(): boolean {
   const [hasRenderedFrame, setHasRenderedFrame] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setHasRenderedFrame(true));
-    return () => cancelAnimationFrame(frame);
+    // A frame callback runs before its frame is painted, so the second one follows the first paint.
+    let frameId = requestAnimationFrame(() => {
+      frameId = requestAnimationFrame(() => setHasRenderedFrame(true));
+    });
+    return () => cancelAnimationFrame(frameId);
   }, []);
   return hasRenderedFrame;
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { MiniChart } from '../../components/MiniChart';
 import { Touchable } from '../../components/Touchable';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -46,6 +47,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
             </AppText>
           </View>
         </View>
+        {series.rows.length > 0 && <MiniChart series={series} />}
         <CardValues series={series} />
       </Touchable>
       <View style={styles.buttons}>

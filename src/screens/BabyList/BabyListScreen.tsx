@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { useRecords } from '../../hooks/useRecords';
 import { APP_NAME } from '../../text/labels';
+import { BackupNotices } from '../Backup/BackupNotices';
 import { SettingsButton } from '../Settings/SettingsButton';
 import { BabyCard } from './BabyCard';
 
@@ -17,6 +18,7 @@ export function BabyListScreen() {
 
   return (
     <Screen title={APP_NAME} headerAction={<SettingsButton />}>
+      <BackupNotices />
       {babies.map((baby) => (
         <ThemeContext key={baby.id} value={baby.theme}>
           <BabyCard baby={baby} />
@@ -30,6 +32,11 @@ export function BabyListScreen() {
           message={t`Log weight, height and head size, and see them on the WHO and CDC curves. Everything stays on this phone.`}
         >
           <Button label={t`Add a baby`} icon="add" onPress={addBaby} />
+          <Button
+            label={t`Restore a backup`}
+            variant="plain"
+            onPress={() => navigation.navigate('Backup')}
+          />
         </EmptyState>
       )}
     </Screen>

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AddCard } from '../../components/AddCard';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
@@ -11,9 +11,9 @@ import { Touchable } from '../../components/Touchable';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useOpenOverlay, useOverlay } from '../../contexts/OverlayContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
 import { useRecords } from '../../hooks/useRecords';
-import { COLORS } from '../../styles/themes';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
 import { formatAge, formatCorrectedAge } from '../../text/ageText';
 import { getShortName } from '../../text/babyNames';
@@ -50,6 +50,7 @@ function BabySwitcherSheet({ currentBabyId }: { currentBabyId: string }) {
 }
 
 export function BabyPill() {
+  const styles = useStyles();
   const baby = useCurrentBaby();
   const openOverlay = useOpenOverlay();
   const { isNarrow } = useDisplay();
@@ -76,7 +77,7 @@ export function BabyPill() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   pill: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
@@ -87,8 +88,8 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     paddingRight: SPACING.md,
     borderRadius: RADII.sheet,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
   },
   pillWithoutAvatar: { paddingLeft: SPACING.lg },
   text: { flexShrink: 1 },
-});
+}));

@@ -9,14 +9,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { useBlockRepeatTap } from '../../contexts/BlockRepeatTapContext';
 import { useControllers } from '../../contexts/ControllersContext';
-import { useTheme } from '../../contexts/ThemeContext';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import type { LockState } from '../../controllers/lock/passcodeLock';
 import { useBackButton } from '../../hooks/useBackButton';
-import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 import { describeWrongPasscode, PasscodePad } from './PasscodePad';
 
 function LockBadge() {
+  const styles = useStyles();
   return (
     <View style={styles.badge}>
       <Icon name="lock-closed" size={26} />
@@ -57,6 +57,7 @@ function UnlockForm() {
 }
 
 export function LockScreen({ status }: Pick<LockState, 'status'>) {
+  const styles = useStyles();
   const { lock } = useControllers();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
@@ -93,7 +94,7 @@ export function LockScreen({ status }: Pick<LockState, 'status'>) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   content: {
     flexGrow: 1,
     alignItems: 'center',
@@ -107,6 +108,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.card,
+    backgroundColor: theme.card,
   },
-});
+}));

@@ -1,21 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { FirstWeeksCard } from '../../components/FirstWeeksCard';
+import { StandardNote } from '../../components/StandardNote';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getCurrentFirstWeeks } from '../../growth/firstWeeks';
 import { useSeries } from '../../hooks/useSeries';
 import { SPACING } from '../../styles/tokens';
+import { LastImportRow } from '../Import/LastImportRow';
 import { RecentlyDeletedButton } from '../RecentlyDeleted/RecentlyDeletedButton';
 
 /** What precedes the rows of the log, in both groupings. */
 export function LogHeader() {
-  const series = useSeries(useCurrentBaby());
+  const baby = useCurrentBaby();
+  const series = useSeries(baby);
   const firstWeeks = getCurrentFirstWeeks(series, useToday());
 
   return (
     <View style={styles.header}>
       {firstWeeks && <FirstWeeksCard firstWeeks={firstWeeks} />}
+      <LastImportRow baby={baby} />
       <RecentlyDeletedButton />
+      <StandardNote series={series} />
     </View>
   );
 }

@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { COLORS } from '../../styles/themes';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { SPACING } from '../../styles/tokens';
 
 /** A line at the foot of a log row. Renders nothing without `text`. */
 export function RowRemark({ icon, text }: { icon: IconName; text: string | undefined }) {
+  const styles = useStyles();
   if (!text) return null;
   return (
     <View style={styles.remark}>
@@ -17,13 +18,13 @@ export function RowRemark({ icon, text }: { icon: IconName; text: string | undef
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   remark: {
     flexDirection: 'row',
     gap: 6,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
-    borderTopColor: COLORS.border,
+    borderTopColor: theme.border,
   },
   text: { flex: 1 },
-});
+}));

@@ -1,15 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon, INDICATOR_ICONS } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../contexts/FormatterContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { arePointsEqual, type SeriesPoint } from '../../growth/series';
 import type { Indicator } from '../../growth/types';
-import { COLORS } from '../../styles/themes';
 import { RADII, SPACING } from '../../styles/tokens';
 import { describeBirthWeightChange, describeTotalChange } from '../../text/changeText';
 import { formatMeasurementCount, getIndicatorLabel } from '../../text/labels';
@@ -27,6 +27,7 @@ export function SectionHeader({
   section: { indicator, points, extent },
   onChangeExtent,
 }: SectionProps) {
+  const styles = useStyles();
   const formatter = useFormatter();
   const isEmpty = points.length === 0;
   const isExpanded = extent !== 'folded' && !isEmpty;
@@ -75,6 +76,7 @@ function SectionValueContent({
   isLast,
   isHighlighted,
 }: SectionValueProps) {
+  const styles = useStyles();
   const formatter = useFormatter();
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
@@ -117,6 +119,7 @@ export function SectionFooter({
   section: { indicator, points, extent },
   onChangeExtent,
 }: SectionProps) {
+  const styles = useStyles();
   const isShowingAll = extent === 'all';
   const label = isShowingAll ? t`Show fewer` : t`Show all ${{ count: points.length }}`;
   return (
@@ -133,10 +136,10 @@ export function SectionFooter({
 }
 
 // A section is one card drawn in slices, so that the list can recycle its rows.
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((theme) => ({
   slice: {
-    backgroundColor: COLORS.card,
-    borderColor: COLORS.border,
+    backgroundColor: theme.card,
+    borderColor: theme.border,
     borderWidth: 1,
     borderTopWidth: 0,
     overflow: 'hidden',
@@ -158,4 +161,4 @@ const styles = StyleSheet.create({
   },
   headerText: { flex: 1 },
   value: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
-});
+}));
