@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from './src/navigation/AppProviders';
@@ -12,7 +11,6 @@ export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar style="dark" />
         <AppProviders services={services}>
           <AppRoot />
         </AppProviders>

@@ -1,9 +1,13 @@
 const { version } = require('./package.json');
 
+// EAS evaluates this file on its own server, without local variables. None of these is a secret.
 const APP_ID = 'app.inchling';
+const EAS_PROJECT_ID = '';
+const DROPBOX_APP_KEY = process.env.DROPBOX_APP_KEY ?? '';
 /** The type of the `.inchling` files that "Send to another phone" writes. */
 const RECORDS_TYPE = `${APP_ID}.records`;
 const BACKGROUND_COLOR = '#CFE7FA';
+const DARK_BACKGROUND_COLOR = '#14171F';
 const MARK_COLOR = '#5B4B9E';
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -14,6 +18,8 @@ module.exports = {
   scheme: 'inchling',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
@@ -23,6 +29,9 @@ module.exports = {
     infoPlist: {
       // AsyncStorage excludes itself from device backups unless told otherwise.
       RCTAsyncStorageExcludeFromBackup: false,
+      // The share sheet's Save Image needs it.
+      NSPhotoLibraryAddUsageDescription:
+        'Inchling saves a chart picture to your photos when you choose Save Image.',
       UTExportedTypeDeclarations: [
         {
           UTTypeIdentifier: RECORDS_TYPE,
@@ -87,8 +96,13 @@ module.exports = {
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: BACKGROUND_COLOR,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
     ],
   ],
-  extra: { dropboxAppKey: process.env.DROPBOX_APP_KEY },
+  extra: { dropboxAppKey: DROPBOX_APP_KEY, eas: { projectId: EAS_PROJECT_ID || undefined } },
 };

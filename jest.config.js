@@ -19,7 +19,14 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: PLATFORM_ROOTS,
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The caller that Metro passes, so that the tests run the React Compiler's output.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.ts'],
   };

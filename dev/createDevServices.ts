@@ -9,6 +9,7 @@ import { conditions } from './conditions';
 import { generateFamily } from './samples/generateFamily';
 import { SAMPLE_FAMILY } from './samples/profiles';
 import { serializeRecords } from './samples/serializeRecords';
+import { applyStandInAppearance } from './standIns/appearance';
 import { createStandInBackupStore } from './standIns/backupStore';
 import { standInDateTimePicker } from './standIns/dateTimePicker';
 import { createBrowserDocuments, createMemoryDocuments } from './standIns/documents';
@@ -58,6 +59,9 @@ export async function createDevServices(isSample: boolean): Promise<Services> {
     captureView: async (viewRef) =>
       (await import('../src/services/device/viewCapture')).captureView(viewRef),
     setAppSwitcherPrivacy: async () => undefined,
+    applyAppearance: applyStandInAppearance,
+    hasNativeAnimationDriver: false,
+    keepsLayoutWhenDetached: false,
     hideSplashScreen: () => undefined,
   };
 }

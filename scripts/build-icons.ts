@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import { getLaunchOptions } from '../e2e/support/chromium';
 import { MARK } from '../src/styles/mark';
-import { THEMES } from '../src/styles/themes';
+import { DARK_THEMES, THEMES, type Theme } from '../src/styles/themes';
 
 interface ImageSpec {
   size: number;
@@ -12,6 +12,7 @@ interface ImageSpec {
   hasBackground?: boolean;
   /** Android tints these images, and reads only their alpha channel. */
   isMonochrome?: boolean;
+  theme?: Theme;
 }
 
 const ICON: ImageSpec = { size: 1024, markScale: 0.82, hasBackground: true };
@@ -23,14 +24,19 @@ const IMAGES: Record<string, ImageSpec> = {
   'adaptive-monochrome': { size: 1024, markScale: 0.54, isMonochrome: true },
   'notification-icon': { size: 96, markScale: 1.08, isMonochrome: true },
   splash: { size: 1024, markScale: 0.8 },
+  'splash-dark': { size: 1024, markScale: 0.8, theme: DARK_THEMES.blue },
   favicon: { size: 48, markScale: 1, hasBackground: true },
 };
 
-function createSvg({ size, markScale, hasBackground, isMonochrome }: ImageSpec): string {
+function createSvg({
+  size,
+  markScale,
+  hasBackground,
+  isMonochrome,
+  theme = THEMES.blue,
+}: ImageSpec): string {
   const { body, head, antennae, smile, dots, ruler } = MARK;
-  const [wormColor, rulerColor] = isMonochrome
-    ? ['white', 'white']
-    : [THEMES.blue.babyLine, THEMES.blue.ink];
+  const [wormColor, rulerColor] = isMonochrome ? ['white', 'white'] : [theme.babyLine, theme.ink];
   const side = MARK.size / markScale;
   const x = (MARK.size - side) / 2;
   // The drawing's center lies below the center of its own view box.

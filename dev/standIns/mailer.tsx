@@ -6,12 +6,17 @@ import { ObservableValue } from '../../src/controllers/observableValue';
 import { useObservable } from '../../src/hooks/useObservable';
 import { html, Html } from '../../src/reports/html';
 import type { Mail, Mailer } from '../../src/services/mailer';
-import { COLORS } from '../../src/styles/themes';
+import { THEMES } from '../../src/styles/themes';
 import { RADII, SPACING } from '../../src/styles/tokens';
 import { conditions } from '../conditions';
 import { downloadFile } from './files';
 
-const FRAME_STYLE = { flex: 1, border: `1px solid ${COLORS.border}`, borderRadius: RADII.card };
+const FRAME_STYLE = {
+  flex: 1,
+  background: THEMES.blue.card,
+  border: `1px solid ${THEMES.blue.border}`,
+  borderRadius: RADII.card,
+};
 
 const openMail = new ObservableValue<Mail | undefined>(undefined);
 

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../contexts/ThemeContext';
 import { useRecords } from '../hooks/useRecords';
 import type { Baby } from '../records/schemas';
-import { THEMES } from '../styles/themes';
 import { RADII } from '../styles/tokens';
 import { getInitials } from '../text/babyNames';
 import { AppText } from './AppText';
 
 /** The baby's initials in the baby's own theme. */
 export function Avatar({ baby, isLarge }: { baby: Baby; isLarge?: boolean }) {
-  const theme = THEMES[baby.theme];
+  const theme = useTheme(baby.theme);
   const babies = useRecords((records) => records.babies);
   const backgroundColor = isLarge ? theme.headerEnd : theme.primary;
   return (

@@ -3,9 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
 import { CurrentBabyContext } from '../contexts/CurrentBabyContext';
 import {
-  HasOpenOverlayContext,
   OverlayContext,
   OverlayHostContext,
+  OverlayKeysContext,
   type OverlayRequest,
 } from '../contexts/OverlayContext';
 import { ThemeContext } from '../contexts/ThemeContext';
@@ -83,12 +83,13 @@ export function OverlayHost({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [entries]);
 
-  const topmostEntry = entries.findLast((entry) => !entry.isClosing);
+  const openEntries = entries.filter((entry) => !entry.isClosing);
+  const topmostEntry = openEntries.at(-1);
   return (
     <OverlayHostContext value={openOverlay}>
-      <HasOpenOverlayContext value={topmostEntry !== undefined}>
+      <OverlayKeysContext value={openEntries.map(({ content }) => content.key)}>
         <Layer isCovered={topmostEntry !== undefined}>{children}</Layer>
-      </HasOpenOverlayContext>
+      </OverlayKeysContext>
       {entries.map((entry) => (
         <OverlayLayer
           key={entry.id}

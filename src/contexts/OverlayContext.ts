@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, type ReactElement } from 'react';
 import type { Animated } from 'react-native';
 import type { Baby } from '../records/schemas';
 import type { ThemeName } from '../styles/themes';
@@ -8,7 +8,7 @@ import { ThemeContext } from './ThemeContext';
 
 /** An overlay, with the contexts that it inherits from its opener. */
 export interface OverlayRequest {
-  content: ReactNode;
+  content: ReactElement;
   themeName: ThemeName;
   baby: Baby | undefined;
 }
@@ -25,12 +25,14 @@ export function useOpenOverlay() {
   const currentThemeName = useContext(ThemeContext);
   const baby = useContext(CurrentBabyContext);
   return useCallback(
-    (content: ReactNode, themeName = currentThemeName) => openOverlay({ content, themeName, baby }),
+    (content: ReactElement, themeName = currentThemeName) =>
+      openOverlay({ content, themeName, baby }),
     [openOverlay, currentThemeName, baby],
   );
 }
 
-export const HasOpenOverlayContext = createContext(false);
+/** The React key of each open overlay's content; null for content without one. */
+export const OverlayKeysContext = createContext<readonly (string | null)[]>([]);
 
 /** The enclosing sheet or dialog. */
 interface Overlay {

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { useDisplay } from '../contexts/DisplayContext';
+import { useServices } from '../contexts/ServicesContext';
 
 const TRANSITION_DURATION_MS = 220;
 
@@ -8,15 +9,16 @@ const TRANSITION_DURATION_MS = 220;
 export function useAnimation(initialValue: number) {
   const [value] = useState(() => new Animated.Value(initialValue));
   const { prefersReducedMotion } = useDisplay();
+  const { hasNativeAnimationDriver } = useServices();
   const animateTo = useCallback(
     (toValue: number, durationMs = TRANSITION_DURATION_MS) =>
       Animated.timing(value, {
         toValue,
         duration: prefersReducedMotion ? 0 : durationMs,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: hasNativeAnimationDriver,
       }).start(),
-    [value, prefersReducedMotion],
+    [value, prefersReducedMotion, hasNativeAnimationDriver],
   );
   return [value, animateTo] as const;
 }

@@ -22,10 +22,9 @@ export function useAsyncTask(operation: Operation) {
       await task();
     } catch (error) {
       setErrorMessage(reportError(operation, error));
-    } finally {
-      isRunningRef.current = false;
-      setRunningTaskName(undefined);
     }
+    isRunningRef.current = false;
+    setRunningTaskName(undefined);
   }
 
   return { runTask, runningTaskName, errorMessage };

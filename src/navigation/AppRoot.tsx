@@ -2,14 +2,13 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
-import { ThemeContext } from '../contexts/ThemeContext';
 import { openRecords, type LoadStatus } from '../controllers/storage/openRecords';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { useObservable } from '../hooks/useObservable';
-import { useSetting } from '../hooks/useRecords';
 import { LockGate } from '../screens/Lock/LockGate';
 import { ErrorBoundary } from '../screens/Recovery/ErrorBoundary';
 import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen';
+import { AppearanceProvider } from './AppearanceProvider';
 import { RootNavigator } from './RootNavigator';
 
 /** Loads fonts, passcode and records in parallel behind the splash screen, then shows the app. */
@@ -18,7 +17,6 @@ export function AppRoot() {
   const controllers = useControllers();
   const { lock, isForeground, openedFile, errorLog } = controllers;
   const { status: lockStatus, hasPasscode } = useObservable(lock.state);
-  const themeName = useSetting('theme');
   const areFontsReady = useAppFonts();
   const [loadStatus, setLoadStatus] = useState<LoadStatus>();
   const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
@@ -34,8 +32,8 @@ export function AppRoot() {
 
   useEffect(() => {
     // If this fails, the lock's own cover still hides the content outside the foreground.
-    setAppSwitcherPrivacy(hasPasscode).catch(() => undefined);
-  }, [setAppSwitcherPrivacy, hasPasscode]);
+    setAppSwitcherPrivacy(hasPasscode).catch((error) => errorLog.logError('render', error));
+  }, [setAppSwitcherPrivacy, hasPasscode, errorLog]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -55,7 +53,7 @@ export function AppRoot() {
 
   if (!isReady) return null;
   return (
-    <ThemeContext value={themeName}>
+    <AppearanceProvider>
       <LockGate>
         <ErrorBoundary onError={(error) => errorLog.logError('render', error)}>
           {loadStatus === 'ready' ? (
@@ -65,6 +63,6 @@ export function AppRoot() {
           )}
         </ErrorBoundary>
       </LockGate>
-    </ThemeContext>
+    </AppearanceProvider>
   );
 }

@@ -1,52 +1,52 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Platform, StyleSheet } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import { OverlayHost } from '../components/OverlayHost';
 import { ToastView } from '../components/ToastView';
 import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
 import { useDisplay } from '../contexts/DisplayContext';
+import { useServices } from '../contexts/ServicesContext';
+import { useTheme } from '../contexts/ThemeContext';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { BabyEditorScreen } from '../screens/BabyEditor/BabyEditorScreen';
 import { BabyListScreen } from '../screens/BabyList/BabyListScreen';
 import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
-import { COLORS } from '../styles/themes';
 import { BackgroundTasks } from './BackgroundTasks';
 import { DashboardNavigator } from './DashboardNavigator';
-import { FreezeWhenHidden, provideCurrentRoute } from './FreezeWhenHidden';
 import type { RootStackParams } from './routes';
 
 const Stack = createStackNavigator<RootStackParams>();
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: COLORS.page },
-};
+/** The Dashboard shows toasts above its tab bar instead. */
+function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { name: string } }>) {
+  return (
+    <>
+      {children}
+      {route.name !== 'Dashboard' && <ToastView />}
+    </>
+  );
+}
 
 /** `getComponent` defers evaluating a screen's modules until that screen is first opened. */
 export function RootNavigator() {
   const { prefersReducedMotion } = useDisplay();
   const blockRepeatTap = useBlockRepeatTap();
-  // Without transitions the stack hides a covered screen at once. With them, that screen must keep
-  // rendering, because a back swipe reveals it.
-  const hasTransitions = !prefersReducedMotion && Platform.OS !== 'web';
-  const animation = hasTransitions ? 'default' : 'none';
+  const { keepsLayoutWhenDetached } = useServices();
+  const { page } = useTheme();
+  const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } };
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <OverlayHost>
         <Stack.Navigator
-          layout={provideCurrentRoute}
-          screenLayout={(props) => (
-            <>
-              <FreezeWhenHidden {...props} isEnabled={!hasTransitions} />
-              {props.route.name !== 'Dashboard' && <ToastView />}
-            </>
-          )}
+          screenLayout={renderScreenLayout}
           screenListeners={{ focus: blockRepeatTap }}
           screenOptions={{
             headerShown: false,
 
             cardStyle: styles.card,
-            animation,
+            animation: prefersReducedMotion ? 'fade' : undefined,
+            detachPreviousScreen: keepsLayoutWhenDetached,
           }}
         >
           <Stack.Screen name="BabyList" component={BabyListScreen} />

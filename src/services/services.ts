@@ -1,5 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
+import type { Settings } from '../records/schemas';
+import type { ColorScheme } from '../styles/themes';
 import type { BackupStore } from './backupStore';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DocumentStorage } from './documentStorage';
@@ -33,5 +35,11 @@ export interface Services {
   copyToClipboard(text: string): Promise<void>;
   /** Hides or shows the app's content in the system's list of recent apps. */
   setAppSwitcherPrivacy(isPrivate: boolean): Promise<void>;
+  /** Makes the system's own surfaces, such as the keyboard, pickers and navigation bar, match the app. */
+  applyAppearance(appearance: Settings['appearance'], colorScheme: ColorScheme): Promise<void>;
+  /** Whether `Animated` can hand an animation to the UI thread. */
+  hasNativeAnimationDriver: boolean;
+  /** Whether a covered screen keeps its size when detached. A list without one renders every row. */
+  keepsLayoutWhenDetached: boolean;
   hideSplashScreen(): void;
 }

@@ -1,8 +1,9 @@
 export const THEME_NAMES = ['blue', 'pink'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
-/** The color roles that both themes share. */
-export const COLORS = {
+export type ColorScheme = 'light' | 'dark';
+
+const LIGHT_COLORS = {
   page: '#F7FAFC',
   card: '#FFFFFF',
   border: '#E5E7EB',
@@ -26,7 +27,7 @@ export const COLORS = {
 };
 
 const BLUE_THEME = {
-  ...COLORS,
+  ...LIGHT_COLORS,
   headerStart: '#A9D2F3',
   /** Also the tab bar. */
   headerEnd: '#CFE7FA',
@@ -37,13 +38,52 @@ const BLUE_THEME = {
 export type Theme = typeof BLUE_THEME;
 export type ColorRole = keyof Theme;
 
+/** The light forms. Reports, mail and the chart picture always use these. */
 export const THEMES: Record<ThemeName, Theme> = {
   blue: BLUE_THEME,
   pink: {
-    ...COLORS,
+    ...LIGHT_COLORS,
     headerStart: '#F5B9D1',
     headerEnd: '#FBDCE8',
     primary: '#A8296B',
     tint: '#FDEEF4',
+  },
+};
+
+const DARK_COLORS: typeof LIGHT_COLORS = {
+  page: '#14171F',
+  card: '#1F2430',
+  border: '#313847',
+  controlBorder: '#737E92',
+  ink: '#E8EBF1',
+  softInk: '#A7B0C0',
+  onPrimary: '#14171F',
+  translucentCard: 'rgba(255, 255, 255, 0.12)',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+  babyLine: '#BBAEF5',
+  siblingLine: '#5FD0C2',
+  tableHead: '#2A2942',
+  good: '#7AD9A5',
+  goodTint: '#1A3629',
+  notice: '#F3C56B',
+  noticeTint: '#3B2F17',
+  error: '#FF9F9A',
+  errorTint: '#432226',
+};
+
+export const DARK_THEMES: Record<ThemeName, Theme> = {
+  blue: {
+    ...DARK_COLORS,
+    headerStart: '#1C3552',
+    headerEnd: '#182A40',
+    primary: '#8CC0F5',
+    tint: '#1E3045',
+  },
+  pink: {
+    ...DARK_COLORS,
+    headerStart: '#4A2038',
+    headerEnd: '#35192B',
+    primary: '#F5A3C8',
+    tint: '#3A2232',
   },
 };

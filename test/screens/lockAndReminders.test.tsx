@@ -72,6 +72,35 @@ describe('with a passcode', () => {
   });
 });
 
+describe('a tapped reminder', () => {
+  const countEditors = () =>
+    screen.queryAllByText('New measurement', { includeHiddenElements: true }).length;
+
+  async function tapReminder() {
+    act(() => services.reminderScheduler.tapNotification(baby.id));
+    await advanceTime();
+  }
+
+  beforeEach(() => renderApp(services));
+
+  test('stacks no second editor', async () => {
+    await pressControl('Add measurement for Maya');
+    await tapReminder();
+    await pressControl('Close');
+    await advanceTime();
+    expect(countEditors()).toBe(0);
+  });
+
+  test('waits until a half-typed baby is saved', async () => {
+    await pressControl('Edit Maya');
+    typeText('Name', 'Mia');
+    await tapReminder();
+    const countWhileTyping = countEditors();
+    await pressControl('Save');
+    expect([countWhileTyping, countEditors()]).toEqual([0, 1]);
+  });
+});
+
 describe('notification permission', () => {
   beforeEach(async () => {
     services.reminderScheduler.permissionStatus.mockResolvedValue('denied');

@@ -49,6 +49,9 @@ export function createTestServices(values = new Map<string, string>()) {
     captureView: async () => '',
     copyToClipboard: createAsyncMock(),
     setAppSwitcherPrivacy: createAsyncMock(),
+    applyAppearance: createAsyncMock(),
+    hasNativeAnimationDriver: true,
+    keepsLayoutWhenDetached: true,
     hideSplashScreen: jest.fn(),
   } satisfies Services;
 }

@@ -45,6 +45,10 @@ export function MeasurementEditorSheet({
   const { lastSaved, saveAndAddAction, saveAndSwitchAction } = actions;
   const otherBabies = babies.filter(({ id }) => id !== baby.id);
 
+  function focusEmptyForm() {
+    if (isNew && !form.isDirty) focusFirstField();
+  }
+
   function chooseBaby(title: string) {
     const selectBaby = (selectedBaby: Baby) => {
       form.setBaby(selectedBaby);
@@ -54,10 +58,6 @@ export function MeasurementEditorSheet({
       <BabyChooserSheet title={title} babies={otherBabies} onSelect={selectBaby} />,
       baby.theme,
     );
-  }
-
-  function focusEmptyForm() {
-    if (isNew && !form.isDirty) focusFirstField();
   }
 
   function describeSaved(saved: Measurement): string {

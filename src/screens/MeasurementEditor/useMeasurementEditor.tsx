@@ -4,6 +4,8 @@ import { useRecordStore } from '../../hooks/useRecords';
 import { findBaby, findMeasurement } from '../../records/records';
 import { MeasurementEditorSheet } from './MeasurementEditorSheet';
 
+export const getEditorKey = (babyId: string) => `editor/${babyId}`;
+
 /** Returns a function that opens the editor on `measurementId`, or on a new measurement without it. */
 export function useMeasurementEditor() {
   const store = useRecordStore();
@@ -15,7 +17,11 @@ export function useMeasurementEditor() {
       if (!baby) return;
       const storedMeasurement = findMeasurement(records, measurementId);
       openOverlay(
-        <MeasurementEditorSheet initialBaby={baby} storedMeasurement={storedMeasurement} />,
+        <MeasurementEditorSheet
+          key={getEditorKey(babyId)}
+          initialBaby={baby}
+          storedMeasurement={storedMeasurement}
+        />,
         baby.theme,
       );
     },

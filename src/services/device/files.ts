@@ -1,8 +1,9 @@
+import { isRunningInExpoGo } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { FileExchange, IncomingFile, OutgoingFile } from '../files';
 
 const OUTGOING_DIRECTORY = 'Outgoing';
@@ -15,6 +16,9 @@ const FILE_URL_PATTERN = /^(file|content):\/\//;
 const INBOX_URL_PATTERN = /^file:.*Inbox\/[^/]+$/;
 /** In points. iOS takes page margins from this option, and Android from the page's CSS. */
 const IOS_PAGE_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+
+/** There, the picker's copy and the printed PDF land in a cache that the app may not read. */
+const isExpoGoOnAndroid = () => Platform.OS === 'android' && isRunningInExpoGo();
 
 /** Mail and share targets can read only from the app's internal cache or documents. */
 function prepareOutgoingFile(name: string): File {
@@ -56,7 +60,9 @@ function createOpenedFile(url: string): IncomingFile {
 export const deviceFiles: FileExchange = {
   async pickFile() {
     // Android labels CSV files inconsistently, so any type is accepted and the content is checked.
-    const asset = (await getDocumentAsync({ type: '*/*' })).assets?.[0];
+    const asset = (
+      await getDocumentAsync({ type: '*/*', copyToCacheDirectory: !isExpoGoOnAndroid() })
+    ).assets?.[0];
     if (!asset) return undefined;
     const file = new File(asset.uri);
     return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
@@ -76,9 +82,14 @@ export const deviceFiles: FileExchange = {
   },
 
   async sharePdf(name, html) {
-    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
+    const { uri, base64 } = await printToFileAsync({
+      html,
+      margins: IOS_PAGE_MARGINS,
+      base64: isExpoGoOnAndroid(),
+    });
     const file = prepareOutgoingFile(name);
-    await new File(uri).move(file);
+    if (base64) await file.write(base64, { encoding: 'base64' });
+    else await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf' });
   },
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '../services';
+import { applyAppearance } from './appearance';
 import { setAppSwitcherPrivacy } from './appSwitcher';
 import { copyToClipboard } from './clipboard';
 import { deviceCrypto } from './crypto';
@@ -33,6 +34,9 @@ export function createDeviceServices(): Services {
     captureView,
     copyToClipboard,
     setAppSwitcherPrivacy,
+    applyAppearance,
+    hasNativeAnimationDriver: true,
+    keepsLayoutWhenDetached: true,
     hideSplashScreen: SplashScreen.hide,
   };
 }
