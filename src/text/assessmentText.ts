@@ -21,7 +21,7 @@ export interface AssessmentText {
 function formatScoreWithZ(score: CoveredScore, formatter: Formatter): string {
   const percentile = formatter.formatScore(score);
   const z = formatter.formatSignedNumber(score.z, 2);
-  return isPercentileClamped(score.percentile) ? t`${percentile} (z ${z})` : percentile;
+  return isPercentileClamped(score.percentile) ? t`${percentile} (z\u00a0${z})` : percentile;
 }
 
 function getHeadline({ trend, change, outlyingScore, isLowWeight }: Assessment, sex: Sex): string {

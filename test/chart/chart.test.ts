@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { describeChartPoint } from '../../src/chart/description';
 import { computeChartGeometry } from '../../src/chart/geometry';
 import { getLabelRectangle, listChartLabels } from '../../src/chart/labels';
+import { listMiniChartShapes } from '../../src/chart/miniChart';
 import { buildChartModel, scoreChartPoint } from '../../src/chart/model';
 import { listVisiblePoints, traceLines } from '../../src/chart/plot';
 import { isClearOf } from '../../src/chart/rectangles';
@@ -255,4 +256,19 @@ test('the value axis is in pounds in US units', () => {
   const model = createModel([{ day: 365, weightKg: convertToSi('weight', 20, 'US') }]);
   const { valueTicks, babyLine } = createGeometry(model, undefined, { formatter: US_FORMATTER });
   expect(valueTicks).toContainEqual({ text: '20', y: expect.closeTo(babyLine[0].y) });
+});
+
+test('the small curve draws the measure that the child has', () => {
+  const series = createSeries([
+    { day: 30, heightCm: 54 },
+    { day: 90, heightCm: 60 },
+  ]);
+  const shapes = listMiniChartShapes(series, '2026-05-01', SIZE, THEMES.blue);
+  expect(shapes.map(({ id }) => id)).toEqual([
+    'band-0',
+    'band-1',
+    'median-curve',
+    'baby-line',
+    'latest-marker',
+  ]);
 });

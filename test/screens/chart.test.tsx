@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createBaby, createRecords } from '../support/builders';
+import { layOutControls } from '../support/phoneLayout';
 import { createSeededServices, pressControl, renderApp } from '../support/renderApp';
 
 async function openDashboard(baby, specs, settings = {}) {
@@ -51,4 +52,13 @@ test('a newborn’s weight chart has the first weeks in place of a trend', async
   await pressControl('Chart', 'tab');
   expect(screen.getByTestId('first-weeks')).toHaveTextContent(/7\.4% below birth weight/);
   expect(screen.queryByText('No trend yet')).toBeNull();
+});
+
+test('the standard switch keeps its size under a phone’s layout with larger text', async () => {
+  await openDashboard({}, [{ day: 300, weightKg: 8.4 }]);
+  await pressControl('Chart', 'tab');
+  const controls = await layOutControls({ width: 390, height: 844, fontScale: 1.3 });
+  const { left, right, top, bottom } = controls.find(({ name }) => name === 'CDC');
+  expect(right - left).toBeLessThan(70);
+  expect(bottom - top).toBe(44);
 });
