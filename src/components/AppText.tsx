@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import type { ColorRole } from '../styles/themes';
@@ -16,7 +15,15 @@ export interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export const AppText = memo(function AppText({
+/** For the rows of a long list, which style `Text` directly to keep their trees flat. */
+export function useTextStyle() {
+  const colorStyles = useColorStyles();
+  return function getTextStyle(size: TextSize, weight: FontWeight, color: ColorRole) {
+    return [styles[size], styles[weight], colorStyles[color]];
+  };
+}
+
+export function AppText({
   size = 'body',
   weight = 'medium',
   color = 'ink',
@@ -24,15 +31,15 @@ export const AppText = memo(function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const colorStyles = useColorStyles();
+  const getTextStyle = useTextStyle();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[styles[size], styles[weight], colorStyles[color], align && styles[align], style]}
+      style={[getTextStyle(size, weight, color), align && styles[align], style]}
     />
   );
-});
+}
 
 const useColorStyles = createThemedStyles(
   (theme) =>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BlockRepeatTapContext } from '../contexts/BlockRepeatTapContext';
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -22,10 +22,10 @@ export function DoubleTapGuard({ children }: PropsWithChildren) {
     return false;
   }
 
-  const blockRepeatTap = useCallback(() => {
+  const blockRepeatTap = () => {
     if (lastTouchRef.current) setBlockedPosition(lastTouchRef.current);
     lastTouchRef.current = undefined;
-  }, []);
+  };
 
   useEffect(() => {
     if (!blockedPosition) return undefined;

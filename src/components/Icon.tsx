@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
+import { Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../contexts/ThemeContext';
 import type { Indicator } from '../growth/types';
@@ -22,10 +22,19 @@ interface IconProps {
 }
 
 /** Decorative; the enclosing control carries the accessible name. */
-export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: IconProps) {
+export function Icon({ name, size = 22, color = 'primary' }: IconProps) {
   const colorValue = useTheme()[color];
   if (name !== 'ruler' && name !== 'tape')
-    return <Ionicons aria-hidden name={name} size={size} color={colorValue} />;
+    return (
+      <Text
+        aria-hidden
+        selectable={false}
+        allowFontScaling={false}
+        style={{ fontFamily: Ionicons.getFontFamily(), fontSize: size, color: colorValue }}
+      >
+        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      </Text>
+    );
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
@@ -38,4 +47,4 @@ export const Icon = memo(function Icon({ name, size = 22, color = 'primary' }: I
       />
     </Svg>
   );
-});
+}

@@ -1,17 +1,16 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { RADII } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 
-export const IconTile = memo(function IconTile({ name }: { name: IconName }) {
+export function IconTile({ name }: { name: IconName }) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
       <Icon name={name} size={20} />
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles((theme) => ({
   tile: {

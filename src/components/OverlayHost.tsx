@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type PropsWithChildren } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
 import { CurrentBabyContext } from '../contexts/CurrentBabyContext';
@@ -29,10 +29,7 @@ interface OverlayLayerProps {
 function OverlayLayer({ entry, isTopmost, onClose }: OverlayLayerProps) {
   const { id, content, themeName, baby, isClosing } = entry;
   const [progress, animateTo] = useAnimation(0);
-  const overlay = useMemo(
-    () => ({ progress, isClosing, closeOverlay: () => onClose(id) }),
-    [progress, isClosing, onClose, id],
-  );
+  const overlay = { progress, isClosing, closeOverlay: () => onClose(id) };
   useEffect(() => animateTo(isClosing ? 0 : 1), [animateTo, isClosing]);
 
   return (
@@ -57,23 +54,20 @@ export function OverlayHost({ children }: PropsWithChildren) {
 
   const blockRepeatTap = useBlockRepeatTap();
 
-  const openOverlay = useCallback(
-    (request: OverlayRequest) => {
-      Keyboard.dismiss();
-      blockRepeatTap();
-      lastIdRef.current += 1;
-      const entry = { ...request, id: lastIdRef.current, isClosing: false };
-      setEntries((current) => [...current, entry]);
-    },
-    [blockRepeatTap],
-  );
+  const openOverlay = (request: OverlayRequest) => {
+    Keyboard.dismiss();
+    blockRepeatTap();
+    lastIdRef.current += 1;
+    const entry = { ...request, id: lastIdRef.current, isClosing: false };
+    setEntries((current) => [...current, entry]);
+  };
 
-  const closeOverlay = useCallback((id: number) => {
+  const closeOverlay = (id: number) => {
     Keyboard.dismiss();
     setEntries((current) =>
       current.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
     );
-  }, []);
+  };
 
   useEffect(() => {
     if (!entries.some((entry) => entry.isClosing)) return undefined;

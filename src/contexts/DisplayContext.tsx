@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { MAX_CONTENT_WIDTH } from '../styles/tokens';
 import { createRequiredContext } from './createRequiredContext';
@@ -31,9 +31,6 @@ export function DisplayProvider({ children }: PropsWithChildren) {
   const scaledWidth = Math.min(width, MAX_CONTENT_WIDTH) / fontScale;
   const isNarrow = scaledWidth < 370;
   const hasLargeText = scaledWidth < 300;
-  const display = useMemo(
-    () => ({ fontScale, isNarrow, hasLargeText, prefersReducedMotion }),
-    [fontScale, isNarrow, hasLargeText, prefersReducedMotion],
-  );
+  const display = { fontScale, isNarrow, hasLargeText, prefersReducedMotion };
   return <DisplayContext value={display}>{children}</DisplayContext>;
 }

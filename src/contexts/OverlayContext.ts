@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import type { Animated } from 'react-native';
 import type { Baby } from '../records/schemas';
 import type { ThemeName } from '../styles/themes';
@@ -24,11 +24,8 @@ export function useOpenOverlay() {
   const openOverlay = useOverlayHost();
   const currentThemeName = useContext(ThemeContext);
   const baby = useContext(CurrentBabyContext);
-  return useCallback(
-    (content: ReactElement, themeName = currentThemeName) =>
-      openOverlay({ content, themeName, baby }),
-    [openOverlay, currentThemeName, baby],
-  );
+  return (content: ReactElement, themeName = currentThemeName) =>
+    openOverlay({ content, themeName, baby });
 }
 
 /** The React key of each open overlay's content; null for content without one. */

@@ -1,11 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createRequiredContext } from './createRequiredContext';
 import { CurrentBabyContext } from './CurrentBabyContext';
@@ -36,7 +29,7 @@ const [ShowToastContext, useSetToast] = createRequiredContext<ShowToast>('ShowTo
 export function useShowToast(): ShowToast {
   const setToast = useSetToast();
   const babyId = useContext(CurrentBabyContext)?.id;
-  return useCallback((toast) => setToast(toast && { babyId, ...toast }), [setToast, babyId]);
+  return (toast) => setToast(toast && { babyId, ...toast });
 }
 
 export const CurrentToastContext = createContext<Toast | undefined>(undefined);

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useDisplay } from '../contexts/DisplayContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -10,15 +10,12 @@ export function useAnimation(initialValue: number) {
   const [value] = useState(() => new Animated.Value(initialValue));
   const { prefersReducedMotion } = useDisplay();
   const { hasNativeAnimationDriver } = useServices();
-  const animateTo = useCallback(
-    (toValue: number, durationMs = TRANSITION_DURATION_MS) =>
-      Animated.timing(value, {
-        toValue,
-        duration: prefersReducedMotion ? 0 : durationMs,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: hasNativeAnimationDriver,
-      }).start(),
-    [value, prefersReducedMotion, hasNativeAnimationDriver],
-  );
+  const animateTo = (toValue: number, durationMs = TRANSITION_DURATION_MS) =>
+    Animated.timing(value, {
+      toValue,
+      duration: prefersReducedMotion ? 0 : durationMs,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: hasNativeAnimationDriver,
+    }).start();
   return [value, animateTo] as const;
 }

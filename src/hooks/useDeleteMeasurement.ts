@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
 import { MEASURE_KEYS, type Measure } from '../growth/types';
 import { deleteMeasurements, editMeasurements } from '../records/measurementChanges';
@@ -18,24 +17,21 @@ export function useDeleteMeasurement() {
   const tryCommit = useTryCommit();
   const showToast = useShowToast();
 
-  return useCallback(
-    async (id: string, measure?: Measure) => {
-      const changedRecords = await tryCommit((records, context) =>
-        measure
-          ? editMeasurements(records, [{ id, [MEASURE_KEYS[measure]]: undefined }], context)
-          : deleteMeasurements(records, [id], context),
-      );
-      const item = changedRecords?.recentlyDeleted.findLast(
-        ({ measurement }) => measurement.id === id,
-      );
-      if (!item) return;
-      const undoDelete = () =>
-        tryCommit((records, context) => restoreDeletedItem(records, item.id, context));
-      showToast({
-        message: describeDeletion(item),
-        action: { label: t`Undo`, onPress: undoDelete },
-      });
-    },
-    [tryCommit, showToast],
-  );
+  return async (id: string, measure?: Measure) => {
+    const changedRecords = await tryCommit((records, context) =>
+      measure
+        ? editMeasurements(records, [{ id, [MEASURE_KEYS[measure]]: undefined }], context)
+        : deleteMeasurements(records, [id], context),
+    );
+    const item = changedRecords?.recentlyDeleted.findLast(
+      ({ measurement }) => measurement.id === id,
+    );
+    if (!item) return;
+    const undoDelete = () =>
+      tryCommit((records, context) => restoreDeletedItem(records, item.id, context));
+    showToast({
+      message: describeDeletion(item),
+      action: { label: t`Undo`, onPress: undoDelete },
+    });
+  };
 }

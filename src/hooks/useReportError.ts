@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useControllers } from '../contexts/ControllersContext';
 import { useFormatter } from '../contexts/FormatterContext';
 import type { Operation } from '../records/errors';
@@ -8,11 +7,8 @@ import { describeError } from '../text/errorText';
 export function useReportError() {
   const { errorLog } = useControllers();
   const formatter = useFormatter();
-  return useCallback(
-    (operation: Operation, error: unknown) => {
-      errorLog.logError(operation, error);
-      return describeError(error, operation, formatter);
-    },
-    [errorLog, formatter],
-  );
+  return (operation: Operation, error: unknown) => {
+    errorLog.logError(operation, error);
+    return describeError(error, operation, formatter);
+  };
 }

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useCallback } from 'react';
 import { useShowToast } from '../contexts/ToastContext';
 import { useRecordStore } from '../hooks/useRecords';
 import type { Records, RecordsChange } from '../records/records';
@@ -10,16 +9,14 @@ export function useTryCommit() {
   const store = useRecordStore();
   const showToast = useShowToast();
   const reportError = useReportError();
-  return useCallback(
-    async function tryCommit(change: RecordsChange): Promise<Records | undefined> {
-      try {
-        return await store.commitChange(change);
-      } catch (error) {
-        const action = { label: t`Retry`, onPress: () => tryCommit(change) };
-        showToast({ message: reportError('save', error), isError: true, action });
-        return undefined;
-      }
-    },
-    [store, showToast, reportError],
-  );
+  const tryCommit = async (change: RecordsChange): Promise<Records | undefined> => {
+    try {
+      return await store.commitChange(change);
+    } catch (error) {
+      const action = { label: t`Retry`, onPress: () => tryCommit(change) };
+      showToast({ message: reportError('save', error), isError: true, action });
+      return undefined;
+    }
+  };
+  return tryCommit;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { ControllersContext } from '../contexts/ControllersContext';
 import { DisplayProvider } from '../contexts/DisplayContext';
@@ -15,10 +15,7 @@ import { Formatter } from '../text/formatter';
 function FormatterProvider({ children }: PropsWithChildren) {
   const units = useSetting('units');
   const preciseWeights = useSetting('preciseWeights');
-  const formatter = useMemo(
-    () => new Formatter({ units, preciseWeights }),
-    [units, preciseWeights],
-  );
+  const formatter = new Formatter({ units, preciseWeights });
   return <FormatterContext value={formatter}>{children}</FormatterContext>;
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -21,9 +21,9 @@ export function AppRoot() {
   const [loadStatus, setLoadStatus] = useState<LoadStatus>();
   const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
 
-  const loadRecords = useCallback(() => {
+  const loadRecords = () => {
     void openRecords(controllers, getLocales()[0]?.regionCode).then(setLoadStatus);
-  }, [controllers, getLocales]);
+  };
 
   useEffect(() => {
     void lock.loadPasscode();

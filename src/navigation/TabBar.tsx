@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -37,7 +36,7 @@ interface TabProps {
   onSelect(name: string): void;
 }
 
-const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabProps) {
+function Tab({ name, isSelected, isAfterGap, onSelect }: TabProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const isCompact = width < COMPACT_WIDTH;
@@ -75,9 +74,9 @@ const Tab = memo(function Tab({ name, isSelected, isAfterGap, onSelect }: TabPro
       </AppText>
     </Touchable>
   );
-});
+}
 
-const AddButton = memo(function AddButton() {
+function AddButton() {
   const styles = useStyles();
   const baby = useCurrentBaby();
   const openEditor = useMeasurementEditor();
@@ -90,7 +89,7 @@ const AddButton = memo(function AddButton() {
       <Icon name="add" size={30} color="onPrimary" />
     </Touchable>
   );
-});
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +8,7 @@ import { SettingsButton } from '../Settings/SettingsButton';
 import { BabyPill } from './BabyPill';
 import { LatestValues } from './LatestValues';
 
-export const DashboardHeader = memo(function DashboardHeader() {
+export function DashboardHeader() {
   const navigation = useNavigation();
   return (
     <Header>
@@ -26,7 +25,7 @@ export const DashboardHeader = memo(function DashboardHeader() {
       <LatestValues />
     </Header>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

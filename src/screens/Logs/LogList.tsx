@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SectionLabel } from '../../components/Section';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -29,7 +29,7 @@ import { SectionFooter, SectionHeader, SectionValue } from './SectionRows';
 const NO_POSITION_HOLDING = { disabled: true };
 const DRAW_DISTANCE = 250;
 /** About one screen of items, so that the first layout takes one pass. */
-const FIRST_BATCHES = { date: { initialDrawBatchSize: 8 }, type: { initialDrawBatchSize: 10 } };
+const FIRST_BATCHES = { date: { initialDrawBatchSize: 5 }, type: { initialDrawBatchSize: 8 } };
 
 const getItemType = (item: LogItem) => item.type;
 
@@ -43,10 +43,12 @@ interface LogListProps {
   grouping: Settings['logGrouping'];
 }
 
-export const LogList = memo(function LogList({ babyId, series, grouping }: LogListProps) {
+export function LogList({ babyId, series, grouping }: LogListProps) {
   const highlightedId = useContext(HighlightedIdContext);
   const formatter = useFormatter();
   const listRef = useRef<FlashListRef<LogItem>>(null);
+  // Off-screen rows are drawn only once the list moves.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [isLoaded, setIsLoaded] = useState(false);
   const [extents, setExtents] = useState(DEFAULT_EXTENTS);
   const [expandedId, setExpandedId] = useState<string>();
@@ -56,10 +58,7 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
       setExtents(expandToMeasurement(extents, series, highlightedId));
   }
 
-  const items = useMemo(
-    () => (grouping === 'date' ? listItemsByDate(series) : listItemsByType(series, extents)),
-    [series, grouping, extents],
-  );
+  const items = grouping === 'date' ? listItemsByDate(series) : listItemsByType(series, extents);
 
   // Another baby's log reuses the mounted rows, and starts from its newest measurement.
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [babyId]);
@@ -79,44 +78,41 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
       });
   }, [isLoaded, highlightedId, highlightedIndex]);
 
-  const renderItem = useCallback(
-    ({ item }: { item: LogItem }) => {
-      const changeExtent = (indicator: Indicator, extent: SectionExtent) =>
-        setExtents((current) => ({ ...current, [indicator]: extent }));
-      const isHighlighted = getItemMeasurementId(item) === highlightedId;
-      switch (item.type) {
-        case 'month':
-          return <DateHeading date={item.date} dateStyle="monthYear" />;
-        case 'year':
-          return <DateHeading date={item.date} dateStyle="year" />;
-        case 'measurement':
-          return (
-            <MeasurementCard
-              row={item.row}
-              sharesDate={item.sharesDate}
-              isHighlighted={isHighlighted}
-            />
-          );
-        case 'sectionHeader':
-          return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
-        case 'value':
-          return (
-            <SectionValue
-              point={item.point}
-              gainText={describeGain(item.point, formatter)}
-              sharesDate={[item.point.previous, item.point.next].some(
-                (other) => other?.date === item.point.date,
-              )}
-              isLast={item.isLast}
-              isHighlighted={isHighlighted}
-            />
-          );
-        case 'sectionFooter':
-          return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
-      }
-    },
-    [highlightedId, formatter],
-  );
+  const renderItem = ({ item }: { item: LogItem }) => {
+    const changeExtent = (indicator: Indicator, extent: SectionExtent) =>
+      setExtents((current) => ({ ...current, [indicator]: extent }));
+    const isHighlighted = getItemMeasurementId(item) === highlightedId;
+    switch (item.type) {
+      case 'month':
+        return <DateHeading date={item.date} dateStyle="monthYear" />;
+      case 'year':
+        return <DateHeading date={item.date} dateStyle="year" />;
+      case 'measurement':
+        return (
+          <MeasurementCard
+            row={item.row}
+            sharesDate={item.sharesDate}
+            isHighlighted={isHighlighted}
+          />
+        );
+      case 'sectionHeader':
+        return <SectionHeader section={item.section} onChangeExtent={changeExtent} />;
+      case 'value':
+        return (
+          <SectionValue
+            point={item.point}
+            gainText={describeGain(item.point, formatter)}
+            sharesDate={[item.point.previous, item.point.next].some(
+              (other) => other?.date === item.point.date,
+            )}
+            isLast={item.isLast}
+            isHighlighted={isHighlighted}
+          />
+        );
+      case 'sectionFooter':
+        return <SectionFooter section={item.section} onChangeExtent={changeExtent} />;
+    }
+  };
 
   return (
     <FlashList
@@ -127,14 +123,15 @@ export const LogList = memo(function LogList({ babyId, series, grouping }: LogLi
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+      onScroll={() => setHasScrolled(true)}
       overrideProps={FIRST_BATCHES[grouping]}
       maintainVisibleContentPosition={NO_POSITION_HOLDING}
       onLoad={() => setIsLoaded(true)}
       contentContainerStyle={styles.content}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: TAB_BUTTON_CLEARANCE },

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useMemo } from 'react';
 import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -24,13 +23,10 @@ export function LogsScreen() {
   const openEditor = useMeasurementEditor();
   const importCsv = useCsvImport(baby);
   const deleteMeasurement = useDeleteMeasurement();
-  const measurementActions = useMemo(
-    () => ({
-      editMeasurement: (measurementId: string) => openEditor(baby.id, measurementId),
-      deleteMeasurement,
-    }),
-    [baby.id, openEditor, deleteMeasurement],
-  );
+  const measurementActions = {
+    editMeasurement: (measurementId: string) => openEditor(baby.id, measurementId),
+    deleteMeasurement,
+  };
 
   if (series.rows.length === 0) {
     return (

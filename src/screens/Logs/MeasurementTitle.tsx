@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { StyleSheet, Text, View, type AccessibilityActionEvent } from 'react-native';
+import { MAX_FONT_SCALE, useTextStyle } from '../../components/AppText';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
@@ -12,7 +11,6 @@ import type { GrowthMeasurement, Indicator } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { listAges } from '../../text/ageText';
 import { getRelativeDayName } from '../../text/formatter';
-import { useMeasurementActions } from './MeasurementActionsContext';
 import { useRowActions } from './useRowActions';
 
 interface MeasurementTitleProps {
@@ -27,7 +25,7 @@ interface MeasurementTitleProps {
   isInline?: boolean;
 }
 
-/** A row's date and age. For screen readers it carries the row's Edit and Delete actions. */
+/** A row's date and age. Its taps reach the row; for screen readers it carries the row's actions. */
 export function MeasurementTitle({
   measurement,
   sharesDate,
@@ -40,7 +38,7 @@ export function MeasurementTitle({
   const formatter = useFormatter();
   const today = useToday();
   const { isNarrow } = useDisplay();
-  const { editMeasurement } = useMeasurementActions();
+  const getTextStyle = useTextStyle();
   const actions = useRowActions(id, indicator);
   const dayText =
     getRelativeDayName(date, today) ??
@@ -57,18 +55,25 @@ export function MeasurementTitle({
   }
 
   return (
-    <Touchable
+    <View
+      accessible
+      role="button"
       aria-label={t`Entry: ${{ dateAndAge: [dateText, ...ageTexts].join(', ') }}`}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAction}
-      onPress={() => editMeasurement(id)}
+
       style={isInline ? styles.inline : styles.stacked}
     >
-      <AppText weight="semibold">{dateText}</AppText>
-      <AppText size="caption" color="softInk">
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={getTextStyle('body', 'semibold', 'ink')}>
+        {dateText}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={getTextStyle('caption', 'medium', 'softInk')}
+      >
         {ageTexts.join(isInline ? ' · ' : '\n')}
-      </AppText>
-    </Touchable>
+      </Text>
+    </View>
   );
 }
 

@@ -4,10 +4,10 @@ import { Icon, type IconName } from '../../components/Icon';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { SPACING } from '../../styles/tokens';
 
-/** A line at the foot of a log row. Renders nothing without `text`. */
-export function RowRemark({ icon, text }: { icon: IconName; text: string | undefined }) {
+/** A line at the foot of a log row.  */
+export function RowRemark({ icon, text }: { icon: IconName; text: string }) {
   const styles = useStyles();
-  if (!text) return null;
+
   return (
     <View style={styles.remark}>
       <Icon name={icon} size={16} color="softInk" />

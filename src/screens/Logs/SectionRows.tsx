@@ -80,28 +80,25 @@ function SectionValueContent({
   const formatter = useFormatter();
   const birthWeightText = describeBirthWeightChange(point, formatter);
   return (
-    <View testID="log-row" style={[styles.slice, isLast && styles.lastSlice]}>
-      <SwipeRow
-        measurementId={point.measurement.id}
-        indicator={point.indicator}
-        isHighlighted={isHighlighted}
-      >
-        <View style={styles.value}>
-          <ValueLine point={point} changeText={gainText}>
-            <MeasurementTitle
-              measurement={point.measurement}
-              sharesDate={sharesDate}
-              indicator={point.indicator}
-            />
-          </ValueLine>
-          {birthWeightText !== undefined && (
-            <AppText size="caption" color="softInk">
-              {birthWeightText}
-            </AppText>
-          )}
-        </View>
-      </SwipeRow>
-    </View>
+    <SwipeRow
+      measurementId={point.measurement.id}
+      indicator={point.indicator}
+      isHighlighted={isHighlighted}
+      style={[styles.slice, isLast && styles.lastSlice]}
+    >
+      <ValueLine point={point} changeText={gainText}>
+        <MeasurementTitle
+          measurement={point.measurement}
+          sharesDate={sharesDate}
+          indicator={point.indicator}
+        />
+      </ValueLine>
+      {birthWeightText !== undefined && (
+        <AppText size="caption" color="softInk">
+          {birthWeightText}
+        </AppText>
+      )}
+    </SwipeRow>
   );
 }
 
@@ -160,5 +157,4 @@ const useStyles = createThemedStyles((theme) => ({
     borderTopRightRadius: RADII.card,
   },
   headerText: { flex: 1 },
-  value: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
 }));

@@ -1,5 +1,12 @@
-import { useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText, MAX_BAR_FONT_SCALE } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -7,12 +14,12 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { Indicator } from '../../growth/types';
 import { useAnimation } from '../../hooks/useAnimation';
+import { SPACING } from '../../styles/tokens';
 import { useMeasurementActions } from './MeasurementActionsContext';
 import { RowHighlight } from './RowHighlight';
 import { useRowActions, type RowAction } from './useRowActions';
 
 const ACTION_WIDTH = 72;
-const OPEN_OFFSET = -2 * ACTION_WIDTH;
 const ACTIVATION_DISTANCE = 12;
 /** A release is projected this far ahead, so a short flick also opens or closes the row. */
 const PROJECTION_SECONDS = 0.1;
@@ -53,10 +60,17 @@ interface SwipeRowProps extends PropsWithChildren {
   /** Set if the row shows only this value of the measurement. */
   indicator?: Indicator;
   isHighlighted: boolean;
+  style: StyleProp<ViewStyle>;
 }
 
 /** A log row: a tap edits the measurement, and a swipe to the left reveals Edit and Delete. */
-export function SwipeRow({ measurementId, indicator, isHighlighted, children }: SwipeRowProps) {
+export function SwipeRow({
+  measurementId,
+  indicator,
+  isHighlighted,
+  style,
+  children,
+}: SwipeRowProps) {
   const actions = useRowActions(measurementId, indicator);
   const styles = useStyles();
   const { editMeasurement } = useMeasurementActions();
@@ -75,23 +89,22 @@ export function SwipeRow({ measurementId, indicator, isHighlighted, children }: 
     if (!hasActions) translateX.setValue(0);
   }, [translateX, hasActions]);
 
-  const panGesture = useMemo(() => {
-    const startOffset = isOpen ? OPEN_OFFSET : 0;
-    return Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-      .onStart(() => setHasActions(true))
-      .onUpdate(({ translationX }) =>
-        translateX.setValue(Math.max(OPEN_OFFSET, Math.min(0, startOffset + translationX))),
-      )
-      .onEnd(({ translationX, velocityX }) => {
-        const shouldOpen =
-          startOffset + translationX + velocityX * PROJECTION_SECONDS < OPEN_OFFSET / 2;
-        setIsOpen(shouldOpen);
-        animateTo(shouldOpen ? OPEN_OFFSET : 0);
-      });
-  }, [isOpen, translateX, animateTo]);
+  const openOffset = -actions.length * ACTION_WIDTH;
+  const startOffset = isOpen ? openOffset : 0;
+  const panGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => setHasActions(true))
+    .onUpdate(({ translationX }) =>
+      translateX.setValue(Math.max(openOffset, Math.min(0, startOffset + translationX))),
+    )
+    .onEnd(({ translationX, velocityX }) => {
+      const shouldOpen =
+        startOffset + translationX + velocityX * PROJECTION_SECONDS < openOffset / 2;
+      setIsOpen(shouldOpen);
+      animateTo(shouldOpen ? openOffset : 0);
+    });
 
   function closeRow() {
     setIsOpen(false);
@@ -99,7 +112,7 @@ export function SwipeRow({ measurementId, indicator, isHighlighted, children }: 
   }
 
   return (
-    <>
+    <View testID="log-row" style={[styles.row, style]}>
       {hasActions && (
         <View aria-hidden={!isOpen} style={StyleSheet.absoluteFill}>
           <SwipeActions actions={actions} onDone={closeRow} />
@@ -111,19 +124,20 @@ export function SwipeRow({ measurementId, indicator, isHighlighted, children }: 
             accessible={false}
             tabIndex={-1}
             onPress={isOpen ? closeRow : () => editMeasurement(measurementId)}
-            style={({ pressed }) => (pressed ? styles.pressedContent : styles.content)}
+            style={({ pressed }) => [styles.content, pressed && styles.pressedContent]}
           >
             {isHighlighted && <RowHighlight />}
             {children}
           </Pressable>
         </Animated.View>
       </GestureDetector>
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  content: { backgroundColor: theme.card },
+  row: { overflow: 'hidden' },
+  content: { gap: SPACING.sm, padding: SPACING.md, backgroundColor: theme.card },
   pressedContent: { backgroundColor: theme.tint },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet, Text, View } from 'react-native';
+import { MAX_FONT_SCALE, useTextStyle } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
-import { ValueText } from '../../components/ValueText';
+import { renderValueParts } from '../../components/ValueText';
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useFormatter } from '../../contexts/FormatterContext';
 import type { SeriesPoint } from '../../growth/series';
 import { SPACING } from '../../styles/tokens';
 import { getIndicatorLabel } from '../../text/labels';
@@ -17,23 +18,23 @@ interface ValueLineProps extends PropsWithChildren {
 
 /** `children`, then one value with its change and percentile. */
 export function ValueLine({ point, changeText, isNamed, children }: ValueLineProps) {
+  const formatter = useFormatter();
+  const getTextStyle = useTextStyle();
   const { hasLargeText } = useDisplay();
   return (
     <View style={hasLargeText ? styles.column : styles.row}>
       {children}
-      <View style={!hasLargeText && styles.value}>
-        {isNamed && (
-          <AppText size="caption" color="softInk">
-            {getIndicatorLabel(point.indicator)}
-          </AppText>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[getTextStyle('caption', 'medium', 'softInk'), !hasLargeText && styles.value]}
+      >
+        {isNamed && `${getIndicatorLabel(point.indicator)}\n`}
+        {renderValueParts(
+          formatter.formatValueParts(point.indicator, point.value),
+          getTextStyle('label', 'bold', 'ink'),
         )}
-        <ValueText indicator={point.indicator} value={point.value} />
-        {changeText !== undefined && (
-          <AppText size="caption" color="softInk">
-            {changeText}
-          </AppText>
-        )}
-      </View>
+        {changeText !== undefined && `\n${changeText}`}
+      </Text>
       <PercentileBadge point={point} isStacked={!hasLargeText} />
     </View>
   );
@@ -42,5 +43,5 @@ export function ValueLine({ point, changeText, isNamed, children }: ValueLinePro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   column: { alignItems: 'flex-start', gap: SPACING.xs },
-  value: { alignItems: 'flex-end' },
+  value: { textAlign: 'right' },
 });

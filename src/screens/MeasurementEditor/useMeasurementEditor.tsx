@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useRecordStore } from '../../hooks/useRecords';
 import { findBaby, findMeasurement } from '../../records/records';
@@ -10,21 +9,18 @@ export const getEditorKey = (babyId: string) => `editor/${babyId}`;
 export function useMeasurementEditor() {
   const store = useRecordStore();
   const openOverlay = useOpenOverlay();
-  return useCallback(
-    (babyId: string, measurementId?: string) => {
-      const records = store.getRecords();
-      const baby = findBaby(records, babyId);
-      if (!baby) return;
-      const storedMeasurement = findMeasurement(records, measurementId);
-      openOverlay(
-        <MeasurementEditorSheet
-          key={getEditorKey(babyId)}
-          initialBaby={baby}
-          storedMeasurement={storedMeasurement}
-        />,
-        baby.theme,
-      );
-    },
-    [store, openOverlay],
-  );
+  return (babyId: string, measurementId?: string) => {
+    const records = store.getRecords();
+    const baby = findBaby(records, babyId);
+    if (!baby) return;
+    const storedMeasurement = findMeasurement(records, measurementId);
+    openOverlay(
+      <MeasurementEditorSheet
+        key={getEditorKey(babyId)}
+        initialBaby={baby}
+        storedMeasurement={storedMeasurement}
+      />,
+      baby.theme,
+    );
+  };
 }

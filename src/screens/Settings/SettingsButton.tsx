@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { IconButton } from '../../components/IconButton';
 
-export const SettingsButton = memo(function SettingsButton() {
+export function SettingsButton() {
   const navigation = useNavigation();
   return (
     <IconButton
@@ -13,4 +12,4 @@ export const SettingsButton = memo(function SettingsButton() {
       onPress={() => navigation.navigate('Settings')}
     />
   );
-});
+}
