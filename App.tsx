@@ -3,9 +3,6 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppProviders } from './src/navigation/AppProviders';
 import { AppRoot } from './src/navigation/AppRoot';
 import type { Services } from './src/services/services';
-import { activateLanguage } from './src/text/language';
-
-activateLanguage();
 
 export function App({ services }: { services: Services }) {
   return (

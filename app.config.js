@@ -1,3 +1,4 @@
+const { locales } = require('./lingui.config');
 const { version } = require('./package.json');
 
 // EAS evaluates this file on its own server, without local variables. None of these is a secret.
@@ -10,6 +11,14 @@ const BACKGROUND_COLOR = '#CFE7FA';
 const DARK_BACKGROUND_COLOR = '#14171F';
 const MARK_COLOR = '#5B4B9E';
 
+/** iOS shows this when the share sheet's Save Image first asks for access. */
+const PHOTO_PERMISSION_TEXTS = {
+  en: 'Inchling saves a chart picture to your photos when you choose Save Image.',
+  es: 'Inchling guarda una imagen de la gráfica en tus fotos cuando eliges Guardar imagen.',
+  fr: 'Inchling enregistre une image de la courbe dans vos photos lorsque vous choisissez Enregistrer l’image.',
+  de: 'Inchling legt ein Bild der Kurve in deinen Fotos ab, wenn du „Bild sichern“ wählst.',
+};
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Inchling',
@@ -21,6 +30,12 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    locales.map((locale) => [
+      locale,
+      { ios: { NSPhotoLibraryAddUsageDescription: PHOTO_PERMISSION_TEXTS[locale] } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
@@ -29,9 +44,8 @@ module.exports = {
     infoPlist: {
       // AsyncStorage excludes itself from device backups unless told otherwise.
       RCTAsyncStorageExcludeFromBackup: false,
-      // The share sheet's Save Image needs it.
-      NSPhotoLibraryAddUsageDescription:
-        'Inchling saves a chart picture to your photos when you choose Save Image.',
+      NSPhotoLibraryAddUsageDescription: PHOTO_PERMISSION_TEXTS.en,
+      CFBundleAllowMixedLocalizations: true,
       UTExportedTypeDeclarations: [
         {
           UTTypeIdentifier: RECORDS_TYPE,
@@ -92,6 +106,7 @@ module.exports = {
     './plugins/withStorageCapacity',
     './plugins/withDeviceTransfer',
     './plugins/withLeftToRightLayout',
+    ['expo-localization', { supportedLocales: locales }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: MARK_COLOR }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [

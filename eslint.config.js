@@ -14,8 +14,8 @@ const LAYERS = [
   'services',
   'reports',
   'chart',
-  'csv',
   'text',
+  'csv',
   'records',
   'growth',
   'styles',
@@ -110,12 +110,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     // These layers return codes and numbers; their strings are file formats and developer errors.
-    ignores: [
-      'src/{growth,records,csv,styles}/**',
-      'src/{chart,reports}/**',
-      'src/screens/{Chart,Standards,Export,Import}/**',
-      'src/text/{labels,percentileText,standardText}.ts',
-    ],
+    ignores: ['src/{growth,records,csv,styles}/**'],
     plugins: { lingui },
     rules: {
       'lingui/no-expression-in-message': 'error',
@@ -131,6 +126,7 @@ module.exports = defineConfig([
             'tabName',
             'phase',
             'Authorization',
+
             { regex: { pattern: '_DIRECTORY$' } },
           ],
           ignoreFunctions: ['Error', 'RangeError', 'Directory', '*.navigate', 'StackActions.popTo'],

@@ -75,7 +75,7 @@ function listReferenceShapes({ curves }: CurveGroup, theme: Theme): ChartShape[]
     const d = `${createPolylinePath([...lowerCurve, ...upperCurve])}Z`;
     return {
       id: `band-${index}`,
-      attributes: { d, fill: theme.headerStart, opacity: 0.42 / medianIndex },
+      attributes: { d, fill: theme.band, opacity: 0.42 / medianIndex },
     };
   });
   const paths = curves.map(createPolylinePath);

@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { ClipPath, Defs, Path, Rect } from 'react-native-svg';
 import { LABEL_FONT_SIZE, MAX_LABEL_FONT_SCALE, type ChartGeometry } from '../chart/geometry';
@@ -64,7 +64,7 @@ interface ChartCanvasProps {
 }
 
 /** Draws `geometry`. The caller provides the accessible description. */
-export const ChartCanvas = memo(function ChartCanvas(props: ChartCanvasProps) {
+export function ChartCanvas(props: ChartCanvasProps) {
   const { geometry, theme, hidesLatestValue } = props;
   const clipId = useId();
   const { size, area } = geometry;
@@ -83,7 +83,7 @@ export const ChartCanvas = memo(function ChartCanvas(props: ChartCanvasProps) {
         .map((label, index) => renderLabel(label, index, props))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

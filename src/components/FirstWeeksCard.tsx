@@ -19,6 +19,12 @@ function WeightCurve({ firstWeeks }: { firstWeeks: FirstWeeks }) {
   const geometry = size && computeFirstWeeksGeometry(firstWeeks, size);
   const weight = formatter.formatValue('weight', firstWeeks.birth.point.value);
 
+  // The label takes the corner of its line that the weights leave free.
+  const { weights, latest } = firstWeeks;
+  const isLabelAbove =
+    !weights.some(({ day, percent }) => percent > 0 && day < latest.day / 2) &&
+    firstWeeks.lowest !== undefined;
+
   return (
     <View>
       <View {...areaProps} aria-hidden style={styles.curveArea}>
@@ -51,12 +57,11 @@ function WeightCurve({ firstWeeks }: { firstWeeks: FirstWeeks }) {
             size="caption"
             color="primary"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            // The label takes the side of its line that the weights leave free.
             style={[
               styles.lineLabel,
-              firstWeeks.lowest
-                ? { bottom: size.height - geometry.birthWeightY }
-                : { top: geometry.birthWeightY },
+              isLabelAbove
+                ? { left: SPACING.xl, bottom: size.height - geometry.birthWeightY }
+                : { right: 0, top: geometry.birthWeightY },
             ]}
           >
             {t`Birth weight ${weight}`}
@@ -99,5 +104,5 @@ const styles = StyleSheet.create({
   card: { gap: 6, padding: SPACING.md },
   curveArea: { height: 76 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  lineLabel: { position: 'absolute', left: SPACING.xl, paddingVertical: 2 },
+  lineLabel: { position: 'absolute', paddingVertical: 2 },
 });

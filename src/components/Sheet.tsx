@@ -1,5 +1,5 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
@@ -22,7 +22,6 @@ interface SheetProps extends SheetHeaderProps, PropsWithChildren {
   footer?: ReactNode;
   /** Each increase scrolls the first error into view. */
   submitCount?: number;
-  scrollRef?: Ref<ScrollView>;
   /** Replaces the default of closing the overlay. */
   onDismiss?(): void;
 }

@@ -37,7 +37,13 @@ export function SheetHeader({
           color={titleAction ? 'primary' : 'softInk'}
           {...TEXT_PROPS}
         >
-          {subtitle} {titleAction && <Icon name="chevron-down" size={12} />}
+          {subtitle}
+          {titleAction && (
+            <>
+              &nbsp;
+              <Icon name="chevron-down" size={12} />
+            </>
+          )}
         </AppText>
       )}
     </>

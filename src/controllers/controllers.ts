@@ -1,5 +1,6 @@
 import type { IncomingFile } from '../services/files';
 import type { Services } from '../services/services';
+import { trackActiveLanguage } from './activeLanguage';
 import { AutomaticBackup } from './backup/automaticBackup';
 import { BackupStateStore } from './backup/backupState';
 import { DropboxBackups } from './backup/dropboxBackups';
@@ -25,6 +26,7 @@ export function createControllers(services: Services) {
   const dropbox = new DropboxBackups(services, store, backupState, logError);
   const mergeOffers = new MergeOffers(dropbox, store, backupState, logError);
   return {
+    language: trackActiveLanguage(services, store, isForeground),
     backupState,
     dropbox,
     mergeOffers,

@@ -28,7 +28,7 @@ function listScoreCells(point: SeriesPoint | undefined): (number | string)[] {
 export function createCsv(
   { rows, context: { baby } }: GrowthSeries,
   units: UnitSystem,
-  babyName = '',
+  babyName: string,
 ): string {
   const unitSystems: UnitSystem[] = units === 'US' ? ['US', 'SI'] : ['SI'];
   const valueColumns = unitSystems.flatMap((system) =>

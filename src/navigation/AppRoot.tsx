@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 import { useControllers } from '../contexts/ControllersContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -21,14 +21,15 @@ export function AppRoot() {
   const [loadStatus, setLoadStatus] = useState<LoadStatus>();
   const isReady = areFontsReady && lockStatus !== 'loading' && loadStatus !== undefined;
 
-  const loadRecords = () => {
+  function loadRecords() {
     void openRecords(controllers, getLocales()[0]?.regionCode).then(setLoadStatus);
-  };
+  }
 
-  useEffect(() => {
+  const startApp = useEffectEvent(() => {
     void lock.loadPasscode();
     loadRecords();
-  }, [lock, loadRecords]);
+  });
+  useEffect(() => startApp(), []);
 
   useEffect(() => {
     // If this fails, the lock's own cover still hides the content outside the foreground.

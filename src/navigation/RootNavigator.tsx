@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { LanguageBoundary } from '../components/LanguageBoundary';
 import { OverlayHost } from '../components/OverlayHost';
 import { ToastView } from '../components/ToastView';
 import { useBlockRepeatTap } from '../contexts/BlockRepeatTapContext';
@@ -22,7 +23,7 @@ const Stack = createStackNavigator<RootStackParams>();
 function renderScreenLayout({ route, children }: PropsWithChildren<{ route: { name: string } }>) {
   return (
     <>
-      {children}
+      <LanguageBoundary>{children}</LanguageBoundary>
       {route.name !== 'Dashboard' && <ToastView />}
     </>
   );

@@ -10,6 +10,7 @@ export type IntegrityErrorCode =
 
 export type FileErrorCode =
   | 'fileTooLarge'
+  | 'notUtf8Csv'
   | 'notBackup'
   | 'newerBackup'
   | 'invalidBackup'
@@ -18,9 +19,6 @@ export type FileErrorCode =
   | 'partialBackup';
 
 export type MergeErrorCode = 'conflictingLink' | 'mergedDateBeforeBirth' | 'changedSinceMerge';
-
-export type CsvErrorCode =
-  'notUtf8Csv' | 'notCsv' | 'unclosedQuote' | 'secondTable' | 'tooManyColumns';
 
 export type DropboxErrorCode =
   | 'offline'
@@ -34,8 +32,7 @@ export type DropboxErrorCode =
   | 'uploadUnconfirmed'
   | 'dropboxRefused';
 
-export type ErrorCode =
-  IntegrityErrorCode | FileErrorCode | MergeErrorCode | CsvErrorCode | DropboxErrorCode;
+export type ErrorCode = IntegrityErrorCode | FileErrorCode | MergeErrorCode | DropboxErrorCode;
 
 /** What a message to the user may name. None of it goes into the error log. */
 export interface ErrorDetails {
@@ -43,7 +40,6 @@ export interface ErrorDetails {
   otherBabyName?: string;
   date?: CalendarDate;
   birthDate?: CalendarDate;
-  line?: number;
 }
 
 /** A failure with a known reason. `text/errorText` turns its `code` into a sentence. */

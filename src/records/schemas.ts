@@ -152,6 +152,8 @@ export const ReminderSchema = v.object({
 });
 export type Reminder = v.InferOutput<typeof ReminderSchema>;
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 export const SettingsSchema = v.object({
   units: v.picklist(UNIT_SYSTEMS),
   preciseWeights: v.optional(v.boolean(), false),
@@ -160,7 +162,7 @@ export const SettingsSchema = v.object({
   /** The units that each field was last saved in, where they differ from `units`. */
   fieldUnits: v.optional(v.record(v.picklist(MEASURES), v.picklist(UNIT_SYSTEMS)), {}),
   theme: v.picklist(THEME_NAMES),
-  appearance: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  appearance: v.optional(v.picklist(APPEARANCES), 'system'),
   /** A language code. Without it, or with one that this version lacks, the app follows the phone. */
   language: v.optional(v.string()),
   defaultSource: v.picklist(STANDARD_CHOICES),

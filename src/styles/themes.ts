@@ -33,6 +33,8 @@ const BLUE_THEME = {
   headerEnd: '#CFE7FA',
   primary: '#2563A8',
   tint: '#E8F3FC',
+  /** Fills the translucent bands between the percentile curves. */
+  band: '#A9D2F3',
 };
 
 export type Theme = typeof BLUE_THEME;
@@ -47,6 +49,7 @@ export const THEMES: Record<ThemeName, Theme> = {
     headerEnd: '#FBDCE8',
     primary: '#A8296B',
     tint: '#FDEEF4',
+    band: '#F5B9D1',
   },
 };
 
@@ -78,6 +81,7 @@ export const DARK_THEMES: Record<ThemeName, Theme> = {
     headerEnd: '#182A40',
     primary: '#8CC0F5',
     tint: '#1E3045',
+    band: '#4A77AB',
   },
   pink: {
     ...DARK_COLORS,
@@ -85,5 +89,6 @@ export const DARK_THEMES: Record<ThemeName, Theme> = {
     headerEnd: '#35192B',
     primary: '#F5A3C8',
     tint: '#3A2232',
+    band: '#A2557E',
   },
 };

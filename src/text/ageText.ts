@@ -104,9 +104,9 @@ export function listAges(
   ].filter((age) => age !== undefined);
 }
 
-/** The age `today`, with the corrected or gestational age where one is used. */
+/** The age `today`, with the corrected or gestational age on a second line where one is used. */
 export function formatCurrentAges(baby: GrowthBaby, today: CalendarDate): string {
   return [formatAge(baby.birthDate, today), formatCorrectedAge(baby, today, 'short')]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }

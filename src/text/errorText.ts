@@ -1,17 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { AppError, isDiskFull, type Operation } from '../records/errors';
-import {
-  MAX_BABIES,
-  MAX_CSV_COLUMNS,
-  MAX_FILE_MEGABYTES,
-  MAX_MEASUREMENTS,
-  MAX_REMINDERS,
-} from '../records/limits';
+import { MAX_BABIES, MAX_FILE_MEGABYTES, MAX_MEASUREMENTS, MAX_REMINDERS } from '../records/limits';
 import type { Formatter } from './formatter';
 
 function describeAppError({ code, details }: AppError, formatter: Formatter): string {
   const date = details.date ? formatter.formatDate(details.date) : '';
-  const { babyName = '', otherBabyName = '', line = 0 } = details;
+  const { babyName = '', otherBabyName = '' } = details;
   switch (code) {
     case 'tooManyBabies':
       return t`Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
@@ -75,14 +69,6 @@ function describeAppError({ code, details }: AppError, formatter: Formatter): st
 
     case 'notUtf8Csv':
       return t`This file isn’t UTF-8 text. Open it in your spreadsheet app, save as CSV UTF-8, and try again.`;
-    case 'notCsv':
-      return t`This doesn’t look like a CSV of measurements: no row has a date such as 2026-03-16 beside a value. In a spreadsheet, format the date column as dates.`;
-    case 'unclosedQuote':
-      return t`Line ${line} has a quotation mark that isn’t closed.`;
-    case 'secondTable':
-      return t`Line ${line} starts a second table. Save each table as its own file.`;
-    case 'tooManyColumns':
-      return t`This file has more than ${MAX_CSV_COLUMNS} columns.`;
   }
 }
 

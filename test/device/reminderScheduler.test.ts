@@ -3,6 +3,8 @@ import * as Notifications from 'expo-notifications';
 import { parseTrigger } from 'expo-notifications/build/scheduleNotificationAsync';
 import { createDeviceReminderScheduler } from '../../src/services/device/reminderScheduler';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 const CONTENT = { id: 'reminder:date', babyId: 'baby', title: 'Title', body: 'Body' };
 const TAP_RESPONSE = { notification: { request: { content: { data: { babyId: 'baby' } } } } };
 

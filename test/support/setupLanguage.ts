@@ -1,3 +1,3 @@
 import { activateLanguage } from '../../src/text/language';
 
-activateLanguage();
+activateLanguage('en');

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildChartModel } from '../../chart/model';
 import { IconButton } from '../../components/IconButton';
@@ -22,7 +21,7 @@ import { InteractiveChart } from './InteractiveChart';
 import { RangeMenu, useChartRange } from './RangeMenu';
 import { useSibling } from './useSibling';
 
-export const ChartScreen = memo(function ChartScreen() {
+export function ChartScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const today = useToday();
@@ -36,10 +35,7 @@ export const ChartScreen = memo(function ChartScreen() {
   );
   const { sibling, siblingSeries, hasSiblings, toggleSibling } = useSibling(baby);
   // A new model resets the zoom and the selected point.
-  const model = useMemo(
-    () => buildChartModel(series, { chartType, standardChoice, today, siblingSeries }),
-    [series, chartType, standardChoice, today, siblingSeries],
-  );
+  const model = buildChartModel(series, { chartType, standardChoice, today, siblingSeries });
   const [range, setRange] = useChartRange(model);
   const chartProps = {
     model,
@@ -101,7 +97,7 @@ export const ChartScreen = memo(function ChartScreen() {
       </InteractiveChart>
     </ChartLayout>
   );
-});
+}
 
 const styles = StyleSheet.create({
   controls: {

@@ -38,7 +38,7 @@ export function LatestValues() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const selectChart = useSelectChart();
-  const { hasLargeText } = useDisplay();
+  const { isNarrow, hasLargeText } = useDisplay();
   const formatter = useFormatter();
   const today = useToday();
   const newestDate = series.rows.at(-1)?.measurement.date ?? today;
@@ -84,7 +84,12 @@ export function LatestValues() {
                 <AppText size="caption" color="softInk" {...TEXT_PROPS}>
                   {measure}
                 </AppText>
-                <ValueText indicator={indicator} value={point?.value} {...TEXT_PROPS} />
+                <ValueText
+                  size={isNarrow ? 'body' : 'label'}
+                  indicator={indicator}
+                  value={point?.value}
+                  {...TEXT_PROPS}
+                />
               </Touchable>
               {point && <PercentileBadge point={point} isStacked {...TEXT_PROPS} />}
               {dateText !== undefined && (

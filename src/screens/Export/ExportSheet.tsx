@@ -11,6 +11,7 @@ import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { ColorSchemeContext } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
 import { getSourceIndicator } from '../../growth/types';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
@@ -96,7 +97,9 @@ export function ExportSheet({ baby, initialSelection = {} }: ExportSheetProps) {
         value={getSourceIndicator(chartType)}
         onSelect={(value) => setSelection({ ...selection, chartType: value })}
       />
-      <ChartPreview input={input} model={model} captureRef={chartRef} />
+      <ColorSchemeContext value="light">
+        <ChartPreview input={input} model={model} captureRef={chartRef} />
+      </ColorSchemeContext>
       <ListCard>
         {listFileChoices().map(({ action, ...rowProps }) => (
           <ListRow

@@ -28,7 +28,7 @@ export function useExportActions(
   const { files, mailer, captureView } = useServices();
 
   function createCsvFile(): OutgoingFile {
-    const content = createCsv(input.series, input.formatter.options.units);
+    const content = createCsv(input.series, input.formatter.options.units, input.baby.name);
     return { name: createFileName(input, 'csv'), mimeType: 'text/csv', content, encoding: 'utf8' };
   }
 

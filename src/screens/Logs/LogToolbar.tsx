@@ -6,11 +6,10 @@ import { Segments } from '../../components/Segments';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDisplay } from '../../contexts/DisplayContext';
-import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { Settings } from '../../records/schemas';
 import { RADII, SPACING, TOUCH_TARGET } from '../../styles/tokens';
-import { ExportSheet } from '../Export/ExportSheet';
+import { useExportSheet } from '../Export/useExportSheet';
 import { useCsvImport } from '../Import/useCsvImport';
 
 export const GROUPINGS = ['date', 'type'] as const;
@@ -40,7 +39,7 @@ interface LogToolbarProps {
 export function LogToolbar({ grouping, onGroupingChange }: LogToolbarProps) {
   const styles = useStyles();
   const baby = useCurrentBaby();
-  const openOverlay = useOpenOverlay();
+  const openExportSheet = useExportSheet();
   const importCsv = useCsvImport(baby);
   const { hasLargeText } = useDisplay();
 
@@ -54,7 +53,7 @@ export function LogToolbar({ grouping, onGroupingChange }: LogToolbarProps) {
         style={hasLargeText ? styles.fullWidth : styles.segments}
       />
       <ToolbarButton label={t`Import`} onPress={importCsv} />
-      <ToolbarButton label={t`Export`} onPress={() => openOverlay(<ExportSheet baby={baby} />)} />
+      <ToolbarButton label={t`Export`} onPress={openExportSheet} />
     </View>
   );
 }

@@ -43,5 +43,5 @@ export function ValueLine({ point, changeText, isNamed, children }: ValueLinePro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   column: { alignItems: 'flex-start', gap: SPACING.xs },
-  value: { textAlign: 'right' },
+  value: { flexShrink: 0, textAlign: 'right' },
 });

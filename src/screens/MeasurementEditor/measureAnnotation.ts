@@ -34,7 +34,11 @@ export function annotateMeasure(
 
   const value = formatter.formatValue(measure, previous.value);
   if (isNew && previous.date === date)
-    return { ...annotation, hint: t`This date already has ${value}`, isHintWarning: true };
+    return {
+      ...annotation,
+      hint: t`This date already has ${value}`,
+      isHintWarning: point !== undefined,
+    };
   if (point) return { ...annotation, hint: describeTypedValue(point, formatter) };
   return {
     ...annotation,

@@ -1,17 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { Card, ListCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { listThemeOptions } from '../../components/options';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Segments } from '../../components/Segments';
 import { Toggle } from '../../components/Toggle';
 import { UnitSegments } from '../../components/UnitSegments';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useRecords } from '../../hooks/useRecords';
-import { PasscodeSection } from './PasscodeSection';
+import { APP_NAME } from '../../text/labels';
+import { DataSection } from './DataSection';
+import { DisplaySection } from './DisplaySection';
 import { StandardSection } from './StandardSection';
 
 const EXAMPLE_WEIGHT_KG = 3.456;
@@ -44,28 +44,17 @@ export function SettingsScreen() {
         </Card>
       </Section>
       <StandardSection />
-      <Section label={t`Theme`} hint={t`Each baby’s own screens keep that baby’s theme.`}>
-        <Segments
-          label={t`Theme`}
-          options={listThemeOptions()}
-          value={settings.theme}
-          onSelect={(theme) => changeSettings({ theme })}
-        />
+      <DisplaySection />
+      <DataSection />
+      <Section label={APP_NAME}>
+        <Card>
+          <ListRow
+            icon="information-circle-outline"
+            title={t`About`}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
       </Section>
-      <PasscodeSection />
-      <ListCard>
-        <ListRow
-          icon="cloud-upload-outline"
-          title={t`Backup`}
-          subtitle={t`Dropbox or a file`}
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <ListRow
-          icon="information-circle-outline"
-          title={t`About`}
-          onPress={() => navigation.navigate('About')}
-        />
-      </ListCard>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, MAX_FONT_SCALE } from '../../components/AppText';
 import { listSexOptions } from '../../components/options';
@@ -29,16 +29,18 @@ import { describeAgeRow, describeLatestValue } from './standardsText';
 
 const MIN_TABLE_HEIGHT = 190;
 
-export const StandardsScreen = memo(function StandardsScreen() {
+export function StandardsScreen() {
   const baby = useCurrentBaby();
   const series = useSeries(baby);
   const formatter = useFormatter();
   const today = useToday();
   const { fontScale } = useDisplay();
-  const [chartType = getPrimaryMeasure(series), setChartType] = useState<ChartType>();
-  const [sex = baby.sex, setSex] = useState<Sex>();
+  const [chosenChartType, setChartType] = useState<ChartType>();
+  const [chosenSex, setSex] = useState<Sex>();
   const [standard, setStandard] = useState<Standard>();
 
+  const chartType = chosenChartType ?? getPrimaryMeasure(series);
+  const sex = chosenSex ?? baby.sex;
   const age = getScoringAge(baby, today);
   const table =
     (standard && findTable(standard, chartType)) ??
@@ -105,7 +107,7 @@ export const StandardsScreen = memo(function StandardsScreen() {
       </AppText>
     </TabScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },

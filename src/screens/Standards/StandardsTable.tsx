@@ -1,5 +1,6 @@
-import { useState } from 'react';
-import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -21,11 +22,12 @@ import { ValuesRow } from './ValuesRow';
 /** The widths that keep "102.4" apart from its neighbors, in caption and body text. */
 const MIN_CELL_WIDTH = 45;
 const REGULAR_CELL_WIDTH = 52;
+/** Enough for every table but heights in centimeters. */
+const SHORT_VALUE_CELL_WIDTH = 39;
 /** The card's border and a row's padding. */
 const ROW_INSET = 14;
-/** In screens of rows. Off-screen rows are mounted only once the table is touched. */
-const WINDOW_SIZES = { untouched: 1, touched: 7 };
-const INITIAL_ROW_COUNT = 7;
+/** Off-screen rows are drawn only once the table is touched. */
+const DRAW_DISTANCE = 200;
 /** Leaves the marked row in view on the smallest phone. */
 const MAX_HEIGHT_ABOVE_MARKED_ROW = 50;
 
@@ -50,6 +52,7 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
   const fontScale = Math.min(useDisplay().fontScale, MAX_FONT_SCALE);
   const rowWidth =
     Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg - ROW_INSET;
+  const listRef = useRef<FlashListRef<StandardsRow>>(null);
   const [isTouched, setIsTouched] = useState(false);
   const rows = listStandardsRows(table, sex);
   const markedIndex = markedX === undefined ? -1 : findNearestRowIndex(rows, markedX);
@@ -60,11 +63,6 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
   const rowHeight = computeRowHeight(layout, valueLineCount, fontScale);
   const markerHeight = latestScore ? TEXT_SIZES.caption.lineHeight * fontScale : 0;
 
-  function getRowLayout(index: number) {
-    const length = rowHeight + (index === markedIndex ? markerHeight : 0);
-    return { index, length, offset: index * rowHeight + (index > markedIndex ? markerHeight : 0) };
-  }
-
   function renderRow({ item, index }: { item: StandardsRow; index: number }) {
     return (
       <ValuesRow
@@ -72,15 +70,18 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
         sex={sex}
         row={item}
         layout={layout}
-        height={getRowLayout(index).length}
+        height={rowHeight + (index === markedIndex ? markerHeight : 0)}
         isMarked={index === markedIndex}
         latestScore={latestScore}
       />
     );
   }
 
-  const minWidth = headings.length * MIN_CELL_WIDTH * fontScale + ROW_INSET;
-  const rowsAboveMarkedRow = Math.floor(MAX_HEIGHT_ABOVE_MARKED_ROW / rowHeight);
+  const hasLongValues = table.quantity === 'height' && formatter.options.units === 'SI';
+  const minWidth =
+    headings.length * (hasLongValues ? MIN_CELL_WIDTH : SHORT_VALUE_CELL_WIDTH) * fontScale +
+    ROW_INSET;
+  const firstIndex = Math.max(0, markedIndex - Math.floor(MAX_HEIGHT_ABOVE_MARKED_ROW / rowHeight));
   return (
     <Card style={styles.fill}>
       <AppText
@@ -94,17 +95,17 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
       <ScrollView horizontal bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.fill, { minWidth }]}>
           <TableRow variant="head" layout={layout} label={getXHeading(table)} cells={headings} />
-          {/* Exact row heights open the list at the marked row; FlashList's estimates can leave it blank. */}
-          <FlatList
+          <FlashList
+            ref={listRef}
             tabIndex={0}
             nestedScrollEnabled
             data={rows}
             renderItem={renderRow}
-            getItemLayout={(_rows, index) => getRowLayout(index)}
-            initialNumToRender={INITIAL_ROW_COUNT}
-            windowSize={isTouched ? WINDOW_SIZES.touched : WINDOW_SIZES.untouched}
+            drawDistance={isTouched ? DRAW_DISTANCE : 0}
             onTouchStart={() => setIsTouched(true)}
-            initialScrollIndex={Math.max(0, markedIndex - rowsAboveMarkedRow)}
+            initialScrollIndex={firstIndex}
+            // The initial offset rests on estimated row heights, and can miss.
+            onLoad={() => listRef.current?.scrollToIndex({ index: firstIndex })}
           />
         </View>
       </ScrollView>

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -7,33 +8,33 @@ import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { useObservable } from '../../hooks/useObservable';
 import { PasscodeSheet } from '../Lock/PasscodeSheet';
 
-export function PasscodeSection() {
+export function DataSection() {
+  const navigation = useNavigation();
   const { hasPasscode } = useObservable(useControllers().lock.state);
   const openOverlay = useOpenOverlay();
+
   return (
-    <Section label={t`Passcode`} hint={t`Asked on launch and after a minute away.`}>
-      {hasPasscode ? (
-        <ListCard>
-          <ListRow
-            icon="keypad-outline"
-            title={t`Change passcode`}
-            onPress={() => openOverlay(<PasscodeSheet action="change" />)}
-          />
+    <Section label={t`Your data`}>
+      <ListCard>
+        <ListRow
+          icon="cloud-upload-outline"
+          title={t`Backup`}
+          subtitle={t`Dropbox, a file or another phone`}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          title={hasPasscode ? t`Change passcode` : t`Set passcode`}
+          onPress={() => openOverlay(<PasscodeSheet action={hasPasscode ? 'change' : 'set'} />)}
+        />
+        {hasPasscode && (
           <ListRow
             icon="lock-open-outline"
             title={t`Remove passcode`}
             onPress={() => openOverlay(<PasscodeSheet action="remove" />)}
           />
-        </ListCard>
-      ) : (
-        <ListCard>
-          <ListRow
-            icon="lock-closed-outline"
-            title={t`Set passcode`}
-            onPress={() => openOverlay(<PasscodeSheet action="set" />)}
-          />
-        </ListCard>
-      )}
+        )}
+      </ListCard>
     </Section>
   );
 }
