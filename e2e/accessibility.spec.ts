@@ -1,33 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
 import { createBaby, createRecords } from '../test/support/builders';
 import { openScreen, SCREENS } from './screens';
+import { LONGEST_NAME } from './screens/family';
 import { getButton, getSheet, NOW, openApp, openDashboard } from './support/app';
 import { expect, test } from './support/fixtures';
 import { emulateFontScale } from './support/fontScale';
+import { listBrokenWords, listClippedTexts } from './support/textLayout';
 
-/** Runs in the page. Lists texts that extend past the side of a container that does not scroll. */
-function listClippedTexts(): string[] {
-  return [...document.querySelectorAll('div[dir="auto"], h1')]
-    .filter(
-      (element) =>
-        element.checkVisibility() &&
-        element.textContent &&
-        !element.closest('[aria-hidden="true"]'),
-    )
-    .filter((element) => {
-      const range = document.createRange();
-      range.selectNodeContents(element);
-      const { left } = range.getBoundingClientRect();
-      const right = element.getBoundingClientRect().left + element.scrollWidth;
-      for (let container = element.parentElement; container; container = container.parentElement) {
-        if (getComputedStyle(container).overflowX === 'auto') return false;
-        const bounds = container.getBoundingClientRect();
-        if (bounds.width > 0 && (left < bounds.left - 1.5 || right > bounds.right + 1.5))
-          return true;
-      }
-      return false;
-    })
-    .map((element) => element.textContent);
+async function listAxeViolations(page: Page, colorScheme: 'light' | 'dark'): Promise<string[]> {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 for (const screenName of Object.keys(SCREENS)) {
@@ -36,21 +24,28 @@ for (const screenName of Object.keys(SCREENS)) {
       { theme: 'blue', units: 'SI' },
       { theme: 'pink', units: 'US' },
     ] as const) {
-      test(`has no axe violation in the ${settings.theme} theme`, async ({ page }) => {
+      test(`has no axe violation in the ${settings.theme} theme, light or dark`, async ({
+        page,
+      }) => {
         await openScreen(page, screenName, settings);
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        expect(
-          violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-        ).toEqual([]);
+        expect(await listAxeViolations(page, 'light')).toEqual([]);
+        expect(await listAxeViolations(page, 'dark')).toEqual([]);
       });
     }
+  });
+
+  // Of the app's languages, German has the longest words.
+  test.describe(`${screenName} in German`, () => {
+    test.use({ locale: 'de-DE', viewport: { width: 320, height: 640 } });
 
     for (const fontScale of [1, 2]) {
-      test(`clips no text at 320 wide and ${fontScale * 100}% size`, async ({ page }) => {
-        await page.setViewportSize({ width: 320, height: 640 });
+      test(`fits its text at 320 wide and ${fontScale * 100}% size`, async ({ page }) => {
         await emulateFontScale(page, fontScale);
-        await openScreen(page, screenName, { theme: 'blue', units: 'US' });
-        expect(await page.evaluate(listClippedTexts)).toEqual([]);
+        await openScreen(page, screenName, { theme: 'blue', units: 'US', language: 'de' });
+        expect({
+          clippedTexts: await listClippedTexts(page),
+          brokenWords: (await listBrokenWords(page)).filter((word) => !LONGEST_NAME.includes(word)),
+        }).toEqual({ clippedTexts: [], brokenWords: [] });
       });
     }
   });

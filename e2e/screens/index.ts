@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { matchMessage } from '../../test/support/messagePatterns';
 import { getButton, openApp } from '../support/app';
 import { BACKUP_SCREENS } from './backup';
 import { createScreenFamily } from './family';
@@ -22,7 +23,7 @@ export async function openScreen(
   settings: Parameters<typeof createScreenFamily>[0],
 ) {
   await openApp(page, createScreenFamily(settings));
-  await getButton(page, 'Settings').waitFor();
+  await getButton(page, matchMessage('Settings')).waitFor();
   await SCREENS[screenName](page);
   await page.clock.runFor(600);
 }

@@ -1,18 +1,19 @@
 import type { Page } from '@playwright/test';
+import { matchMessage } from '../../test/support/messagePatterns';
 import {
   getButton,
   getField,
   getRadio,
   openBaby,
   openBabyEditor,
-  typeMeasurement,
+  pressButton,
 } from '../support/app';
 import { LONGEST_NAME, type ScreenOpeners } from './family';
 
-async function openEditor(page: Page, textsByLabel: Record<string, string> = {}) {
+async function openEditor(page: Page) {
   await openBaby(page, LONGEST_NAME);
-  await typeMeasurement(page, textsByLabel);
-  await getField(page, /Weight|Pounds/).fill('25.5');
+  await pressButton(page, 'Add measurement');
+  await page.getByRole('textbox').first().fill('25.5');
 }
 
 export const LOGGING_SCREENS: ScreenOpeners = {
@@ -22,31 +23,32 @@ export const LOGGING_SCREENS: ScreenOpeners = {
   'log by date': (page) => openBaby(page, LONGEST_NAME),
   'log by type': async (page) => {
     await openBaby(page, LONGEST_NAME);
-    await getRadio(page, 'By type').click();
+    await getRadio(page, matchMessage('By type')).click();
   },
   'recently deleted': async (page) => {
     await openBaby(page, 'Theo');
-    await getButton(page, /^Entry: /)
-      .first()
-      .click();
-    await getButton(page, 'Delete entry').click();
-    await getButton(page, /^Recently deleted/).click();
+    await getButton(page, matchMessage('Entry: {dateAndAge}')).first().click();
+    await pressButton(page, 'Delete entry');
+    await pressButton(page, 'Recently deleted ({count})');
   },
   'baby switcher': async (page) => {
     await openBaby(page, 'Isla');
-    await getButton(page, /Switch or edit baby/).click();
+    await pressButton(page, '{name}, {age}. Switch or edit baby');
   },
   'baby editor': async (page) => {
     await openBaby(page, 'Isla');
     await openBabyEditor(page, LONGEST_NAME);
   },
-  'measurement editor': (page) => openEditor(page, { Head: '250' }),
+  'measurement editor': async (page) => {
+    await openEditor(page);
+    await getField(page, matchMessage('Head')).fill('250');
+  },
   'date picker': async (page) => {
     await openEditor(page);
-    await getRadio(page, 'Earlier').click();
+    await getRadio(page, matchMessage('Earlier')).click();
   },
   'plausibility question': async (page) => {
     await openEditor(page);
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Save');
   },
 };

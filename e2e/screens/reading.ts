@@ -1,26 +1,27 @@
-import { getButton, getLatestValues, getTab, openBaby } from '../support/app';
+import { matchMessage } from '../../test/support/messagePatterns';
+import { getButton, getLatestValues, getTab, openBaby, pressButton } from '../support/app';
 import { LONGEST_NAME, type ScreenOpeners } from './family';
 
 export const READING_SCREENS: ScreenOpeners = {
   'percentile sheet': async (page) => {
     await openBaby(page, LONGEST_NAME);
-    await getButton(getLatestValues(page), /^Height percentile/).click();
+    await getButton(getLatestValues(page), /: P\d/).nth(1).click();
   },
   chart: async (page) => {
     await openBaby(page, 'Theo');
-    await getTab(page, 'Chart').click();
+    await getTab(page, matchMessage('Chart')).click();
   },
   'full-screen chart': async (page) => {
     await openBaby(page, LONGEST_NAME);
-    await getTab(page, 'Chart').click();
-    await getButton(page, 'Full screen').click();
+    await getTab(page, matchMessage('Chart')).click();
+    await pressButton(page, 'Full screen');
   },
   standards: async (page) => {
     await openBaby(page, 'Theo');
-    await getTab(page, 'Standards').click();
+    await getTab(page, matchMessage('Standards')).click();
   },
   export: async (page) => {
     await openBaby(page, LONGEST_NAME);
-    await getButton(page, 'Export').click();
+    await pressButton(page, 'Export');
   },
 };

@@ -1,36 +1,44 @@
 import type { Page } from '@playwright/test';
-import { getButton, getTab, openBaby, setCondition, setPasscode } from '../support/app';
+import { matchMessage } from '../../test/support/messagePatterns';
+import {
+  getButton,
+  getTab,
+  openBaby,
+  pressButton,
+  setCondition,
+  setPasscode,
+} from '../support/app';
 import type { ScreenOpeners } from './family';
 
 async function openReminders(page: Page) {
   await openBaby(page, 'Isla');
-  await getTab(page, 'Reminders').click();
+  await getTab(page, matchMessage('Reminders')).click();
 }
 
 export const SETTINGS_SCREENS: ScreenOpeners = {
   'empty reminders': openReminders,
   'reminder editor': async (page) => {
     await openReminders(page);
-    await getButton(page, 'Add a reminder').click();
+    await pressButton(page, 'Add a reminder');
   },
   'reminder list': async (page) => {
     await openReminders(page);
-    await getButton(page, 'Add a reminder').click();
-    await getButton(page, 'Save').click();
+    await pressButton(page, 'Add a reminder');
+    await pressButton(page, 'Save');
     await setCondition(page, 'notifications', 'denied');
   },
-  settings: (page) => getButton(page, 'Settings').click(),
+  settings: (page) => pressButton(page, 'Settings'),
   about: async (page) => {
-    await getButton(page, 'Settings').click();
-    await getButton(page, 'About').click();
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'About');
   },
   'passcode sheet': async (page) => {
-    await getButton(page, 'Settings').click();
-    await getButton(page, 'Set passcode').click();
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Set passcode');
   },
   lock: async (page) => {
     await setPasscode(page, '1234');
     await page.reload();
-    await getButton(page, 'Forgot?').waitFor();
+    await getButton(page, matchMessage('Forgot?')).waitFor();
   },
 };

@@ -4,6 +4,7 @@ import { serializeRecords } from '../../dev/samples/serializeRecords';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { readStoredRecords } from '../../src/controllers/storage/readStoredRecords';
 import type { Records } from '../../src/records/records';
+import { matchMessage, matchRowTitle } from '../../test/support/messagePatterns';
 
 /** A Friday. */
 export const TODAY = '2027-01-08';
@@ -21,7 +22,8 @@ export const getField = (scope: Scope, name: Name) =>
 export const getTab = (page: Page, name: Name) => page.getByRole('tab', { name });
 export const getSheet = (page: Page) => page.getByRole('dialog');
 export const getDialog = (page: Page) => page.getByRole('alertdialog');
-export const getLatestValues = (page: Page) => page.getByRole('group', { name: 'Latest values' });
+export const getLatestValues = (page: Page) =>
+  page.getByRole('group', { name: matchMessage('Latest values') });
 export const getLogRows = (page: Page) =>
   page.getByTestId('log-row').filter({ has: getButton(page, /^Entry: /) });
 
@@ -44,8 +46,15 @@ export async function openApp(page: Page, records?: Records) {
   await page.goto('/');
 }
 
+/** Presses the button whose name is the msgid `message`, in English or German. */
+export async function pressButton(page: Page, message: string) {
+  await getButton(page, matchMessage(message)).click();
+}
+
 export async function openBaby(page: Page, name: string) {
-  await getButton(page, new RegExp(`^${name}`)).click();
+  await getButton(page, new RegExp(`^${name}`))
+    .filter({ hasText: name })
+    .click();
 }
 
 /** Opens the Dashboard of the first baby in `records`. */
@@ -96,8 +105,8 @@ export async function chooseSetting(page: Page, optionName: Name) {
 }
 
 export async function openBabyEditor(page: Page, name: string) {
-  await getButton(page, /Switch or edit baby/).click();
-  await getButton(page, `Edit ${name}`).click();
+  await pressButton(page, '{name}, {age}. Switch or edit baby');
+  await getButton(page, matchMessage('Edit {name}', { name })).click();
 }
 
 export async function deleteCurrentBaby(page: Page, name: string) {
@@ -116,22 +125,23 @@ export async function chooseFile(button: Locator, name: string, content: string 
 }
 
 export async function enterPasscode(page: Page, passcode: string) {
-  await page.getByRole('img', { name: '0 of 4 digits entered' }).waitFor();
+  const name = matchMessage('{count} of {PASSCODE_LENGTH} digits entered', { count: '0' });
+  await page.getByRole('img', { name }).waitFor();
   for (const digit of passcode) await getButton(page, digit).click();
 }
 
 /** Starts and ends on the screen that has the Settings button. */
 export async function setPasscode(page: Page, passcode: string) {
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Set passcode').click();
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Set passcode');
   await enterPasscode(page, passcode);
   await enterPasscode(page, passcode);
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 }
 
 export async function openBackupScreen(page: Page) {
-  await getButton(page, 'Settings').click();
-  await getButton(page, /^Backup/).click();
+  await pressButton(page, 'Settings');
+  await getButton(page, matchRowTitle('Backup')).click();
 }
 
 /** The dev panel is offered on a wide window. */

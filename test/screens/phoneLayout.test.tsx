@@ -5,6 +5,7 @@ import { generateFamily } from '../../dev/samples/generateFamily';
 import { FIVE_YEAR_OLD, NEWBORN, PRETERM_GIRL } from '../../dev/samples/profiles';
 import { updateSettings } from '../../src/records/records';
 import { ROOT_KEY } from '../../src/records/storageFormat';
+import { matchMessage, matchRowTitle } from '../support/messagePatterns';
 import { layOutControls, listUnreachableControls } from '../support/phoneLayout';
 import {
   advanceTime,
@@ -22,6 +23,7 @@ const PHONES = [
   { width: 390, height: 844, keyboardHeight: 335 },
 ].flatMap((phone) => [1, 2].map((fontScale) => ({ ...phone, fontScale })));
 
+/** In German, which has the longest words of the app's languages. */
 const records = updateSettings(
   generateFamily(
     [
@@ -33,13 +35,17 @@ const records = updateSettings(
     '2027-01-08',
     1,
   ),
-  { units: 'US', preciseWeights: true },
+  { units: 'US', preciseWeights: true, language: 'de' },
 );
 
 let services;
 
-const selectTab = (name) => () => pressControl(name, 'tab');
-const enterText = (label, text) => () => typeText(label, text);
+const openBaby = (name) => () => pressControl(name);
+const selectTab = (name) => () => pressControl(matchMessage(name), 'tab');
+const enterText = (label, text) => () => typeText(matchMessage(label), text);
+const enterDigits = (digits) => async () => {
+  for (const digit of digits) await pressControl(digit);
+};
 const offerFile = (path) => () => {
   const bytes = readFileSync(path);
   services.files.pickFile.mockResolvedValue({
@@ -50,7 +56,7 @@ const offerFile = (path) => () => {
 };
 
 async function openFirstRow() {
-  fireEvent.press(screen.getAllByLabelText(/^Entry: /)[0]);
+  fireEvent.press(screen.getAllByLabelText(matchMessage('Entry: {dateAndAge}'))[0]);
   await advanceTime();
 }
 
@@ -59,48 +65,60 @@ async function relaunchApp() {
   await renderApp(services);
 }
 
-/** A step is the name of a button to press, or a function to run. */
+/** A step is a function to run, or a button to press: its msgid, or a pattern for its name. */
 const SCREEN_STEPS = {
   'baby list': [],
-  'empty log': [/^Isla/],
-  'newborn log': [/^Nora/],
-  'log by date': [/^Maximiliana/],
-  'log by type': [/^Maximiliana/, () => pressControl('By type', 'radio')],
-  'log with a toast': [/^Theo/, openFirstRow, 'Delete entry'],
-  'recently deleted': [/^Theo/, openFirstRow, 'Delete entry', /^Recently deleted/],
-  'baby switcher': [/^Isla/, /Switch or edit baby/],
-  'plausibility question': ['Add measurement for Theo', enterText('Pounds', '99'), 'Save'],
-  chart: [/^Theo/, selectTab('Chart')],
-  standards: [/^Theo/, selectTab('Standards')],
-  reminders: [/^Theo/, selectTab('Reminders'), 'Add a reminder', 'Save'],
-  export: [/^Theo/, 'Export'],
-  import: [offerFile('test/fixtures/imports/huckleberry.csv'), /^Theo/, 'Import'],
+  'empty log': [openBaby('Isla')],
+  'newborn log': [openBaby('Nora')],
+  'log by date': [openBaby(LONGEST_NAME)],
+  'log by type': [openBaby(LONGEST_NAME), () => pressControl(matchMessage('By type'), 'radio')],
+  'log with a toast': [openBaby('Theo'), openFirstRow, 'Delete entry'],
+  'recently deleted': [
+    openBaby('Theo'),
+    openFirstRow,
+    'Delete entry',
+    'Recently deleted ({count})',
+  ],
+  'baby switcher': [openBaby('Isla'), '{name}, {age}. Switch or edit baby'],
+  'plausibility question': [
+    matchMessage('Add measurement for {name}', { name: 'Theo' }),
+    enterText('Pounds', '99'),
+    'Save',
+  ],
+  chart: [openBaby('Theo'), selectTab('Chart')],
+  standards: [openBaby('Theo'), selectTab('Standards')],
+  reminders: [openBaby('Theo'), selectTab('Reminders'), 'Add a reminder', 'Save'],
+  export: [openBaby('Theo'), 'Export'],
+  import: [offerFile('test/fixtures/imports/huckleberry.csv'), openBaby('Theo'), 'Import'],
   settings: ['Settings'],
   about: ['Settings', 'About'],
-  backup: ['Settings', /^Backup/],
+  backup: ['Settings', matchRowTitle('Backup')],
   'restore question': [
     offerFile('test/fixtures/backup-v1.json'),
     'Settings',
-    /^Backup/,
-    /from a file/,
+    matchRowTitle('Backup'),
+    'Restore from a file',
   ],
-  'passcode sheet': ['Settings', /^Set passcode/],
-  lock: ['Settings', /^Set passcode/, ...'12341234', relaunchApp],
+  'passcode sheet': ['Settings', 'Set passcode'],
+  lock: ['Settings', 'Set passcode', enterDigits('12341234'), relaunchApp],
   recovery: [() => services.storage.setItem(ROOT_KEY, '{'), relaunchApp],
 };
 
 const EDITOR_STEPS = {
   'new baby': ['Add a baby'],
-  'stored baby': [`Edit ${LONGEST_NAME}`],
-  'new measurement': [`Add measurement for ${LONGEST_NAME}`],
-  'twin’s measurement': ['Add measurement for Nora'],
-  'stored measurement': [/^Theo/, openFirstRow],
-  reminder: [/^Theo/, selectTab('Reminders'), 'Add a reminder'],
+  'stored baby': [matchMessage('Edit {name}', { name: LONGEST_NAME })],
+  'new measurement': [matchMessage('Add measurement for {name}', { name: LONGEST_NAME })],
+  'twin’s measurement': [matchMessage('Add measurement for {name}', { name: 'Nora' })],
+  'stored measurement': [openBaby('Theo'), openFirstRow],
+  reminder: [openBaby('Theo'), selectTab('Reminders'), 'Add a reminder'],
 };
 
 async function runSteps(steps) {
   services = await renderApp(await createSeededServices(records));
-  for (const step of steps) await (typeof step === 'function' ? step() : pressControl(step));
+  for (const step of steps) {
+    if (typeof step === 'function') await step();
+    else await pressControl(typeof step === 'string' ? matchMessage(step) : step);
+  }
 }
 
 async function listFindings(phones) {
@@ -129,7 +147,9 @@ test.each(Object.entries(EDITOR_STEPS))(
   async (_name, steps) => {
     await runSteps(steps);
     for (const phone of PHONES) {
-      const saveButton = (await layOutControls(phone)).find(({ name }) => name === 'Save');
+      const saveButton = (await layOutControls(phone)).find(({ name }) =>
+        matchMessage('Save').test(name),
+      );
       expect(saveButton.bottom).toBeLessThanOrEqual(phone.height - phone.keyboardHeight);
     }
   },
