@@ -11,7 +11,7 @@ const useStyles = createThemedStyles((theme) => ({
   card: {
     minHeight: 64,
     backgroundColor: theme.card,
-    borderColor: theme.headerStart,
+    borderColor: theme.band,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: RADII.card,

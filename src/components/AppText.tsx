@@ -7,6 +7,12 @@ import { FONT_FAMILIES, TEXT_SIZES, type FontWeight, type TextSize } from '../st
 export const MAX_FONT_SCALE = 2;
 /** The lower limit for headers and tab bars, which do not scroll and would crowd out the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** The largest font size at which a 16-letter word fits a button on a 320-wide phone. */
+const MAX_CONTROL_FONT_SIZE = 26;
+
+export function getMaxControlFontScale(size: TextSize): number {
+  return MAX_CONTROL_FONT_SIZE / TEXT_SIZES[size].fontSize;
+}
 
 export interface AppTextProps extends TextProps {
   size?: TextSize;

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import type { ColorRole } from '../styles/themes';
 import { RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
-import { AppText } from './AppText';
+import { AppText, getMaxControlFontScale } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -33,6 +33,7 @@ export function Button({
   const styles = useStyles();
   const theme = useTheme();
   const color = LABEL_COLORS[variant];
+  const textSize = isCompact ? 'body' : 'label';
   return (
     <Touchable
       aria-label={label}
@@ -43,7 +44,8 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={theme[color]} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
       <AppText
-        size={isCompact ? 'body' : 'label'}
+        size={textSize}
+        maxFontSizeMultiplier={getMaxControlFontScale(textSize)}
         weight="semibold"
         color={color}
         align="center"

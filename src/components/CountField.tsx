@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useDisplay } from '../contexts/DisplayContext';
 import { SPACING } from '../styles/tokens';
 import { AppText } from './AppText';
 import { TextField } from './TextField';
@@ -13,9 +14,14 @@ interface CountFieldProps {
 
 /** A whole-number input followed by its unit. */
 export function CountField({ unit, ...fieldProps }: CountFieldProps) {
+  const { hasLargeText } = useDisplay();
   return (
     <View style={styles.row}>
-      <TextField inputMode="numeric" {...fieldProps} style={styles.input} />
+      <TextField
+        inputMode="numeric"
+        {...fieldProps}
+        style={hasLargeText ? styles.largeTextInput : styles.input}
+      />
       <AppText color="softInk">{unit}</AppText>
     </View>
   );
@@ -24,5 +30,6 @@ export function CountField({ unit, ...fieldProps }: CountFieldProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   // On a phone, an input with `flexGrow` makes its row take the full width of the parent.
-  input: { width: 84 },
+  input: { width: 68 },
+  largeTextInput: { width: 100 },
 });

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDisplay } from '../contexts/DisplayContext';
 import { useDismissHandler, useOverlay } from '../contexts/OverlayContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { RADII, SPACING } from '../styles/tokens';
@@ -18,13 +19,20 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, buttons, onDismiss, children }: DialogProps) {
   const styles = useStyles();
   const { progress } = useOverlay();
+  const { isNarrow, hasLargeText } = useDisplay();
   const insets = useSafeAreaInsets();
   const dismissDialog = useDismissHandler(onDismiss);
 
   return (
     <>
       <Backdrop onDismiss={dismissDialog} />
-      <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View
+        style={[
+          styles.container,
+          hasLargeText && styles.largeTextContainer,
+          { marginTop: insets.top, marginBottom: insets.bottom },
+        ]}
+      >
         <Animated.View
           role="alertdialog"
           aria-modal
@@ -32,7 +40,10 @@ export function Dialog({ title, message, buttons, onDismiss, children }: DialogP
           onAccessibilityEscape={dismissDialog}
           style={[styles.dialog, { opacity: progress }]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
+          >
             <AppText role="heading" size="title" weight="bold">
               {title}
             </AppText>
@@ -54,6 +65,7 @@ const useStyles = createThemedStyles((theme) => ({
     padding: SPACING.lg,
     pointerEvents: 'box-none',
   },
+  largeTextContainer: { paddingHorizontal: SPACING.xs },
   dialog: {
     width: '100%',
     maxWidth: 350,
@@ -62,5 +74,6 @@ const useStyles = createThemedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
+  narrowContent: { paddingHorizontal: SPACING.lg },
   buttons: { gap: SPACING.sm, marginTop: SPACING.sm },
 }));

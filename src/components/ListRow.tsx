@@ -32,7 +32,7 @@ export function ListRow({
   const { hasLargeText } = useDisplay();
   const content = (
     <>
-      {leading}
+      {!hasLargeText && leading}
       {icon && !hasLargeText && <IconTile name={icon} />}
       <View style={styles.text}>
         <AppText weight="semibold">{title}</AppText>

@@ -89,7 +89,7 @@ const useStyles = createThemedStyles((theme) => ({
     justifyContent: 'center',
     marginHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: theme.headerStart,
+    backgroundColor: theme.band,
   },
   medianTick: { alignSelf: 'center', width: 2, height: 14, backgroundColor: theme.primary },
   marker: {

@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDisplay } from '../contexts/DisplayContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { RADII, SPACING, TOUCH_TARGET } from '../styles/tokens';
-import { AppText } from './AppText';
+import { AppText, getMaxControlFontScale } from './AppText';
 import { Icon } from './Icon';
 import type { Option } from './options';
 import { Touchable } from './Touchable';
@@ -45,7 +45,13 @@ export function Segments<Value extends string>({
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               {option.icon && !isNarrow && <Icon name={option.icon} size={16} color={color} />}
-              <AppText weight="semibold" color={color} align="center" style={styles.label}>
+              <AppText
+                weight="semibold"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={getMaxControlFontScale('body')}
+                style={styles.label}
+              >
                 {option.label}
               </AppText>
             </View>

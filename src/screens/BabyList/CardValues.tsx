@@ -17,11 +17,11 @@ export function CardValues({ series }: { series: GrowthSeries }) {
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
-  const { hasLargeText } = useDisplay();
+  const { isNarrow } = useDisplay();
   const hasRenderedFrame = useHasRenderedFrame();
 
   return (
-    <View style={[styles.values, hasLargeText && styles.wrapping]}>
+    <View style={[styles.values, isNarrow && styles.wrapping]}>
       {MEASURES.map((measure) => {
         const point = series.points[measure].at(-1);
         const score = hasRenderedFrame ? point?.score : undefined;
@@ -29,9 +29,7 @@ export function CardValues({ series }: { series: GrowthSeries }) {
         return (
           <View
             key={measure}
-            style={
-              hasLargeText ? styles.growing : styles[measure === 'weight' ? 'wideCell' : 'cell']
-            }
+            style={isNarrow ? styles.growing : styles[measure === 'weight' ? 'wideCell' : 'cell']}
           >
             <AppText size="caption" color="softInk">
               {getIndicatorLabel(measure)}

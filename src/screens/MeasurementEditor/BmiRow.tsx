@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PercentileBadge } from '../../components/PercentileBadge';
 import { ValueText } from '../../components/ValueText';
+import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { PointsByIndicator } from '../../growth/series';
@@ -21,12 +22,18 @@ function describeOtherInputs({ bmi, weight, height }: PointsByIndicator, formatt
 export function BmiRow({ points = {} }: { points: PointsByIndicator | undefined }) {
   const styles = useStyles();
   const formatter = useFormatter();
+  const { hasLargeText } = useDisplay();
   const { bmi } = points;
 
   return (
     <View style={styles.row}>
       <AppText weight="semibold">{t`BMI`}</AppText>
-      <AppText size="caption" color="softInk" align={bmi ? undefined : 'right'} style={styles.hint}>
+      <AppText
+        size="caption"
+        color="softInk"
+        align={bmi ? undefined : 'right'}
+        style={hasLargeText ? styles.largeTextHint : styles.hint}
+      >
         {bmi ? describeOtherInputs(points, formatter) : t`Needs weight and height`}
       </AppText>
       {bmi && (
@@ -48,7 +55,9 @@ const useStyles = createThemedStyles((theme) => ({
     alignContent: 'center',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     backgroundColor: theme.tint,
   },
-  hint: { flexGrow: 1, flexShrink: 1 },
+  hint: { flex: 1 },
+  largeTextHint: { flexGrow: 1, flexShrink: 1 },
 }));

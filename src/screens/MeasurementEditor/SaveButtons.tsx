@@ -57,7 +57,7 @@ export function SaveButtons({
 const useStyles = createThemedStyles((theme) => ({
   column: { gap: SPACING.xs },
   row: { flexDirection: 'row-reverse', gap: SPACING.sm },
-  primary: { flex: 1 },
+  primary: { flex: 1, paddingHorizontal: SPACING.sm },
   secondary: {
     width: '42%',
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useNow } from '../../contexts/TodayContext';
 import { MEASURE_KEYS, MEASURES } from '../../growth/types';
@@ -38,6 +39,7 @@ interface DeletedItemRowProps {
 
 export function DeletedItemRow({ item, onRestore, onErase }: DeletedItemRowProps) {
   const formatter = useFormatter().withOptions({ preciseWeights: true });
+  const { hasLargeText } = useDisplay();
   const daysLeft = countDaysLeft(item, useNow().toISOString());
   const title = getItemTitle(item, formatter);
   const contents = listContents(item, formatter).join(' · ');
@@ -48,7 +50,11 @@ export function DeletedItemRow({ item, onRestore, onErase }: DeletedItemRowProps
       <AppText weight="semibold">{title}</AppText>
       {contents !== '' && <AppText>{contents}</AppText>}
       <View style={styles.actions}>
-        <AppText size="caption" color="softInk" style={styles.expiry}>
+        <AppText
+          size="caption"
+          color="softInk"
+          style={hasLargeText ? styles.largeTextExpiry : styles.expiry}
+        >
           {plural(daysLeft, { one: '# day left', other: '# days left' })}
         </AppText>
         <IconButton
@@ -72,5 +78,6 @@ export function DeletedItemRow({ item, onRestore, onErase }: DeletedItemRowProps
 const styles = StyleSheet.create({
   row: { gap: 2, padding: SPACING.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  expiry: { marginRight: 'auto' },
+  expiry: { flex: 1 },
+  largeTextExpiry: { marginRight: 'auto' },
 });
