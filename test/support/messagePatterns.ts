@@ -3,7 +3,13 @@ import { formatter } from '@lingui/format-po';
 
 const CATALOG_PATH = 'src/text/catalogs/de.po';
 
-const germanEntries = Object.values(formatter().parse(readFileSync(CATALOG_PATH, 'utf8')));
+const germanEntries = Object.values(
+  formatter().parse(readFileSync(CATALOG_PATH, 'utf8'), {
+    locale: 'de',
+    sourceLocale: 'en',
+    filename: CATALOG_PATH,
+  }),
+);
 
 const escapeRegExp = (text: string) => text.replace(/[.*+?^$()|[\]\\]/g, '\\$&');
 
@@ -13,7 +19,9 @@ function createPatternSource(message: string, values: Record<string, string> = {
   return [message, entry.translation]
     .map(escapeRegExp)
     .join('|')
-    .replace(/{(\w+)}/g, (_match, name) => (name in values ? escapeRegExp(values[name]) : '.+'));
+    .replace(/{(\w+)}/g, (_match, name: string) =>
+      values[name] ? escapeRegExp(values[name]) : '.+',
+    );
 }
 
 /** Matches the msgid `message` in English or German. A placeholder not in `values` matches any text. */

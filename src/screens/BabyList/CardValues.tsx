@@ -17,11 +17,11 @@ export function CardValues({ series }: { series: GrowthSeries }) {
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
-  const { isNarrow } = useDisplay();
+  const { isNarrow, hasLargeText } = useDisplay();
   const hasRenderedFrame = useHasRenderedFrame();
 
   return (
-    <View style={[styles.values, isNarrow && styles.wrapping]}>
+    <View style={[styles.values, isNarrow && styles.wrapping, hasLargeText && styles.spaced]}>
       {MEASURES.map((measure) => {
         const point = series.points[measure].at(-1);
         const score = hasRenderedFrame ? point?.score : undefined;
@@ -61,7 +61,8 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADII.control,
     backgroundColor: theme.tint,
   },
-  wrapping: { flexWrap: 'wrap', gap: SPACING.md },
+  wrapping: { flexWrap: 'wrap' },
+  spaced: { gap: SPACING.md },
   growing: { flexGrow: 1 },
   cell: { flex: 1 },
   wideCell: { flex: 1.3 },
