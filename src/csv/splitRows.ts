@@ -58,7 +58,6 @@ function parseChunks(
       delimiter,
       // The carriage return of a CRLF is trimmed from the last cell.
       newline: text.includes('\n') ? ('\n' as const) : ('\r' as const),
-
       chunkSize: Math.max(MIN_CHUNK_LENGTH, Math.ceil(text.length / MAX_CHUNK_COUNT)),
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();

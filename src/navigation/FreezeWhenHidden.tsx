@@ -21,7 +21,6 @@ export function provideCurrentRoute({
 
 export interface FreezeWhenHiddenProps extends PropsWithChildren {
   route: { key: string };
-  isEnabled?: boolean;
 }
 
 /**
@@ -29,7 +28,7 @@ export interface FreezeWhenHiddenProps extends PropsWithChildren {
  * costs only the visible screen, and FlashList never measures its rows under `display: none`, where
  * it would find them empty and render all of them.
  */
-export function FreezeWhenHidden({ route, isEnabled = true, children }: FreezeWhenHiddenProps) {
+export function FreezeWhenHidden({ route, children }: FreezeWhenHiddenProps) {
   const isCurrent = useContext(CurrentRouteKeyContext) === route.key;
-  return <Freeze freeze={isEnabled && !isCurrent}>{children}</Freeze>;
+  return <Freeze freeze={!isCurrent}>{children}</Freeze>;
 }

@@ -44,7 +44,6 @@ export function RootNavigator() {
           screenListeners={{ focus: blockRepeatTap }}
           screenOptions={{
             headerShown: false,
-
             cardStyle: styles.card,
             animation: prefersReducedMotion ? 'fade' : undefined,
             detachPreviousScreen: keepsLayoutWhenDetached,

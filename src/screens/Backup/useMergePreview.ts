@@ -17,6 +17,15 @@ export interface MergePreview {
   errorMessage?: string;
 }
 
+function createPreview(
+  local: Records,
+  remote: Records,
+  answers: readonly MergeAnswer[],
+): MergePreview {
+  const question = findMergeQuestion(local, remote, answers);
+  return question ? { answers, question } : { answers, plan: planMerge(local, remote, answers) };
+}
+
 /** Computes the preview on request, since a merge of a long log is too costly for every render. */
 export function useMergePreview() {
   const { store } = useControllers();
@@ -24,12 +33,8 @@ export function useMergePreview() {
   const [preview, setPreview] = useState<MergePreview>();
 
   function computePreview(remote: Records, answers: readonly MergeAnswer[]) {
-    const local = store.getRecords();
     try {
-      const question = findMergeQuestion(local, remote, answers);
-      setPreview(
-        question ? { answers, question } : { answers, plan: planMerge(local, remote, answers) },
-      );
+      setPreview(createPreview(store.getRecords(), remote, answers));
     } catch (error) {
       setPreview({ answers, errorMessage: reportError('merge', error) });
     }

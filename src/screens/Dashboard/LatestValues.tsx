@@ -127,7 +127,6 @@ const useStyles = createThemedStyles((theme) => ({
   fittedCells: { width: '100%' },
   scrollingCells: { flexGrow: 1 },
   cell: { flexGrow: 1, alignItems: 'center', gap: 1, paddingHorizontal: 2 },
-
   value: { alignSelf: 'stretch', gap: 1 },
   weightCell: { flexShrink: 1 },
   // A date with a year takes two lines, so that it does not widen its cell.

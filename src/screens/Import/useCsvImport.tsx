@@ -7,7 +7,6 @@ import { isBackupText, isDocumentName } from '../../csv/fileKind';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useReportError } from '../../hooks/useReportError';
 import type { Baby } from '../../records/schemas';
-import type { IncomingFile } from '../../services/files';
 import { useOpenBackupFile } from '../Backup/useOpenBackupFile';
 import { ImportSheet } from './ImportSheet';
 
@@ -20,7 +19,9 @@ export function useCsvImport(baby: Baby) {
   const { runTask } = useAsyncTask('openFile');
   const reportError = useReportError();
 
-  async function openFile(file: IncomingFile) {
+  async function openPickedFile(pickAnotherFile: () => void) {
+    const file = await files.pickFile();
+    if (!file) return;
     if (isDocumentName(file.name)) {
       showToast({
         message: t`Inchling can’t read measurements from a photo, PDF or other document. Choose a CSV file, or add them with the + button.`,
@@ -34,19 +35,14 @@ export function useCsvImport(baby: Baby) {
       return;
     }
     openOverlay(
-      <ImportSheet baby={baby} fileName={file.name} text={text} onPickFile={startImport} />,
+      <ImportSheet baby={baby} fileName={file.name} text={text} onPickFile={pickAnotherFile} />,
     );
   }
 
-  function startImport(): Promise<void> {
-    return runTask(async () => {
-      try {
-        const file = await files.pickFile();
-        if (file) await openFile(file);
-      } catch (error) {
-        showToast({ message: reportError('openFile', error), isError: true });
-      }
-    });
-  }
+  const showError = (error: unknown) =>
+    showToast({ message: reportError('openFile', error), isError: true });
+
+  const startImport = (): Promise<void> =>
+    runTask(() => openPickedFile(startImport).catch(showError));
   return startImport;
 }

@@ -117,7 +117,6 @@ export function LogList({ babyId, series, grouping }: LogListProps) {
   return (
     <FlashList
       ref={listRef}
-
       data={items}
       ListHeaderComponent={LogHeader}
       keyExtractor={getItemKey}

@@ -61,7 +61,6 @@ export function MeasurementTitle({
       aria-label={t`Entry: ${{ dateAndAge: [dateText, ...ageTexts].join(', ') }}`}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={handleAction}
-
       style={isInline ? styles.inline : styles.stacked}
     >
       <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={getTextStyle('body', 'semibold', 'ink')}>

@@ -4,14 +4,16 @@ import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { Select } from '../../components/Select';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
-import { useRecords } from '../../hooks/useRecords';
+import { useSetting } from '../../hooks/useRecords';
 import { APPEARANCES } from '../../records/schemas';
 import { isLanguage, LANGUAGE_NAMES, LANGUAGES } from '../../text/language';
 
 const PHONE_LANGUAGE = 'phone';
 
 export function DisplaySection() {
-  const { appearance, theme, language } = useRecords((records) => records.settings);
+  const language = useSetting('language');
+  const appearance = useSetting('appearance');
+  const theme = useSetting('theme');
   const changeSettings = useChangeSettings();
 
   return (

@@ -111,7 +111,6 @@ const useStyles = createThemedStyles((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-
     paddingHorizontal: 6,
     borderBottomWidth: 1,
     borderBottomColor: theme.border,

@@ -25,7 +25,6 @@ function IosInlinePicker({ onChange, ...pickerProps }: InlinePickerProps) {
     <NativeDateTimePicker
       {...pickerProps}
       display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
-
       onValueChange={(_event, value) => onChange(value)}
     />
   );
