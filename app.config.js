@@ -38,7 +38,7 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -73,7 +73,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     // A chat or mail app's content URI has no file extension, so only the MIME type can match.
     intentFilters: [

@@ -1,7 +1,7 @@
 /** Captures the README's screenshots from the exported dev build. */
 import { chromium } from '@playwright/test';
 import { generateFamily } from '../dev/samples/generateFamily';
-import { FIVE_YEAR_OLD, PRETERM_GIRL } from '../dev/samples/profiles';
+import { FIVE_YEAR_OLD, NEWBORN, PRETERM_GIRL } from '../dev/samples/profiles';
 import { getButton, getTab, openApp, openBaby, TODAY, typeMeasurement } from '../e2e/support/app';
 import { getLaunchOptions, PHONE_CONTEXT } from '../e2e/support/chromium';
 import { serveDirectory } from '../e2e/support/staticServer';
@@ -19,7 +19,11 @@ async function buildScreenshots(): Promise<void> {
   await openApp(
     page,
     generateFamily(
-      [{ ...PRETERM_GIRL, gestationWeeks: undefined, ageDays: 259, z: 0.35 }, FIVE_YEAR_OLD],
+      [
+        { ...PRETERM_GIRL, gestationWeeks: undefined, ageDays: 259, z: 0.35 },
+        FIVE_YEAR_OLD,
+        NEWBORN,
+      ],
       TODAY,
       1,
     ),
@@ -32,6 +36,10 @@ async function buildScreenshots(): Promise<void> {
   await saveScreenshot('chart');
   await typeMeasurement(page, { Weight: '8.46', Height: '70.2' });
   await saveScreenshot('editor');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.reload();
+  await openBaby(page, 'Nora');
+  await saveScreenshot('first-weeks');
 
   await browser.close();
   closeServer();

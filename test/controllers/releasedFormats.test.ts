@@ -2,12 +2,14 @@ import { createControllers } from '../../src/controllers/controllers';
 import { openRecords } from '../../src/controllers/storage/openRecords';
 import { compareMeasurements } from '../../src/growth/measurementOrder';
 import { parseBackup } from '../../src/records/backupFile';
-import { getMeasurements } from '../../src/records/records';
+import { getMeasurements, listAllMeasurements } from '../../src/records/records';
 import { getFieldStamp } from '../../src/records/stamps';
 import { ROOT_KEY } from '../../src/records/storageFormat';
 import { SECRET_NAMES } from '../../src/services/secureStorage';
 import backupV1 from '../fixtures/backup-v1.json';
+import backupV2 from '../fixtures/backup-v2.json';
 import storageV1 from '../fixtures/storage-v1.json';
+import storageV2 from '../fixtures/storage-v2.json';
 import { createFaultyStorage, FAULT_KINDS, flushPromises } from '../support/faultyStorage';
 import { createTestServices } from '../support/testServices';
 
@@ -103,5 +105,24 @@ describe('a version 1 backup', () => {
     const updatedAt = '2026-06-01T00:00:00.000Z';
     const [migrated] = migrateMeasurements([{ ...measurement, updatedAt }]);
     expect(getFieldStamp(migrated, 'weightKg')).toBe(updatedAt);
+  });
+});
+
+describe('version 2', () => {
+  const { version, exportedAt, phoneId, ...expectedContent } = backupV2;
+  const getContent = (records) => ({ ...records, measurements: listAllMeasurements(records) });
+
+  test('storage opens whole', async () => {
+    const { store } = await launchApp(createTestServices(new Map(Object.entries(storageV2))));
+    expect(getContent(store.getRecords())).toMatchObject({
+      ...expectedContent,
+      lastImport: [{ fields: expect.arrayContaining(['heightCm']) }],
+    });
+  });
+
+  test('a backup opens whole', () => {
+    expect(getContent(parseBackup(JSON.stringify(backupV2)).records)).toMatchObject(
+      expectedContent,
+    );
   });
 });
