@@ -1,14 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { scaleLinear } from 'd3-scale';
-import {
-  CORRECTION_END_DAYS,
-  DAYS_PER_MONTH,
-  DAYS_PER_WEEK,
-  TERM_GESTATION_DAYS,
-} from '../growth/age';
+import { CORRECTION_END_DAYS, DAYS_PER_MONTH, DAYS_PER_WEEK } from '../growth/age';
 import { isInInterval, type Interval } from '../growth/interval';
 import { convertFromSi, convertToSi, countDecimals, UNIT_SYMBOLS } from '../growth/units';
-import { formatMonthsLabel, formatWeeksLabel } from '../text/axisText';
+import { formatGestationWeeksLabel, formatMonthsLabel, formatWeeksLabel } from '../text/axisText';
 import type { Formatter } from '../text/formatter';
 import { convertAgeToX, getCorrectionEndX } from './ageAxis';
 import type { Plot } from './plot';
@@ -41,10 +36,10 @@ function listMultiples({ start, end }: Interval, unitDays: number, step: number)
   return counts;
 }
 
-function listWeekTicks(ages: Interval, step: number, weeksAtZero = 0): Tick[] {
+function listWeekTicks(ages: Interval, step: number, formatLabel = formatWeeksLabel): Tick[] {
   return listMultiples(ages, DAYS_PER_WEEK, step).map((weeks) => ({
     x: weeks * DAYS_PER_WEEK,
-    text: formatWeeksLabel(weeksAtZero + weeks),
+    text: formatLabel(weeks),
   }));
 }
 
@@ -82,7 +77,7 @@ function listGestationScales({ window }: Plot) {
   return WEEK_STEPS.map((step) => ({
     stepDays: step * DAYS_PER_WEEK,
     listTicks: () =>
-      listWeekTicks({ start: window.start, end: -1 }, step, TERM_GESTATION_DAYS / DAYS_PER_WEEK),
+      listWeekTicks({ start: window.start, end: -1 }, step, formatGestationWeeksLabel),
   }));
 }
 

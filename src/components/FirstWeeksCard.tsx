@@ -8,7 +8,7 @@ import type { FirstWeeks } from '../growth/firstWeeks';
 import { useViewSize } from '../hooks/useViewSize';
 import { SPACING } from '../styles/tokens';
 import { describeFirstWeeks } from '../text/firstWeeksText';
-import { AppText, MAX_BAR_FONT_SCALE } from './AppText';
+import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Card } from './Card';
 
@@ -18,12 +18,6 @@ function WeightCurve({ firstWeeks }: { firstWeeks: FirstWeeks }) {
   const [size, areaProps] = useViewSize();
   const geometry = size && computeFirstWeeksGeometry(firstWeeks, size);
   const weight = formatter.formatValue('weight', firstWeeks.birth.point.value);
-
-  // The label takes the corner of its line that the weights leave free.
-  const { weights, latest } = firstWeeks;
-  const isLabelAbove =
-    !weights.some(({ day, percent }) => percent > 0 && day < latest.day / 2) &&
-    firstWeeks.lowest !== undefined;
 
   return (
     <View>
@@ -52,24 +46,13 @@ function WeightCurve({ firstWeeks }: { firstWeeks: FirstWeeks }) {
             ))}
           </Svg>
         )}
-        {geometry && (
-          <AppText
-            size="caption"
-            color="primary"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            style={[
-              styles.lineLabel,
-              isLabelAbove
-                ? { left: SPACING.xl, bottom: size.height - geometry.birthWeightY }
-                : { right: 0, top: geometry.birthWeightY },
-            ]}
-          >
-            {t`Birth weight ${weight}`}
-          </AppText>
-        )}
       </View>
       <View aria-hidden style={styles.axis}>
-        <AppText size="caption" color="softInk">{t`Birth`}</AppText>
+        <AppText
+          size="caption"
+          color="primary"
+          style={styles.birthLabel}
+        >{t`Birth weight ${weight}`}</AppText>
         <AppText size="caption" color="softInk">
           {geometry && t`Day ${{ day: geometry.lastDay }}`}
         </AppText>
@@ -104,5 +87,5 @@ const styles = StyleSheet.create({
   card: { gap: 6, padding: SPACING.md },
   curveArea: { height: 76 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  lineLabel: { position: 'absolute', paddingVertical: 2 },
+  birthLabel: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { isBornPreterm } from './age';
 import { SAME_CURVE_Z_LIMIT, type PointComparison } from './comparison';
 import { findCoverageLimit } from './coverage';
+import { compareWithBirthWeight, isRegainOverdue, type NewbornWeight } from './firstWeeks';
 import {
   findLargestChanges,
   listBaselines,
@@ -33,6 +34,8 @@ export interface Assessment {
   /** The latest score, if it lies beyond the outermost curves. */
   outlyingScore?: CoveredScore;
   isLowWeight: boolean;
+  /** The latest weight, if it is below birth weight when that should have been regained. */
+  overdueRegain?: NewbornWeight;
   /** `review` advises seeing a doctor or nurse; only `onCurve` may reassure. */
   status: 'onCurve' | 'neutral' | 'review';
 }
@@ -122,8 +125,11 @@ export function assessGrowth(points: readonly SeriesPoint[], choice: StandardCho
     outlyingScore !== undefined &&
     outlyingScore.percentile < LOW_WEIGHT_PERCENTILE;
 
-  const findings = { trend, change, outlyingScore, isLowWeight };
-  if (change?.needsReview || isLowWeight) return { ...findings, status: 'review' };
+  const newbornWeight = latest && compareWithBirthWeight(latest);
+  const overdueRegain = newbornWeight && isRegainOverdue(newbornWeight) ? newbornWeight : undefined;
+
+  const findings = { trend, change, outlyingScore, isLowWeight, overdueRegain };
+  if (change?.needsReview || isLowWeight || overdueRegain) return { ...findings, status: 'review' };
   const isOnCurve = trend.kind === 'normal' && !change && !outlyingScore;
   return { ...findings, status: isOnCurve ? 'onCurve' : 'neutral' };
 }

@@ -1,11 +1,12 @@
 import { NEWBORN_PERIOD_DAYS } from './age';
 import { addDays, countDaysBetween, type CalendarDate } from './calendarDate';
+import { computeRate, type Rate } from './rate';
 import type { GrowthSeries, SeriesPoint } from './series';
 import { roundToDecimals } from './units';
 
 const EXTENDED_PERIOD_DAYS = 42;
 /** A weight above birth weight before this day may precede the usual loss. */
-const FIRST_REGAIN_DAY = 5;
+export const FIRST_REGAIN_DAY = 5;
 /** NICE guideline NG75 (1.1) asks for an assessment past this loss, or without a regain by this day. */
 const REVIEW_LOSS_PERCENT = 10;
 const REVIEW_REGAIN_DAY = 21;
@@ -27,6 +28,10 @@ export interface FirstWeeks {
   lowest: NewbornWeight | undefined;
   /** The weight, from day 5 on, since which all are at or above birth weight. */
   regain: NewbornWeight | undefined;
+  /** Whether any weight from day 5 on reached birth weight, even if a later one is below it. */
+  wasEverRegained: boolean;
+  /** The change a day up to `latest`, and the day that it starts from. */
+  dailyRate: (Rate & { startDay: number }) | undefined;
   concern: 'largeLoss' | 'lateRegain' | undefined;
 }
 
@@ -39,9 +44,15 @@ export function compareWithBirthWeight(point: SeriesPoint): NewbornWeight | unde
   return { point, day: countDaysBetween(baby.birthDate, point.date), percent };
 }
 
-function findConcern(latest: NewbornWeight, isRegained: boolean): FirstWeeks['concern'] {
+export function isRegainOverdue({ point, day }: NewbornWeight): boolean {
+  return (
+    day >= REVIEW_REGAIN_DAY && point.value < (point.context.birthWeightMeasurement?.weightKg ?? 0)
+  );
+}
+
+function findConcern(latest: NewbornWeight): FirstWeeks['concern'] {
   if (latest.percent < -REVIEW_LOSS_PERCENT) return 'largeLoss';
-  return !isRegained && latest.day >= REVIEW_REGAIN_DAY ? 'lateRegain' : undefined;
+  return isRegainOverdue(latest) ? 'lateRegain' : undefined;
 }
 
 /** Undefined without a birth weight and a later weight in the first 42 days. */
@@ -60,13 +71,21 @@ export function summarizeFirstWeeks({ points, context }: GrowthSeries): FirstWee
   const regain = weights
     .slice(weights.findLastIndex(isBelowBirthWeight) + 1)
     .find(({ day }) => day >= FIRST_REGAIN_DAY);
+  const rate = computeRate(latest.point, 'day');
   return {
     birth,
     weights,
     latest,
     lowest,
     regain,
-    concern: findConcern(latest, regain !== undefined),
+    wasEverRegained: weights.some(
+      (weight) => weight.day >= FIRST_REGAIN_DAY && !isBelowBirthWeight(weight),
+    ),
+    dailyRate: rate && {
+      ...rate,
+      startDay: countDaysBetween(birth.point.date, rate.baseline.date),
+    },
+    concern: findConcern(latest),
   };
 }
 
@@ -79,4 +98,10 @@ export function getCurrentFirstWeeks(
   if (ageDays > EXTENDED_PERIOD_DAYS) return undefined;
   const firstWeeks = summarizeFirstWeeks(series);
   return ageDays > NEWBORN_PERIOD_DAYS && firstWeeks?.regain ? undefined : firstWeeks;
+}
+
+/** Whether a newborn has weights, but no birth weight to set them against. */
+export function needsBirthWeight({ points, context }: GrowthSeries, today: CalendarDate): boolean {
+  const isNewborn = countDaysBetween(context.baby.birthDate, today) <= NEWBORN_PERIOD_DAYS;
+  return isNewborn && points.weight.length > 0 && !context.birthWeightMeasurement;
 }

@@ -34,6 +34,17 @@ export function listBaselines(dailyPoints: readonly SeriesPoint[]): SeriesPoint[
     .filter(({ age }) => age.days >= NEWBORN_PERIOD_DAYS);
 }
 
+/** Yearly visits can leave one baseline in the window. The point before it then serves to confirm it. */
+function addConfirmingBaseline(
+  baselines: SeriesPoint[],
+  dailyPoints: readonly SeriesPoint[],
+): SeriesPoint[] {
+  const [first, second] = baselines;
+  if (!first || second) return baselines;
+  const earlier = dailyPoints[dailyPoints.indexOf(first) - 1];
+  return earlier && earlier.age.days >= NEWBORN_PERIOD_DAYS ? [first, earlier] : baselines;
+}
+
 /** Returns the largest fall and the largest rise in z to the last of `dailyPoints`. */
 export function findLargestChanges(
   dailyPoints: readonly SeriesPoint[],
@@ -42,11 +53,14 @@ export function findLargestChanges(
 ): Partial<Record<Direction, LongTermChange>> {
   const latestPoints = dailyPoints.slice(-latestCount).reverse();
   const comparators = latestPoints.map((latest) => createComparator(latest, choice));
-  const comparisonsByBaseline = listBaselines(dailyPoints)
-    .filter((baseline) => !latestPoints.includes(baseline))
-    .map((baseline) =>
-      comparators.flatMap((compareWithEarlier) => compareWithEarlier(baseline) ?? []),
-    );
+  const windowBaselines = listBaselines(dailyPoints).filter(
+    (baseline) => !latestPoints.includes(baseline),
+  );
+  const baselines =
+    baselineCount > 1 ? addConfirmingBaseline(windowBaselines, dailyPoints) : windowBaselines;
+  const comparisonsByBaseline = baselines.map((baseline) =>
+    comparators.flatMap((compareWithEarlier) => compareWithEarlier(baseline) ?? []),
+  );
 
   const largest: Partial<Record<Direction, LongTermChange>> = {};
   comparisonsByBaseline.forEach(([comparison], index) => {

@@ -1,6 +1,7 @@
 import { comparePoints, SAME_CURVE_Z_LIMIT } from './comparison';
-import { scorePoint } from './score';
+import { computeTableZScore, isPretermBirth } from './score';
 import type { SeriesPoint } from './series';
+import { selectNearestTable } from './tableSelection';
 import { getOtherUnitSystem, type UnitSystem } from './types';
 import { convertFromSi, convertToSi, trimFloatError } from './units';
 
@@ -8,6 +9,8 @@ const LARGE_CHANGE_RATIO = 0.2;
 const MAX_SHRINKAGE_CM = 2;
 const EXTREME_Z = 5;
 const UNUSUAL_FIRST_Z = 2.5;
+/** Usual weights at a very preterm birth lie up to about 3 SD above the postnatal table. */
+const UNUSUAL_PRETERM_BIRTH_Z = 4;
 const TYPICAL_Z = 2;
 
 /** A reason to confirm a value before saving it. */
@@ -18,11 +21,18 @@ export type PlausibilityWarning =
   | { kind: 'wrongUnit'; likelyUnits: UnitSystem; likelyValue: number }
   | { kind: 'extreme'; direction: 'above' | 'below' };
 
-/** Uses "auto", so the check still works at ages that the chosen standard does not cover. */
-function computeAutoZScore(point: SeriesPoint, value: number): number | undefined {
-  const { context, indicator, date } = point;
-  const score = scorePoint({ context, indicator, date, value }, 'auto');
-  return score.status === 'scored' ? score.z : undefined;
+/** Uses Auto's nearest table, so the check also works where the log shows no percentile. */
+function computeAutoZScore(
+  { context, indicator, age }: SeriesPoint,
+  value: number,
+): number | undefined {
+  const table = selectNearestTable('auto', indicator, age.days);
+  return computeTableZScore(
+    table,
+    context.baby.sex,
+    Math.max(age.days, table.ageCoverage.start),
+    value,
+  );
 }
 
 function checkChange(point: SeriesPoint, previous: SeriesPoint): PlausibilityWarning | undefined {
@@ -55,7 +65,8 @@ function checkUnit(point: SeriesPoint, typedUnits: UnitSystem): PlausibilityWarn
   const z = computeAutoZScore(point, point.value);
   const likelyZ = computeAutoZScore(point, likelyValue);
   if (z === undefined || likelyZ === undefined) return undefined;
-  if (Math.abs(z) <= UNUSUAL_FIRST_Z || Math.abs(likelyZ) > TYPICAL_Z) return undefined;
+  const unusualZ = isPretermBirth(point) ? UNUSUAL_PRETERM_BIRTH_Z : UNUSUAL_FIRST_Z;
+  if (Math.abs(z) <= unusualZ || Math.abs(likelyZ) > TYPICAL_Z) return undefined;
   return { kind: 'wrongUnit', likelyUnits, likelyValue };
 }
 

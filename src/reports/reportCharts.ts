@@ -1,8 +1,8 @@
 import { listChartCaptions } from '../chart/description';
 import { computeChartGeometry } from '../chart/geometry';
-import { buildChartModel, type ChartModel } from '../chart/model';
+import { buildChartModel, scoreChartPoint, type ChartModel } from '../chart/model';
 import { getRangeWindow } from '../chart/window';
-import { CHART_TYPES } from '../growth/types';
+import { CHART_TYPES, getSourceIndicator } from '../growth/types';
 import { THEMES } from '../styles/themes';
 import { getChartTypeLabel } from '../text/labels';
 import { renderChartSvg } from './chartSvg';
@@ -25,13 +25,19 @@ function renderChart(model: ChartModel, { baby, formatter }: ReportInput): Html 
   </figure>`;
 }
 
-/** Renders each chart that has data. */
+/** A measure says something without curves; a ratio, such as BMI before the due date, does not. */
+function hasReadablePoints(model: ChartModel): boolean {
+  const isRatio = getSourceIndicator(model.chartType) === 'bmi';
+  return model.points.some(
+    (point) => !isRatio || scoreChartPoint(model, point).status === 'scored',
+  );
+}
 export function renderCharts(input: ReportInput): Html[] {
   const { series, today } = input;
   const { standardChoice } = series.context;
   return CHART_TYPES.map((chartType) =>
     buildChartModel(series, { chartType, standardChoice, today }),
   )
-    .filter(({ points }) => points.length > 0)
+    .filter(hasReadablePoints)
     .map((model) => renderChart(model, input));
 }

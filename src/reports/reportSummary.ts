@@ -8,7 +8,7 @@ import { formatGestation, listAges } from '../text/ageText';
 import { describeAssessment, type AssessmentText } from '../text/assessmentText';
 import { describePercentFromBirth } from '../text/changeText';
 import { describeFirstWeeks } from '../text/firstWeeksText';
-import { getIndicatorLabel, getSexLabel } from '../text/labels';
+import { getChartTypeLabel, getSexLabel } from '../text/labels';
 import { html, type Html } from './html';
 import { renderLatestValuesTable } from './latestValuesTable';
 import { renderCell, renderTable } from './measurementTable';
@@ -113,7 +113,7 @@ function renderTrendTable(input: ReportInput): Html {
     const assessment = assessGrowth(series.points[indicator], series.context.standardChoice);
     const text = describeAssessment(assessment, baby.sex, formatter, today);
     const key = JSON.stringify(text);
-    const labels = [...(trends.get(key)?.labels ?? []), getIndicatorLabel(indicator)];
+    const labels = [...(trends.get(key)?.labels ?? []), getChartTypeLabel(indicator)];
     trends.set(key, { ...text, labels, status: assessment.status });
   }
 

@@ -42,7 +42,7 @@ export function describeBirth({ baby, formatter }: ReportInput): string {
 
 /** Names the standards that the log uses, and where its figures come from. */
 export function createFootnote({ series }: ReportInput): string {
-  const titles = listSeriesStandards(series).map(getStandardTitle).join('; ');
+  const titles = listSeriesStandards(series).map(getStandardTitle).join(' · ');
   const outerPoints = Object.values(series.points).flatMap(listOuterPoints);
   return [
     ...(titles ? [t`Percentiles by the LMS method: ${titles}.`] : []),

@@ -6,6 +6,7 @@ import { createScore, type CoveredScore } from '../growth/score';
 import { MIN_INTERVAL_DAYS, type Trend } from '../growth/trend';
 import type { Sex } from '../growth/types';
 import { formatInterval } from './ageText';
+import { describeNewbornWeight } from './firstWeeksText';
 import { Formatter, isPercentileClamped } from './formatter';
 import { isOutdated } from './latestValueText';
 import { getStandardName } from './standardText';
@@ -78,6 +79,18 @@ function describeOutlyingScore(outlyingScore: CoveredScore, formatter: Formatter
     : t`The latest value, ${score}, is above the highest ${standard} curve.`;
 }
 
+/** Explains why `outlyingScore` differs from the latest percentile of `comparison`, if it does. */
+function describeScoringGap(
+  comparison: PointComparison,
+  outlyingScore: CoveredScore,
+): string | undefined {
+  const from = getStandardName(comparison.standard);
+  const to = getStandardName(outlyingScore.standard);
+  if (from !== to) return t`The change from ${from} to ${to} alone moves the percentile.`;
+  const hasCorrectionEnded = comparison.isCorrected && !comparison.later.age.isCorrected;
+  return hasCorrectionEnded ? t`The end of age correction alone moves the percentile.` : undefined;
+}
+
 function describeChip(trend: Trend, formatter: Formatter, today: CalendarDate) {
   if (trend.kind === 'unknown') return undefined;
   const { earlier, later } = trend.comparison;
@@ -103,25 +116,28 @@ export function describeAssessment(
   formatter: Formatter,
   today: CalendarDate,
 ): AssessmentText {
-  const { trend, change, outlyingScore, status } = assessment;
+  const { trend, change, outlyingScore, overdueRegain, status } = assessment;
+  const comparison =
+    change?.comparison ?? (trend.kind === 'unknown' ? undefined : trend.comparison);
   const sentences = [
     change
       ? describeComparison(change.comparison, formatter, today)
       : describeTrend(trend, formatter, today),
-  ];
-  if (change?.kind === 'unconfirmed')
-    sentences.push(t`A tape is easily off, so a change counts once repeated readings show it.`);
-  if (outlyingScore) sentences.push(describeOutlyingScore(outlyingScore, formatter));
-  if (status === 'review')
-    sentences.push(
+    change?.kind === 'unconfirmed' &&
+      t`A tape is easily off, so a change counts once repeated readings show it.`,
+    outlyingScore && describeOutlyingScore(outlyingScore, formatter),
+    outlyingScore && comparison && describeScoringGap(comparison, outlyingScore),
+    status === 'review' &&
       select(sex, {
         female: 'Worth showing to her doctor or nurse.',
         other: 'Worth showing to his doctor or nurse.',
       }),
-    );
+  ];
   return {
-    headline: getHeadline(assessment, sex),
-    sentences,
+    headline: overdueRegain
+      ? describeNewbornWeight(overdueRegain, formatter)
+      : getHeadline(assessment, sex),
+    sentences: sentences.filter((sentence) => typeof sentence === 'string'),
     chip: describeChip(trend, formatter, today),
   };
 }

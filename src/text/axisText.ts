@@ -1,7 +1,13 @@
 import { t } from '@lingui/core/macro';
+import { DAYS_PER_WEEK, TERM_GESTATION_DAYS } from '../growth/age';
 
 export function formatWeeksLabel(weeks: number): string {
   return t`${weeks} wk`;
+}
+
+export function formatGestationWeeksLabel(weeksFromDueDate: number): string {
+  const weeks = TERM_GESTATION_DAYS / DAYS_PER_WEEK + weeksFromDueDate;
+  return t({ message: `${weeks} wk`, context: 'Weeks of gestation' });
 }
 
 /** CDC's rows lie at half months. */

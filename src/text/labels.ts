@@ -15,6 +15,7 @@ export function getIndicatorLabel(indicator: Indicator): string {
 }
 
 export function getChartTypeLabel(chartType: ChartType): string {
+  if (chartType === 'head') return t({ message: 'Head', context: 'Full name of the measure' });
   if (isIndicator(chartType)) return getIndicatorLabel(chartType);
   return chartType === 'weightForLength' ? t`Weight-for-length` : t`Weight-for-height`;
 }

@@ -33,8 +33,12 @@ function summarizeScore(
   formatter: Formatter,
 ): string {
   const { age, indicator, context } = point;
-  if (score.status === 'scored')
-    return describeRankAmongPeers(indicator, context.baby.sex, score.percentile);
+  if (score.status === 'scored') {
+    const rank = describeRankAmongPeers(indicator, context.baby.sex, score.percentile);
+    if (age.days < 0)
+      return t`${rank} The comparison is with preterm babies of the same gestational age.`;
+    return age.isCorrected ? t`${rank} The comparison is by corrected age.` : rank;
+  }
   const gestation = formatGestation(TERM_GESTATION_DAYS + age.days);
   if (score.status === 'beforeDueDate') {
     const dueDate = formatter.formatDate(addDays(point.date, -age.days));

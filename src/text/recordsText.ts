@@ -10,7 +10,7 @@ export function describeRecords(
 ): string {
   const lines = babies.map(({ name, measurementCount, latestDate }) => {
     const entries = formatMeasurementCount(measurementCount);
-    if (!latestDate) return `${name}: ${entries}`;
+    if (!latestDate) return t`${name}: ${entries}`;
     const date = formatter.formatDate(latestDate);
     return t`${name}: ${entries}, to ${date}`;
   });

@@ -14,10 +14,10 @@ function createMonthlySpecs(indicator, zScores) {
   });
 }
 
-function assessSpecs(indicator, specs, baby = {}) {
+function assessSpecs(indicator, specs, baby = {}, standardChoice = 'WHO') {
   const series = createSeries(specs, baby);
   const points = series.points[indicator];
-  const assessment = assessGrowth(points, 'WHO');
+  const assessment = assessGrowth(points, standardChoice);
   const text = describeAssessment(
     assessment,
     baby.sex ?? 'female',
@@ -92,6 +92,36 @@ test('a point under 28 days of age is no baseline for the longer view', () => {
 
 test('a point more than 24 months back is no baseline', () => {
   expect(assessMonthly('weight', [1.5, ...Array(25).fill(0)]).status).toBe('onCurve');
+});
+
+test('a weight below birth weight after the first weeks still needs a review', () => {
+  expect(assessSpecs('weight', [{ weightKg: 4.2 }, { day: 43, weightKg: 4.1 }])).toMatchObject({
+    status: 'review',
+    headline: '2.4% below birth weight on day 43',
+  });
+});
+
+test('a repeated reading confirms a fall in height between yearly visits', () => {
+  const specs = [
+    [800, 0],
+    [1170, 0],
+    [1540, -1.5],
+    [1541, -1.5],
+  ].map(([day, z]) => ({
+    day,
+    heightCm: getValueAtZScore('WHO', 'height', 'female', day, z),
+  }));
+  expect(assessSpecs('height', specs).status).toBe('review');
+});
+
+test('a value that leaves the curves with the change to CDC is explained', () => {
+  const specs = [700, 765].map((day) => ({
+    day,
+    weightKg: getValueAtZScore('WHO', 'weight', 'female', day, -1.5),
+  }));
+  expect(assessSpecs('weight', specs, {}, 'auto').sentences).toContain(
+    'The change from WHO to CDC alone moves the percentile.',
+  );
 });
 
 test('z is given where the percentile no longer moves', () => {

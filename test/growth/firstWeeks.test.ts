@@ -65,7 +65,28 @@ test('a regain names its day, the lowest point and the daily gain', () => {
     ]),
   ).toEqual({
     headline: 'Back to birth weight by day 12',
-    facts: ['Lowest: 7.8% below, on day 4.', 'Lately +38 g a day.'],
+    facts: ['Lowest: 7.8% below, on day 4.', 'From day 12 to day 15: +38 g a day.'],
+  });
+});
+
+test.each([
+  ['below birth weight again', [14, 3700], [19, 3250]],
+  ['still above birth weight', [14, 3800], [19, 3600]],
+  ['never regained', [6, 3400], [12, 3250]],
+])('a loss after the first days is not called usual: %s', (_case, ...laterWeighings) => {
+  expect(describeNewborn([[0, 3500], ...laterWeighings]).advice).toMatch(/^Weight usually rises/);
+});
+
+test('a baby who had regained birth weight is not "not yet back"', () => {
+  expect(
+    describeNewborn([
+      [0, 3500],
+      [17, 3800],
+      [24, 3450],
+    ]),
+  ).toMatchObject({
+    headline: '1.4% below birth weight on day 24',
+    advice: TELL_MIDWIFE,
   });
 });
 

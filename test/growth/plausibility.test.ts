@@ -68,3 +68,18 @@ test.each([
   ]);
   expect(checkPlausibility(points.height[1], 'SI')?.kind).toBe(expected);
 });
+
+test.each([
+  [35, 5.5, 'wrongUnit'],
+  [30, 13.5, 'extreme'],
+  [24, 6.5, 'extreme'],
+  [35, 2.5, undefined],
+  [27, 1.25, undefined],
+  [23, 0.45, undefined],
+])(
+  'at %i weeks, a birth weight of %d kg gives the warning %s',
+  (gestationWeeks, weightKg, expected) => {
+    const [point] = createSeries([{ weightKg }], { gestationWeeks }).points.weight;
+    expect(checkPlausibility(point, 'SI')?.kind).toBe(expected);
+  },
+);

@@ -62,3 +62,11 @@ test('the standard switch keeps its size under a phone’s layout with larger te
   expect(right - left).toBeLessThan(70);
   expect(bottom - top).toBe(44);
 });
+
+test('the export picture starts from the Chart tab’s measure', async () => {
+  await openDashboard({}, [{ day: 300, weightKg: 8.4, headCm: 44 }]);
+  await pressControl('Show chart: Head, 44.0 cm');
+  await pressControl('Logs', 'tab');
+  await pressControl('Export');
+  expect(getRadio('Head')).toBeChecked();
+});

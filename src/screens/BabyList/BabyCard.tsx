@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { MiniChart } from '../../components/MiniChart';
@@ -14,6 +15,7 @@ import { useSeries } from '../../hooks/useSeries';
 import type { Baby } from '../../records/schemas';
 import { SPACING, TOUCH_TARGET } from '../../styles/tokens';
 import { formatCurrentAges } from '../../text/ageText';
+import { describeFirstWeeksConcern } from '../../text/firstWeeksText';
 import { describeNewestDate } from '../../text/latestValueText';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 import { CardValues } from './CardValues';
@@ -47,6 +49,7 @@ export function BabyCard({ baby }: { baby: Baby }) {
             </AppText>
           </View>
         </View>
+        <Banner tone="notice" message={describeFirstWeeksConcern(series, formatter, today)} />
         {series.rows.length > 0 && <MiniChart series={series} />}
         <CardValues series={series} />
       </Touchable>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ValueText } from '../../components/ValueText';
-import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
@@ -17,20 +16,17 @@ export function CardValues({ series }: { series: GrowthSeries }) {
   const styles = useStyles();
   const formatter = useFormatter();
   const today = useToday();
-  const { isNarrow, hasLargeText } = useDisplay();
+
   const hasRenderedFrame = useHasRenderedFrame();
 
   return (
-    <View style={[styles.values, isNarrow && styles.wrapping, hasLargeText && styles.spaced]}>
+    <View style={styles.values}>
       {MEASURES.map((measure) => {
         const point = series.points[measure].at(-1);
         const score = hasRenderedFrame ? point?.score : undefined;
         const dateText = point && describeOlderDate(point, series, formatter, today);
         return (
-          <View
-            key={measure}
-            style={isNarrow ? styles.growing : styles[measure === 'weight' ? 'wideCell' : 'cell']}
-          >
+          <View key={measure} style={styles.cell}>
             <AppText size="caption" color="softInk">
               {getIndicatorLabel(measure)}
             </AppText>
@@ -55,15 +51,13 @@ export function CardValues({ series }: { series: GrowthSeries }) {
 const useStyles = createThemedStyles((theme) => ({
   values: {
     flexDirection: 'row',
-    gap: SPACING.xs,
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADII.control,
     backgroundColor: theme.tint,
   },
-  wrapping: { flexWrap: 'wrap' },
-  spaced: { gap: SPACING.md },
-  growing: { flexGrow: 1 },
-  cell: { flex: 1 },
-  wideCell: { flex: 1.3 },
+
+  cell: { flexGrow: 1, minWidth: '25%' },
 }));

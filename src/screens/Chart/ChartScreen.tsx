@@ -42,7 +42,7 @@ export function ChartScreen() {
     range,
     baby,
     sibling,
-    onEdit: (measurementId: string) => openEditor(baby.id, measurementId),
+    onEdit: (measurementId: string) => openEditor(baby.id, { measurementId }),
   };
 
   return (

@@ -15,6 +15,7 @@ import { isIndicator, type ChartType } from '../../growth/types';
 import { SPACING } from '../../styles/tokens';
 import { describeRankAmongPeers } from '../../text/peerText';
 import { describeScore } from '../../text/standardText';
+import { BirthWeightPrompt } from '../MeasurementEditor/BirthWeightPrompt';
 import { useMeasurementEditor } from '../MeasurementEditor/useMeasurementEditor';
 import { TrendCard } from './TrendCard';
 
@@ -69,10 +70,14 @@ export function ChartSummary({ series, model }: { series: GrowthSeries; model: C
   const assessment = assessGrowth(series.points[chartType], standardChoice);
   const firstWeeks = chartType === 'weight' ? getCurrentFirstWeeks(series, today) : undefined;
   const hasFindings = assessment.trend.kind !== 'unknown' || assessment.outlyingScore !== undefined;
+  const trendCard = (hasFindings || !firstWeeks) && <TrendCard assessment={assessment} />;
+  const isTrendFirst = assessment.status === 'review' && !firstWeeks?.concern;
   return (
     <>
+      {isTrendFirst && trendCard}
+      {chartType === 'weight' && <BirthWeightPrompt series={series} />}
       {firstWeeks && <FirstWeeksCard firstWeeks={firstWeeks} />}
-      {(hasFindings || !firstWeeks) && <TrendCard assessment={assessment} />}
+      {!isTrendFirst && trendCard}
     </>
   );
 }

@@ -20,9 +20,15 @@ const CHANGE_ICONS = {
 } as const;
 const NEUTRAL_TONE = { color: 'ink', background: 'border' } as const;
 
-function getHeadlineIcon({ status, change, isLowWeight, outlyingScore }: Assessment): IconName {
+function getHeadlineIcon({
+  status,
+  change,
+  isLowWeight,
+  overdueRegain,
+  outlyingScore,
+}: Assessment): IconName {
   if (status === 'onCurve') return 'checkmark-circle';
-  if (isLowWeight && !change?.needsReview) return 'alert-circle';
+  if (overdueRegain || (isLowWeight && !change?.needsReview)) return 'alert-circle';
   if (change) return CHANGE_ICONS[change.kind];
   return outlyingScore ? 'information-circle-outline' : 'time-outline';
 }

@@ -7,6 +7,7 @@ import { getCurrentFirstWeeks } from '../../growth/firstWeeks';
 import { useSeries } from '../../hooks/useSeries';
 import { SPACING } from '../../styles/tokens';
 import { LastImportRow } from '../Import/LastImportRow';
+import { BirthWeightPrompt } from '../MeasurementEditor/BirthWeightPrompt';
 import { RecentlyDeletedButton } from '../RecentlyDeleted/RecentlyDeletedButton';
 
 /** What precedes the rows of the log, in both groupings. */
@@ -17,6 +18,7 @@ export function LogHeader() {
 
   return (
     <View style={styles.header}>
+      <BirthWeightPrompt series={series} />
       {firstWeeks && <FirstWeeksCard firstWeeks={firstWeeks} />}
       <LastImportRow baby={baby} />
       <RecentlyDeletedButton />

@@ -24,7 +24,7 @@ export function LogsScreen() {
   const importCsv = useCsvImport(baby);
   const deleteMeasurement = useDeleteMeasurement();
   const measurementActions = {
-    editMeasurement: (measurementId: string) => openEditor(baby.id, measurementId),
+    editMeasurement: (measurementId: string) => openEditor(baby.id, { measurementId }),
     deleteMeasurement,
   };
 

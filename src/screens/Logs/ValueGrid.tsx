@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   score: { paddingBottom: SPACING.md, textAlign: 'left' },
   pressed: { opacity: 0.6 },
   weight: { width: '31%' },
-  height: { width: '26%' },
-  head: { width: '23%' },
-  bmi: { width: '20%' },
+  height: { width: '27%' },
+  head: { width: '24%' },
+  bmi: { width: '18%' },
 });

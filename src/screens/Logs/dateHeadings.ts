@@ -4,11 +4,22 @@ import type { SeriesRow } from '../../growth/series';
 /** A measurement with no other this near would have a month heading to itself. */
 const ISOLATION_DAYS = 21;
 
+/** A shorter log has few headings either way. */
+const MIN_SPARSE_LOG_DAYS = 90;
+
 export const getYear = (date: CalendarDate) => date.slice(0, 4);
 
 /** The years in which most measurements are isolated. They get one heading, not one a month. */
 export function findSparseYears(rows: readonly SeriesRow[]): Set<string> {
   const dates = [...new Set(rows.map(({ measurement }) => measurement.date))];
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  if (
+    !firstDate ||
+    !lastDate ||
+    Math.abs(countDaysBetween(firstDate, lastDate)) < MIN_SPARSE_LOG_DAYS
+  )
+    return new Set();
+
   const isolatedSurplusByYear = new Map<string, number>();
   dates.forEach((date, index) => {
     const isIsolated = [dates[index - 1], dates[index + 1]].every(

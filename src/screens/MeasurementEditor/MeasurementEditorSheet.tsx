@@ -14,6 +14,7 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useOpenOverlay } from '../../contexts/OverlayContext';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { useToday } from '../../contexts/TodayContext';
+import type { CalendarDate } from '../../growth/calendarDate';
 import type { Baby, Measurement } from '../../records/schemas';
 import { listAges } from '../../text/ageText';
 import { getShortName } from '../../text/babyNames';
@@ -22,28 +23,32 @@ import { DateChooser } from './DateChooser';
 import { annotateMeasure } from './measureAnnotation';
 import { NoteField } from './NoteField';
 import { SaveButtons } from './SaveButtons';
+import { SavedBanner } from './SavedBanner';
 import { useEditorActions } from './useEditorActions';
 import { useMeasurementForm } from './useMeasurementForm';
 
 interface MeasurementEditorSheetProps {
   initialBaby: Baby;
+  initialDate?: CalendarDate;
   storedMeasurement?: Measurement;
 }
 
 export function MeasurementEditorSheet({
   initialBaby,
+  initialDate,
   storedMeasurement,
 }: MeasurementEditorSheetProps) {
   const formatter = useFormatter();
   const today = useToday();
   const openOverlay = useOpenOverlay();
-  const form = useMeasurementForm(initialBaby, storedMeasurement);
+  const form = useMeasurementForm(initialBaby, storedMeasurement, initialDate);
   const fieldsRef = useRef<MeasureFieldsHandle>(null);
   const focusFirstField = () => fieldsRef.current?.focusMeasure(form.primaryMeasure);
   const actions = useEditorActions(form, focusFirstField);
   const { baby, babies, date, isNew } = form;
   const { lastSaved, saveAndAddAction, saveAndSwitchAction } = actions;
   const otherBabies = babies.filter(({ id }) => id !== baby.id);
+  const lastSavedBaby = babies.find(({ id }) => id === lastSaved?.babyId);
 
   function focusEmptyForm() {
     if (isNew && !form.isDirty) focusFirstField();
@@ -58,14 +63,6 @@ export function MeasurementEditorSheet({
       <BabyChooserSheet title={title} babies={otherBabies} onSelect={selectBaby} />,
       baby.theme,
     );
-  }
-
-  function describeSaved(saved: Measurement): string {
-    const values = formatter.withOptions({ preciseWeights: true }).formatValues(saved);
-    const name = otherBabies.find(({ id }) => id === saved.babyId)?.name;
-    return name === undefined
-      ? t`Saved ${values} on ${{ date: formatter.formatDate(saved.date) }}`
-      : t`Saved ${values} for ${name}`;
   }
 
   const footer = (
@@ -108,7 +105,13 @@ export function MeasurementEditorSheet({
         submitCount={form.failedSubmitCount}
         onDismiss={actions.requestClose}
       >
-        <Banner tone="good" message={lastSaved && describeSaved(lastSaved)} />
+        {lastSaved && lastSavedBaby && (
+          <SavedBanner
+            saved={lastSaved}
+            baby={lastSavedBaby}
+            isNamed={lastSavedBaby.id !== baby.id}
+          />
+        )}
         <DateChooser
           form={form}
           hasSteps={lastSaved?.babyId === baby.id}

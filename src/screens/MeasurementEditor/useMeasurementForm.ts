@@ -6,6 +6,7 @@ import { usePlausibilityCheck } from '../../components/measureFields/usePlausibi
 import { useFormatter } from '../../contexts/FormatterContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToday } from '../../contexts/TodayContext';
+import type { CalendarDate } from '../../growth/calendarDate';
 import { previewMeasurement } from '../../growth/measurementPreview';
 import { getPrimaryMeasure } from '../../growth/series';
 import { MEASURES } from '../../growth/types';
@@ -18,14 +19,18 @@ import { hasAnyValue, type Baby, type Measurement } from '../../records/schemas'
 import { getMeasurementDateError } from '../../text/validationText';
 
 /** The Measurement Editor's input, its live preview and its save. */
-export function useMeasurementForm(initialBaby: Baby, storedMeasurement: Measurement | undefined) {
+export function useMeasurementForm(
+  initialBaby: Baby,
+  storedMeasurement?: Measurement,
+  initialDate?: CalendarDate,
+) {
   const store = useRecordStore();
   const { haptics } = useServices();
   const formatter = useFormatter();
   const today = useToday();
   const confirmValues = usePlausibilityCheck();
   const [baby, setBaby] = useState(initialBaby);
-  const [fixedDate, setFixedDate] = useState(storedMeasurement?.date);
+  const [fixedDate, setFixedDate] = useState(storedMeasurement?.date ?? initialDate);
   const [note, setNote] = useState(storedMeasurement?.note ?? '');
   const [failedSubmitCount, setFailedSubmitCount] = useState(0);
   // Not subscribed, so that the closing sheet does not compare its input with its own save.

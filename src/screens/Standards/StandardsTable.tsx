@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useFormatter } from '../../contexts/FormatterContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { computeReferenceValues } from '../../growth/reference';
 import type { ReferenceTable } from '../../growth/referenceTables';
 import type { CoveredScore } from '../../growth/score';
 import {
@@ -14,6 +15,7 @@ import {
   type StandardsRow,
 } from '../../growth/standardsTable';
 import type { Sex } from '../../growth/types';
+import { convertFromSi } from '../../growth/units';
 import { MAX_CONTENT_WIDTH, SPACING, TEXT_SIZES } from '../../styles/tokens';
 import { describeCells, getXHeading } from './standardsText';
 import { computeRowHeight, LABEL_WIDTH, TableRow, type RowLayout } from './TableRow';
@@ -22,7 +24,7 @@ import { ValuesRow } from './ValuesRow';
 /** The widths that keep "102.4" apart from its neighbors, in caption and body text. */
 const MIN_CELL_WIDTH = 45;
 const REGULAR_CELL_WIDTH = 52;
-/** Enough for every table but heights in centimeters. */
+/** Enough for values under 100. */
 const SHORT_VALUE_CELL_WIDTH = 39;
 /** The card's border and a row's padding. */
 const ROW_INSET = 14;
@@ -79,7 +81,8 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
     );
   }
 
-  const hasLongValues = table.quantity === 'height' && formatter.options.units === 'SI';
+  const largestValue = Math.max(...computeReferenceValues(table, sex, table.xCoverage.end));
+  const hasLongValues = convertFromSi(table.quantity, largestValue, formatter.options.units) >= 100;
   const minWidth =
     headings.length * (hasLongValues ? MIN_CELL_WIDTH : SHORT_VALUE_CELL_WIDTH) * fontScale +
     ROW_INSET;

@@ -1,10 +1,5 @@
 import { select, t } from '@lingui/core/macro';
-import {
-  DAYS_PER_MONTH,
-  DAYS_PER_WEEK,
-  TERM_GESTATION_DAYS,
-  type ScoringAge,
-} from '../../growth/age';
+import { DAYS_PER_MONTH, DAYS_PER_WEEK, type ScoringAge } from '../../growth/age';
 import type { CalendarDate } from '../../growth/calendarDate';
 import type { ReferenceTable } from '../../growth/referenceTables';
 import { SeriesPoint } from '../../growth/series';
@@ -12,7 +7,11 @@ import { isTableForAge, type StandardsRow } from '../../growth/standardsTable';
 import type { UnitSystem } from '../../growth/types';
 import { roundToDecimals, UNIT_SYMBOLS } from '../../growth/units';
 import { getTableCoordinates } from '../../growth/weightForHeight';
-import { formatMonthsLabel, formatWeeksLabel } from '../../text/axisText';
+import {
+  formatGestationWeeksLabel,
+  formatMonthsLabel,
+  formatWeeksLabel,
+} from '../../text/axisText';
 import type { Formatter } from '../../text/formatter';
 import { describeCoverageLimit } from '../../text/standardText';
 
@@ -21,7 +20,7 @@ export function formatRowLabel({ x, unit }: StandardsRow, formatter: Formatter):
     case 'week':
       return formatWeeksLabel(x / DAYS_PER_WEEK);
     case 'gestationalWeek':
-      return formatWeeksLabel((TERM_GESTATION_DAYS + x) / DAYS_PER_WEEK);
+      return formatGestationWeeksLabel(x / DAYS_PER_WEEK);
     case 'month':
       return formatMonthsLabel(roundToDecimals(x / DAYS_PER_MONTH, 1));
     case 'centimeter':
