@@ -76,7 +76,7 @@ test('wrong codes in Settings count toward the lockout', async ({ page }) => {
   await expect(page.getByText('Too many tries')).toBeVisible();
 });
 
-test('"Forgot?" explains the way out', async ({ page }) => {
+test('"Forgot?" explains the reinstall and restore', async ({ page }) => {
   await page.reload();
   await getButton(page, 'Forgot?').click();
   await expect(page.getByText(/delete Inchling and install it again/)).toBeVisible();

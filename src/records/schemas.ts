@@ -113,6 +113,8 @@ export const TombstoneSchema = v.object({
   deletedAt: TimestampSchema,
   /** Set if a merge joined the measurement with an equal one: the id under which it continues. */
   joinedTo: v.optional(IdSchema),
+  /** Set in a partial file if the measurement was moved to a baby that the file leaves out. */
+  isMoved: v.optional(v.boolean()),
 });
 export type Tombstone = v.InferOutput<typeof TombstoneSchema>;
 

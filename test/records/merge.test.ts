@@ -1,5 +1,6 @@
 import { deleteBaby, editBaby } from '../../src/records/babyChanges';
 import { parseBackup, serializeBackup } from '../../src/records/backupFile';
+import { importMeasurements, undoLastImport } from '../../src/records/importChanges';
 import {
   addMeasurements,
   deleteMeasurements,
@@ -308,6 +309,15 @@ describe('the partial file of one baby', () => {
     expect(listWeights(mergeFile(shared, extractBabies(moved, [maya.id])))).toEqual([]);
   });
 
+  test('previews that measurement as moved', () => {
+    const { records } = parseBackup(
+      serializeBackup({ exportedAt: new Date(), records: extractBabies(moved, [maya.id]) }),
+    );
+    expect(planMerge(shared, records, []).changes).toMatchObject([
+      { movedCount: 1, deletedCount: 0 },
+    ]);
+  });
+
   test('lets the sibling’s file bring that measurement', () => {
     const merged = [maya, zoe].reduce(
       (records, { id }) => mergeFile(records, extractBabies(moved, [id])),
@@ -366,4 +376,20 @@ describe('a version 1 file', () => {
     );
     expect(listAllMeasurements(merged).find(({ id }) => id === first.id).weightKg).toBe(2.22);
   });
+});
+
+test('a measurement that comes back keeps only its replaced value in Recently deleted', () => {
+  const merged = mergeFile(deleteShared(shared, 1), editShared(shared, { weightKg: 4.2 }, 2));
+  expect(merged.recentlyDeleted).toMatchObject([{ fields: ['weightKg'] }]);
+});
+
+test('undoing an import keeps a visit that the other phone typed and joined', () => {
+  const items = [{ date: '2026-05-01', content: { weightKg: 6 } }];
+  const createSmallestId = () => '00000000-0000-4000-8000-000000000000';
+  const imported = importMeasurements(shared, maya.id, items, {
+    ...createContext(2),
+    createId: createSmallestId,
+  });
+  const merged = mergeFile(imported, mergeFile(addVisit(shared, { weightKg: 6 }), imported));
+  expect(listWeights(undoLastImport(merged, maya.id, createContext(3)))).toEqual([4, 6]);
 });

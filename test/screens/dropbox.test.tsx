@@ -169,6 +169,14 @@ describe('with a second phone on the account', () => {
     expect(screen.queryByText(OFFER)).toBeNull();
   });
 
+  test('an undone merge is offered again', async () => {
+    await pressControl(OFFER);
+    await pressControl('Merge');
+    await pressControl('Undo');
+    await relaunchPhone(phone, server);
+    expectText(OFFER);
+  });
+
   test('a dismissed file is not downloaded again', async () => {
     await pressControl(`Dismiss: ${OFFER}`);
     server.requestedPaths.length = 0;

@@ -46,6 +46,11 @@ export class MergeOffers {
     }
   }
 
+  /** Call after a restore or an undone merge, which may have taken out what a handled file brought in. */
+  forgetHandledFiles(): void {
+    void this.backupState.updateState({ handledFileNames: undefined });
+  }
+
   /** Call after a merge or restore, which may have brought in what is on offer. */
   reevaluateOffers(): void {
     for (const offer of this.offers.getValue()) this.evaluateOffer(offer);

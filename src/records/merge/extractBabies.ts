@@ -7,7 +7,9 @@ import { EMPTY_RECORDS, getMeasurements, listAllMeasurements, type Records } fro
  */
 export function extractBabies(records: Records, babyIds: readonly string[]): Records {
   const moveTombstones = listAllMeasurements(records).flatMap(({ id, babyId, stamps }) =>
-    stamps?.babyId && !babyIds.includes(babyId) ? { id, deletedAt: stamps.babyId } : [],
+    stamps?.babyId && !babyIds.includes(babyId)
+      ? { id, deletedAt: stamps.babyId, isMoved: true }
+      : [],
   );
   return {
     ...EMPTY_RECORDS,

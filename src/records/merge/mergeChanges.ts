@@ -1,13 +1,21 @@
 import type { Removal } from '../recentlyDeleted';
 import { findBaby, getMeasurements, type Records } from '../records';
-import { BABY_FIELDS, MEASUREMENT_FIELDS, type Baby, type Measurement } from '../schemas';
+import {
+  BABY_FIELDS,
+  MEASUREMENT_FIELDS,
+  type Baby,
+  type DeletedItem,
+  type Measurement,
+} from '../schemas';
 
 /** A measurement of this phone, and what a merge makes of it. `after` is undefined if it is deleted. */
 export interface Transition {
   before: Measurement;
   after: Measurement | undefined;
   /** True if it was joined with an equal measurement of the other phone. */
-  isPaired: boolean;
+  isPaired?: boolean;
+  /** True if it left for a baby that the file does not hold. */
+  isMoved?: boolean;
 }
 
 /** What a merge does to one baby. */
@@ -38,6 +46,18 @@ export function listRemovals(transitions: readonly Transition[]): Removal[] {
   });
 }
 
+/** Of a deleted measurement that a merge brings back as `revived`, `item` keeps only what differs. */
+export function narrowDeletedItem(
+  item: DeletedItem,
+  revived: Measurement | undefined,
+): DeletedItem[] {
+  if (item.fields || !revived) return [item];
+  return listRemovals([{ before: item.measurement, after: revived }]).map((removal) => ({
+    ...item,
+    ...removal,
+  }));
+}
+
 export function countBabyChanges(
   baby: Baby,
   local: Records,
@@ -46,10 +66,10 @@ export function countBabyChanges(
 ): BabyChanges {
   const counts = { changedCount: 0, deletedCount: 0, movedCount: 0, pairedCount: 0 };
   const keptIds = new Set<string>();
-  for (const { before, after, isPaired } of transitions) {
+  for (const { before, after, isPaired, isMoved } of transitions) {
     if (after?.babyId === baby.id) keptIds.add(after.id);
-    if (!after) counts.deletedCount += 1;
-    else if (after.babyId !== baby.id) counts.movedCount += 1;
+    if (!after && !isMoved) counts.deletedCount += 1;
+    else if (after?.babyId !== baby.id) counts.movedCount += 1;
     else if (listChangedFields(before, after).length > 0) counts.changedCount += 1;
     else if (isPaired) counts.pairedCount += 1;
   }

@@ -17,6 +17,7 @@ import {
   countBabyChanges,
   hasVisibleChanges,
   listRemovals,
+  narrowDeletedItem,
   type BabyChanges,
 } from './mergeChanges';
 import { isSameVersion } from './mergeFields';
@@ -82,6 +83,18 @@ function assertMergeable(records: Records): void {
   }
 }
 
+/** Undoing an import must not delete a visit that the other phone entered too, whichever phone joined the two. */
+function excludeJoinedImports(
+  local: Records,
+  { tombstones, groups }: ReturnType<typeof mergeMeasurements>,
+) {
+  const storedById = indexById(local.measurementTombstones);
+  const joinedIds = new Set(
+    tombstones.filter(({ id }) => !storedById.get(id)?.joinedTo).map(({ joinedTo }) => joinedTo),
+  );
+  return local.lastImport.filter(({ id }) => !joinedIds.has(groups.findRoot(id)));
+}
+
 /** Computes a merge and its preview. Throws `AppError` if the result would not be valid. */
 export function planMerge(
   local: Records,
@@ -97,16 +110,19 @@ export function planMerge(
     measurements: listAllMeasurements(records).map((item) => mapBabyId(item, getSharedId)),
     tombstones: records.measurementTombstones,
   });
-  const log = mergeMeasurements(createLog(local), createLog(extractBabies(remote, includedIds)));
+  const remoteLog = createLog(extractBabies(remote, includedIds));
+  const log = mergeMeasurements(createLog(local), remoteLog);
   const measurements = log.measurements.map((item) => mapBabyId(item, getLocalId));
+  const mergedById = indexById(measurements);
 
   function updateIds(measurement: Measurement): Measurement {
     const id = log.groups.findRoot(measurement.id);
     return mapBabyId(id === measurement.id ? measurement : { ...measurement, id }, getLocalId);
   }
-  const deletedItems = local.recentlyDeleted.map((item) => {
+  const deletedItems = local.recentlyDeleted.flatMap((item) => {
     const measurement = updateIds(item.measurement);
-    return measurement === item.measurement ? item : { ...item, measurement };
+    const updatedItem = measurement === item.measurement ? item : { ...item, measurement };
+    return narrowDeletedItem(updatedItem, mergedById.get(measurement.id));
   });
   const babiesById = indexById(babies);
   const records: Records = {
@@ -124,18 +140,19 @@ export function planMerge(
       local.reminders.map((reminder) => mapBabyId(reminder, getLocalId)),
     ),
     recentlyDeleted: reuseList(local.recentlyDeleted, deletedItems),
-    // Undoing the import must not delete a visit that the other phone entered too.
-    lastImport: reuseList(
-      local.lastImport,
-      local.lastImport.filter(({ id }) => !log.pairedIds.has(id)),
-    ),
+    lastImport: reuseList(local.lastImport, excludeJoinedImports(local, log)),
   };
   assertMergeable(records);
 
-  const mergedById = indexById(measurements);
+  const remoteTombstones = indexById(remoteLog.tombstones);
   const transitions = listAllMeasurements(local).map((stored) => {
     const before = updateIds(stored);
-    return { before, after: mergedById.get(before.id), isPaired: log.pairedIds.has(stored.id) };
+    return {
+      before,
+      after: mergedById.get(before.id),
+      isPaired: log.pairedIds.has(stored.id),
+      isMoved: remoteTombstones.get(before.id)?.isMoved,
+    };
   });
   const transitionsByBaby = groupByKey(transitions, ({ before }) => before.babyId);
   const fileBabyIds = includedIds.map(getLocalId);

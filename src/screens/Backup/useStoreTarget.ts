@@ -10,12 +10,15 @@ import type { BackupSource, BackupTarget } from './BackupDialog';
 
 /** Returns a function that undoes the last merge and reports the outcome in a toast. */
 export function useUndoMerge() {
-  const { snapshots } = useControllers();
+  const { snapshots, mergeOffers } = useControllers();
   const showToast = useShowToast();
   const reportError = useReportError();
   return () =>
     snapshots.undoMerge().then(
-      () => showToast({ message: t`Merge undone` }),
+      () => {
+        mergeOffers.forgetHandledFiles();
+        showToast({ message: t`Merge undone` });
+      },
       (error) => showToast({ message: reportError('save', error), isError: true }),
     );
 }
@@ -41,6 +44,7 @@ export function useStoreTarget(): BackupTarget {
 
     async restoreBackup(backup, source) {
       await snapshots.restoreRecords(backup.records);
+      mergeOffers.forgetHandledFiles();
       finishChange(backup, source, backup.records.babies);
       showToast({ message: t`Restored` });
     },
