@@ -8,6 +8,9 @@ const EXPORT_NAME_PATTERN = /^(.+)-growth-\d{4}-\d{2}-\d{2}/;
 /** One or two words. */
 export const NAME_PATTERN = /^\p{L}[\p{L}\p{M}'’-]*( \S+)?$/u;
 
+/** The baby whose log is open, followed by the others. */
+export type Family = readonly [Baby, ...Baby[]];
+
 function containsWords(label: string, words: string): boolean {
   return words !== '' && ` ${label} `.includes(` ${words} `);
 }
@@ -24,15 +27,19 @@ export function findNamedBaby(name: string, babies: readonly Baby[]): Baby | und
     : similarBabies.find((baby) => normalizeWords(baby.name) === label);
 }
 
-/** Returns a name from outside the data rows. Within a longer text, only those of `otherBabies` are found. */
+/** Returns a name from outside the data rows. Within a longer text, only those of `family` are found. */
 export function findCaptionName(
   fileName: string,
   titleRows: Table['titleRows'],
   sourceNames: string[],
-  otherBabies: readonly Baby[],
+  family: Family,
 ): string | undefined {
   const exportName = EXPORT_NAME_PATTERN.exec(fileName)?.[1];
   if (exportName) return exportName.replaceAll('-', ' ');
+  const sourceBaby = findNamedBaby(sourceNames.join(' '), family);
+  if (sourceBaby) return sourceBaby.name;
+
+  const [, ...otherBabies] = family;
   const caption = normalizeWords(
     [fileName, ...titleRows.flatMap(({ cells }) => cells), ...sourceNames].join(' '),
   );

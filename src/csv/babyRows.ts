@@ -1,44 +1,8 @@
 import { MAX_BABIES } from '../records/limits';
 import type { Baby } from '../records/schemas';
-import { findNamedBaby, NAME_PATTERN } from './babyNames';
+import { findNamedBaby, type Family } from './babyNames';
 import { ALL_OPTION, type Questionnaire } from './questions';
 import type { RawRow } from './rawRows';
-import type { TableRow } from './splitRows';
-
-const MAX_HEADING_COUNT = 500;
-
-/** The baby whose log is open, followed by the others. */
-export type Family = readonly [Baby, ...Baby[]];
-
-function listHeadings(tableRows: TableRow[]) {
-  return tableRows
-    .flatMap(({ line, cells }) => {
-      const [name = '', secondCell] = cells.filter(Boolean);
-      return !secondCell && NAME_PATTERN.test(name) ? { line, name } : [];
-    })
-    .slice(0, MAX_HEADING_COUNT);
-}
-
-function repeatsDateAcrossNames(rows: RawRow[]): boolean {
-  const namesByDate = new Map(rows.map(({ dateText, babyName }) => [dateText, babyName]));
-  return rows.some(({ dateText, babyName }) => dateText && namesByDate.get(dateText) !== babyName);
-}
-
-/**
- * Gives the rows below a heading such as "Leo" that name. Headings count as names if one is a
- * baby's, or if a date repeats under two of them.
- */
-export function applyHeadingNames(rows: RawRow[], tableRows: TableRow[], family: Family): RawRow[] {
-  const headings = listHeadings(tableRows);
-  if (headings.length === 0 || rows.some(({ babyName }) => babyName)) return rows;
-  const babyHeadings = headings.filter(({ name }) => findNamedBaby(name, family));
-  const nameHeadings = babyHeadings.length > 0 ? babyHeadings : headings;
-  const namedRows = rows.map((row) => ({
-    ...row,
-    babyName: (nameHeadings.findLast(({ line }) => line < row.line) ?? family[0]).name,
-  }));
-  return babyHeadings.length > 0 || repeatsDateAcrossNames(namedRows) ? namedRows : rows;
-}
 
 /** Lists each name once, in its first spelling. A row with no date, such as a footer, names nobody. */
 function listNames(rows: RawRow[]): string[] {

@@ -43,8 +43,7 @@ export function inferRole(label: string, sample: string[], babies: readonly Baby
   const cellLabels = sample.map(normalizeWords);
   const hasQuantities = sample.some(isQuantityCell);
   const isKnownName = (cell: string) => NAME_PATTERN.test(cell) && findNamedBaby(cell, babies);
-  if (PATTERNS.note.test(label))
-    return sample.length > 1 && sample.every(isKnownName) ? 'baby' : 'note';
+  if (PATTERNS.note.test(label)) return 'note';
   if (PATTERNS.unit.test(label) && !hasQuantities) return 'unit';
   if (holdsMostly(sample, isDateCell)) return 'date';
 

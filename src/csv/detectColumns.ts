@@ -122,11 +122,7 @@ export function detectColumns(table: Table, babies: readonly Baby[]): Column[] {
       column.role = HUCKLEBERRY_MEASURES.get(column.label) ?? column.role;
   assignUnitColumns(columns);
   if (!columns.some(holdsValues)) assignUnnamedValueColumns(columns);
-  keepPreferred(
-    columns,
-    'baby',
-    ({ label }) => !PATTERNS.babyId.test(label) && !PATTERNS.note.test(label),
-  );
+  keepPreferred(columns, 'baby', ({ label }) => !PATTERNS.babyId.test(label));
   for (const tableColumns of splitAtSeparators(columns)) narrowDateColumns(tableColumns, table);
   return columns;
 }

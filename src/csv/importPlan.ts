@@ -4,8 +4,8 @@ import { MAX_MEASUREMENTS } from '../records/limits';
 import { countMeasurements, getMeasurements, type Records } from '../records/records';
 import type { Baby } from '../records/schemas';
 import { arrangeRows } from './arrangeRows';
-import { findCaptionName } from './babyNames';
-import { applyHeadingNames, selectBabyRows, type Family } from './babyRows';
+import { findCaptionName, type Family } from './babyNames';
+import { selectBabyRows } from './babyRows';
 import { mapInBatches, scaleProgress, type ReportProgress } from './batches';
 import { holdsDates, type Column } from './columns';
 import { createLogComparer, type PlannedItem } from './logComparison';
@@ -13,6 +13,7 @@ import { CsvFileError, type PlanProblemCode, type SkippedRow } from './problems'
 import { findOpenQuestion, Questionnaire, type Answers, type Question } from './questions';
 import { createRowExtractor, type RawRow } from './rawRows';
 import { createRowReader } from './readRows';
+import { inferRowNames } from './rowNames';
 import { askSources, groupSources, listSources, type SourceGroup } from './sources';
 import { listDistinctCells, type Table } from './table';
 
@@ -110,12 +111,12 @@ export async function planImport(
   const otherBabies = records.babies.filter(({ id }) => id !== target.baby.id);
   const family: Family = [target.baby, ...otherBabies];
   const { baby, ownRows, otherRows } = selectBabyRows(
-    applyHeadingNames(rawRows, [...table.titleRows, ...table.rows], family),
+    inferRowNames(rawRows, [...table.titleRows, ...table.rows], family),
     findCaptionName(
       fileName,
       table.titleRows,
       sources.map(({ name }) => name),
-      otherBabies,
+      family,
     ),
     family,
     questionnaire,

@@ -13,8 +13,8 @@ const COMPARED_DECIMALS: Record<Measure, number> = { weight: 3, height: 1, head:
 /** What `row` adds to the log. */
 export interface PlannedItem extends ImportItem {
   row: ImportedRow;
-  /** The logged values of that date that differ from the row's. */
-  conflictingValues?: MeasureValues;
+  /** The logged values of that date that differ from the row's, or its own under a corrected date. */
+  conflictingValues?: DatedValues;
 }
 
 type DatedValues = MeasureValues & Pick<Measurement, 'date'>;
@@ -33,27 +33,32 @@ function pickValues(
 }
 
 const getMeasureKey = ({ date }: DatedValues, measure: Measure) => `${date} ${measure}`;
+const getUndatedKey = (values: MeasureValues, measure: Measure) =>
+  `${measure} ${roundToDecimals(values[MEASURE_KEYS[measure]] ?? 0, COMPARED_DECIMALS[measure])}`;
 const getValueKey = (values: DatedValues, measure: Measure) =>
-  `${getMeasureKey(values, measure)} ${roundToDecimals(values[MEASURE_KEYS[measure]] ?? 0, COMPARED_DECIMALS[measure])}`;
+  `${values.date} ${getUndatedKey(values, measure)}`;
 
 function indexLog(measurements: readonly Measurement[]) {
   const byDate = new Map<string, Measurement>();
   const byMeasure = new Map<string, Measurement>();
   const byValue = new Map<string, Measurement>();
+  const redatedByValue = new Map<string, Measurement>();
   for (const measurement of measurements) {
     byDate.set(measurement.date, measurement);
     for (const measure of listMeasures(measurement)) {
       byMeasure.set(getMeasureKey(measurement, measure), measurement);
       byValue.set(getValueKey(measurement, measure), measurement);
+      if (measurement.stamps?.date)
+        redatedByValue.set(getUndatedKey(measurement, measure), measurement);
     }
   }
   const datedNotes = new Set(measurements.map(({ date, note = '' }) => `${date} ${note}`));
-  return { byDate, byMeasure, byValue, datedNotes };
+  return { byDate, byMeasure, byValue, redatedByValue, datedNotes };
 }
 
 /** Returns a function that works out what a row adds to `measurements`. Call it once for each row. */
 export function createLogComparer(measurements: readonly Measurement[]) {
-  const { byDate, byMeasure, byValue, datedNotes } = indexLog(measurements);
+  const { byDate, byMeasure, byValue, redatedByValue, datedNotes } = indexLog(measurements);
   const completedIds = new Set<string>();
 
   return function compareRow(row: ImportedRow): PlannedItem | SkippedRow {
@@ -67,7 +72,18 @@ export function createLogComparer(measurements: readonly Measurement[]) {
 
     const conflictingMeasures = newMeasures.filter(findLogged);
     if (conflictingMeasures.length > 0)
-      return { row, date, content, conflictingValues: pickValues(conflictingMeasures, findLogged) };
+      return {
+        row,
+        date,
+        content,
+        conflictingValues: { date, ...pickValues(conflictingMeasures, findLogged) },
+      };
+
+    const [redated, ...otherMatches] = newMeasures.map((measure) =>
+      redatedByValue.get(getUndatedKey(row, measure)),
+    );
+    if (redated && otherMatches.every(Boolean))
+      return { row, date, content, conflictingValues: redated };
 
     const sameMeasurement = listMeasures(row).map(findEqual).find(Boolean);
     // A logged note is the user's own version of the row's note.

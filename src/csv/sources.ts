@@ -17,7 +17,13 @@ import {
 } from './questions';
 import { listDistinctCells, type Table } from './table';
 import { UNITS, type Unit } from './units';
-import { findMeasure, getQualifier, listNamedUnits, normalizeWords } from './vocabulary';
+import {
+  findMeasure,
+  getQualifier,
+  HUCKLEBERRY_MEASURES,
+  listNamedUnits,
+  normalizeWords,
+} from './vocabulary';
 
 const MAX_TYPE_COUNT = 200;
 
@@ -123,14 +129,14 @@ export function listSources(table: Table, columns: readonly Column[]): ValueSour
   ];
 }
 
-/** A type such as "Weight rank" names a measure, and may be something else. */
-function isUnknownType({ typeColumn, name }: ValueSource): boolean {
-  return typeColumn !== undefined && getQualifier(normalizeWords(name)) !== '';
+function getSourceQualifier({ name }: ValueSource): string {
+  const label = normalizeWords(name);
+  return HUCKLEBERRY_MEASURES.has(label) ? '' : getQualifier(label);
 }
 
 /** "Weight (kg)" and "Weight (lb)" are one series. "Ava weight" and "Mia weight" may be two. */
 function areOneSeries(sources: ValueSource[]): boolean {
-  const qualifiers = new Set(sources.map(({ name }) => getQualifier(normalizeWords(name))));
+  const qualifiers = new Set(sources.map(getSourceQualifier));
   const hasRepeatedName = sources.some((first) =>
     sources.some((second) => first.name === second.name && first.column !== second.column),
   );
@@ -139,9 +145,14 @@ function areOneSeries(sources: ValueSource[]): boolean {
 
 /** Asks which source to read wherever one may hold another baby's values, or no measure at all. */
 export function askSources(allSources: ValueSource[], questionnaire: Questionnaire): ValueSource[] {
+  const hasSeveralQualifiers = new Set(allSources.map(getSourceQualifier).filter(Boolean)).size > 1;
+  // A type such as "Weight rank" may be no measure, and "Mia length" beside "Ava weight" another baby's.
+  const isDoubtful = (source: ValueSource) =>
+    getSourceQualifier(source) !== '' && (source.typeColumn !== undefined || hasSeveralQualifiers);
+
   return MEASURES.flatMap((measure) => {
     const sources = allSources.filter((source) => source.measure === measure);
-    if (areOneSeries(sources) && !sources.some(isUnknownType)) return sources;
+    if (areOneSeries(sources) && !sources.some(isDoubtful)) return sources;
     const options: QuestionOption[] = sources.map(({ id, name, column }) => ({
       value: id,
       text: name,

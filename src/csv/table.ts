@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { NAME_PATTERN } from './babyNames';
 import type { ReportProgress } from './batches';
 import { isDateCell } from './dateCell';
 import { CsvFileError } from './problems';
@@ -101,6 +102,30 @@ function assertSingleTable({ headers, rows }: Table): void {
   if (headerRow) throw new CsvFileError('secondTable', headerRow.line);
 }
 
+/** Where a measure's header repeats, a row of names above it tells them apart: "Ava Weight", "Mia Weight". */
+function applyGroupRow(table: Table): Table {
+  const { titleRows, headers } = table;
+  const groupCells = titleRows.at(-1)?.cells ?? [];
+  const measureHeaders = headers.filter((header) => findMeasure(normalizeWords(header)));
+  const hasRepeatedMeasure = new Set(measureHeaders).size < measureHeaders.length;
+  const groupNames = groupCells.filter(Boolean);
+  if (
+    !hasRepeatedMeasure ||
+    groupNames.length < 2 ||
+    !groupNames.every((name) => NAME_PATTERN.test(name))
+  )
+    return table;
+
+  const getGroupName = (index: number) => groupCells.slice(0, index + 1).findLast(Boolean) ?? '';
+  return {
+    ...table,
+    titleRows: titleRows.slice(0, -1),
+    headers: headers.map((header, index) =>
+      measureHeaders.includes(header) ? `${getGroupName(index)} ${header}`.trim() : header,
+    ),
+  };
+}
+
 /** Splits CSV `text` into its titles, header and data rows. Throws `CsvFileError`. */
 export async function parseTable(text: string, reportProgress: ReportProgress): Promise<Table> {
   const delimiter = detectDelimiter(text);
@@ -119,7 +144,7 @@ export async function parseTable(text: string, reportProgress: ReportProgress): 
   );
   const table = { titleRows: rows.slice(0, start), headers, rows: rows.slice(end) };
   assertSingleTable(table);
-  return table;
+  return applyGroupRow(table);
 }
 
 /** Lists the first `maxCount` distinct non-empty cells of the column at `columnIndex`. */

@@ -91,3 +91,10 @@ describe('preview warnings', () => {
     expect(await getWarningKind('2026-01-15,7.5', [])).toBe('extreme');
   });
 });
+
+test('a row whose date was corrected in the log is left out', async () => {
+  const corrected = { ...STORED, date: '2026-04-03', stamps: { date: '2026-12-01T00:00:00.000Z' } };
+  expect(await planItems(['5.9,,'], [corrected])).toMatchObject([
+    { conflictingValues: { date: '2026-04-03' } },
+  ]);
+});

@@ -23,6 +23,7 @@ test.each([
   ['source', 'Date,kg,,Date,kg\n2026-03-04,5,,2026-03-05,6'],
   ['babyName', 'Baby,Date,kg\nAva,2026-03-04,5\nMia,2026-03-04,6'],
   ['targetBaby', LEO_ROWS],
+  ['targetBaby', 'Date,Leo weight (kg)\n2026-03-04,5'],
   ['targetBaby', 'Name,Date,kg\nRobin,2026-03-04,5'],
   ['targetBaby', 'Leo’s growth\nDate,kg\n2026-03-04,5'],
 ])('only %s is left open by %j', async (kind, text) => {
@@ -99,4 +100,28 @@ test('7.10 in pounds and ounces is 7 lb 10 oz', async () => {
 test('the pound notation is offered even where decimals are clear', async () => {
   const { questions } = await planCsv('Date,Weight (lbs)\n2026-01-15,7.25');
   expect(questions).toMatchObject([{ topic: { kind: 'poundNotation' }, answer: 'decimalPounds' }]);
+});
+
+test.each([
+  'Date,kg\nMaya:\n2026-03-04,5\nLeo:\n2026-03-04,6',
+  'Date,kg\nMaya (twin 1)\n2026-03-04,5\nLeo (twin 2)\n2026-03-04,6',
+  'Date,kg\nMaya\n2026-03-04,5\nTom\n2026-03-09,6',
+  'Date,kg\nMaya\nMarch\n2026-03-04,5\nLeo\nMarch\n2026-03-04,6',
+  'Date,kg,Notes\n2026-03-04,5,Maya after feed\n2026-03-04,6,Leo',
+])('another child’s row is left out of %j', async (text) => {
+  expect((await planCsv(text)).items).toMatchObject([{ content: { weightKg: 5 } }]);
+});
+
+test('a column that only the other twin has is asked about', async () => {
+  const { questions } = await planCsv(
+    'Date,Maya weight (kg),Leo weight (kg),Leo length (cm)\n2026-03-04,5,6,58',
+  );
+  expect(questions.map(({ id }) => id)).toEqual(['source:weight', 'source:height']);
+});
+
+test('names in a row above the headers label the columns', async () => {
+  const { questions } = await planCsv(',Maya,Leo\nDate,Weight (kg),Weight (kg)\n2026-03-04,5,6');
+  expect(questions).toMatchObject([
+    { options: [{ text: 'Maya Weight (kg)' }, { text: 'Leo Weight (kg)' }, {}, {}] },
+  ]);
 });

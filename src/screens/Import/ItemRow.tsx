@@ -34,7 +34,9 @@ export function hasWarning(item: PreviewedItem): boolean {
 function listWarnings(item: PreviewedItem, baby: Baby, formatter: Formatter): string[] {
   const { row, values, conflictingValues } = item;
   const warnings = conflictingValues
-    ? [t`The log already has ${{ values: formatter.formatValues(conflictingValues) }} on this day.`]
+    ? [
+        t`The log already has ${{ values: formatter.formatValues(conflictingValues) }} on ${{ date: formatter.formatDate(conflictingValues.date) }}.`,
+      ]
     : values.flatMap(({ point, warning }) =>
         warning ? describeWarning(point, warning, formatter) : [],
       );

@@ -61,7 +61,7 @@ export function PlanPreview({ preview, isSelected, onToggle }: PlanPreviewProps)
       {renderItems(
         conflictingItems,
         t`Different from the log (${{ count: formatLength(conflictingItems) }})`,
-        t`Left out unless ticked. A ticked row becomes a second entry for its day.`,
+        t`Left out unless ticked. A ticked row becomes a second entry.`,
       )}
       {renderItems(
         flaggedItems,

@@ -54,7 +54,7 @@ export function describeFileError({ code, line }: CsvFileError): string {
 export function describePlanProblem(code: PlanProblemCode, formatter: Formatter): string {
   switch (code) {
     case 'noDateColumn':
-      return t`Choose the column that holds the date or the age.`;
+      return t`Choose the column that holds the date or the age. If the dates run across the top, swap the sheet’s rows and columns first.`;
     case 'noMeasureColumn':
       return t`Choose the columns that hold weight, height or head size.`;
     case 'tooManyMeasurements': {
