@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { listMiniChartShapes } from '../chart/miniChart';
@@ -17,12 +18,13 @@ export function MiniChart({ series }: { series: GrowthSeries }) {
   const today = useToday();
   const [size, areaProps] = useViewSize();
   const hasRenderedFrame = useHasRenderedFrame();
+  const deferredSeries = useDeferredValue(series);
 
   return (
     <View {...areaProps} aria-hidden testID="mini-chart" style={styles.area}>
       {size && hasRenderedFrame && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
-          {renderShapes(listMiniChartShapes(series, today, size, theme))}
+          {renderShapes(listMiniChartShapes(deferredSeries, today, size, theme))}
         </Svg>
       )}
     </View>

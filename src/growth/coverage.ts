@@ -1,13 +1,20 @@
 import type { ReferenceTable } from './referenceTables';
 import { isPretermBirth } from './score';
 import type { GrowthSeries, SeriesPoint } from './series';
-import { listTableSpans, selectNearestTable, selectTable } from './tableSelection';
+import {
+  listChoiceStandards,
+  listTableSpans,
+  selectNearestTable,
+  selectTable,
+} from './tableSelection';
 import { INDICATORS, STANDARDS, type Standard, type StandardChoice } from './types';
 
 /** The end of a table's ages that a point lies beyond. */
 export interface CoverageLimit {
   table: ReferenceTable;
   side: 'start' | 'end';
+  /** The standards in use, whose other tables may go on past this limit. */
+  standards?: readonly Standard[];
 }
 
 /** Returns undefined unless the age of `point` is what leaves it unscored under `choice`. */
@@ -18,7 +25,11 @@ export function findCoverageLimit(
   const { indicator, age } = point;
   if (isPretermBirth(point) || selectTable(choice, indicator, age.days)) return undefined;
   const table = selectNearestTable(choice, indicator, age.days);
-  return { table, side: age.days < table.ageCoverage.start ? 'start' : 'end' };
+  return {
+    table,
+    side: age.days < table.ageCoverage.start ? 'start' : 'end',
+    standards: listChoiceStandards(choice),
+  };
 }
 
 /** Whether `choice` leaves `point` unscored and `otherChoice` would score it. */

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { Operation } from '../records/errors';
 import { useReportError } from './useReportError';
+import { waitForRender } from './waitForRender';
 
 /**
  * Runs one task at a time and keeps its failure as a user-facing message. A call made while a task
@@ -18,6 +19,7 @@ export function useAsyncTask(operation: Operation) {
     isRunningRef.current = true;
     setRunningTaskName(taskName);
     setErrorMessage(undefined);
+    if (taskName !== undefined) await waitForRender();
     try {
       await task();
     } catch (error) {

@@ -1,14 +1,14 @@
 import { useControllers } from '../contexts/ControllersContext';
-import { useFormatter } from '../contexts/FormatterContext';
 import type { Operation } from '../records/errors';
 import { describeError } from '../text/errorText';
+import { Formatter } from '../text/formatter';
 
 /** Returns a function that logs `error` and returns its user-facing message. */
 export function useReportError() {
-  const { errorLog } = useControllers();
-  const formatter = useFormatter();
+  const { errorLog, store } = useControllers();
   return (operation: Operation, error: unknown) => {
     errorLog.logError(operation, error);
-    return describeError(error, operation, formatter);
+    // Read here, so that a change of units does not render every component that can fail.
+    return describeError(error, operation, new Formatter(store.getRecords().settings));
   };
 }

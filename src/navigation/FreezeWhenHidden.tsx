@@ -1,6 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import { createContext, useContext, type PropsWithChildren } from 'react';
-import { Freeze } from 'react-freeze';
+import { Offscreen } from '../components/Offscreen';
 
 const CurrentRouteKeyContext = createContext<string | undefined>(undefined);
 
@@ -30,5 +30,5 @@ export interface FreezeWhenHiddenProps extends PropsWithChildren {
  */
 export function FreezeWhenHidden({ route, children }: FreezeWhenHiddenProps) {
   const isCurrent = useContext(CurrentRouteKeyContext) === route.key;
-  return <Freeze freeze={!isCurrent}>{children}</Freeze>;
+  return <Offscreen isHidden={!isCurrent}>{children}</Offscreen>;
 }

@@ -55,8 +55,12 @@ function describeComparison(
     : t`From ${from} to ${to} since ${date} (${standard}).`;
 }
 
-function describeTrend(trend: Trend, formatter: Formatter, today: CalendarDate): string {
-  if (trend.kind !== 'unknown') return describeComparison(trend.comparison, formatter, today);
+function describeMissingTrend(
+  trend: Trend,
+  formatter: Formatter,
+  today: CalendarDate,
+): string | undefined {
+  if (trend.kind !== 'unknown') return undefined;
   switch (trend.reason) {
     case 'noPoints':
       return t`A trend needs two measurements at least ${MIN_INTERVAL_DAYS} days apart.`;
@@ -120,9 +124,9 @@ export function describeAssessment(
   const comparison =
     change?.comparison ?? (trend.kind === 'unknown' ? undefined : trend.comparison);
   const sentences = [
-    change
-      ? describeComparison(change.comparison, formatter, today)
-      : describeTrend(trend, formatter, today),
+    comparison && describeComparison(comparison, formatter, today),
+    // Advice to see a doctor must not follow advice to wait for a trend.
+    !comparison && status !== 'review' && describeMissingTrend(trend, formatter, today),
     change?.kind === 'unconfirmed' &&
       t`A tape is easily off, so a change counts once repeated readings show it.`,
     outlyingScore && describeOutlyingScore(outlyingScore, formatter),

@@ -39,7 +39,11 @@ export function describeScore(score: Score, formatter: Formatter): string {
 }
 
 /** "CDC starts at 2 years". */
-export function describeCoverageLimit({ table, side }: CoverageLimit): string {
+export function describeCoverageLimit({
+  table,
+  side,
+  standards = [table.standard],
+}: CoverageLimit): string {
   const standard = getStandardName(table.standard);
   const limitDays = table.ageCoverage[side];
   const years = Math.round(limitDays / DAYS_PER_YEAR);
@@ -52,7 +56,7 @@ export function describeCoverageLimit({ table, side }: CoverageLimit): string {
 
   const age = plural(years, { one: '# year', other: '# years' });
   const hasLongerTable = REFERENCE_TABLES.some(
-    (other) => other.standard === table.standard && other.ageCoverage.end > limitDays,
+    (other) => standards.includes(other.standard) && other.ageCoverage.end > limitDays,
   );
   const measure = hasLongerTable ? table.quantity : 'all';
   return select(measure, {

@@ -12,6 +12,7 @@ import { useFormatter } from '../../contexts/FormatterContext';
 import { useOverlay } from '../../contexts/OverlayContext';
 import { useToday } from '../../contexts/TodayContext';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { waitForRender } from '../../hooks/waitForRender';
 import type { Backup } from '../../records/backupFile';
 import { AppError } from '../../records/errors';
 import type { MergeAnswer } from '../../records/merge/matchBabies';
@@ -81,6 +82,7 @@ export function BackupDialog({ source, target, onClose }: BackupDialogProps) {
   async function loadBackup() {
     const loaded = await source.loadBackup();
     if (loaded.isPartial && !mergeBackup) throw new AppError('partialBackup');
+    await waitForRender();
     if (mergeBackup && (loaded.isPartial || source.initialMode === 'merge'))
       computePreview(loaded.records, []);
     setBackup(loaded);

@@ -19,8 +19,6 @@ export function useSaveImport(openBabyId: string) {
   const { runTask, runningTaskName, errorMessage } = useAsyncTask('save');
 
   async function commitItems(babyId: string, items: readonly ImportItem[]) {
-    // Lets the button render its busy state before a long commit.
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
     await store.commitChange((records, context) =>
       importMeasurements(records, babyId, items, context),
     );

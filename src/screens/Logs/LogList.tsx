@@ -61,7 +61,11 @@ export function LogList({ babyId, series, grouping }: LogListProps) {
   const items = grouping === 'date' ? listItemsByDate(series) : listItemsByType(series, extents);
 
   // Another baby's log reuses the mounted rows, and starts from its newest measurement.
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [babyId]);
+  const shownBabyIdRef = useRef(babyId);
+  useEffect(() => {
+    if (shownBabyIdRef.current !== babyId) listRef.current?.scrollToTop({ animated: false });
+    shownBabyIdRef.current = babyId;
+  }, [babyId]);
 
   const highlightedIndex = highlightedId
     ? items.findIndex((item) => getItemMeasurementId(item) === highlightedId)

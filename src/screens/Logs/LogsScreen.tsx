@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Offscreen } from '../../components/Offscreen';
 import { TabScrollView } from '../../components/TabScrollView';
 import { useCurrentBaby } from '../../contexts/CurrentBabyContext';
 import { useDeleteMeasurement } from '../../hooks/useDeleteMeasurement';
@@ -48,9 +48,9 @@ export function LogsScreen() {
       <LogToolbar grouping={grouping} onGroupingChange={setGrouping} />
       <MeasurementActionsContext value={measurementActions}>
         {GROUPINGS.map((value) => (
-          <Freeze key={value} freeze={value !== grouping}>
+          <Offscreen key={value} isHidden={value !== grouping}>
             <LogList babyId={baby.id} series={series} grouping={value} />
-          </Freeze>
+          </Offscreen>
         ))}
       </MeasurementActionsContext>
     </View>

@@ -30,8 +30,7 @@ const SHORT_VALUE_CELL_WIDTH = 39;
 const ROW_INSET = 14;
 /** Off-screen rows are drawn only once the table is touched. */
 const DRAW_DISTANCE = 200;
-/** About one screen of rows, so that the first layout takes one pass. */
-const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
 /** Leaves the marked row in view on the smallest phone. */
 const MAX_HEIGHT_ABOVE_MARKED_ROW = 50;
 
@@ -108,7 +107,7 @@ export function StandardsTable({ table, sex, markedX, latestScore }: StandardsTa
             renderItem={renderRow}
             drawDistance={isTouched ? DRAW_DISTANCE : 0}
             onTouchStart={() => setIsTouched(true)}
-            overrideProps={FIRST_BATCH}
+
             initialScrollIndex={firstIndex}
             // The initial offset rests on estimated row heights, and can miss.
             onLoad={() => listRef.current?.scrollToIndex({ index: firstIndex })}
