@@ -42,7 +42,7 @@ test('check 2: 70 cm and 8 kg give BMI 16.3, live and under both groupings', asy
   await typeMeasurement(page, { Height: '70', Weight: '8' });
   await expect(getSheet(page)).toContainText('BMI16.3');
   await getButton(page, 'Save').click();
-  await expect(getLogRows(page)).toContainText([/8\.0\skg.*70\.0\scm.*BMI16\.3/]);
+  await expect(getLogRows(page)).toContainText([/8\.0\skg.*70\.0\scm.*BMI\s16\.3/s]);
   await getRadio(page, 'By type').click();
   await expect(getLogRows(page)).toContainText(['8.0 kg', '70.0 cm', '16.3']);
 });

@@ -121,7 +121,7 @@ test.describe('the Measurement Editor', () => {
   test('asks about a change of over 20%, with both values and dates', async ({ page }) => {
     await addMeasurement(page, { Weight: '11' });
     await expect(getDialog(page)).toContainText(
-      /Are you sure\?.*Dec 25, 20268\.456 kg.*Jan 8, 202711\.0 kg/,
+      /Are you sure\?.*Dec 25, 20268\.456\skg.*Jan 8, 202711\.0\skg/,
     );
     await getButton(page, 'Save 11.0 kg').click();
     await expect(getLogRows(page)).toHaveCount(2);

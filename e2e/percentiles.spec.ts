@@ -18,8 +18,8 @@ test.describe('percentiles', () => {
   test.beforeEach(({ page }) => openDashboard(page, boyRecords));
 
   test('agree in the header, the log and the chart', async ({ page }) => {
-    await expect(getLatestValues(page)).toContainText(/P19\.4.*P41\.7/);
-    await expect(getLogRows(page)).toContainText(/P19\.4.*P41\.7/);
+    await expect(getLatestValues(page)).toContainText(/P19\.4.*P41\.7/s);
+    await expect(getLogRows(page)).toContainText(/P19\.4.*P41\.7/s);
     await getTab(page, 'Chart').click();
     await expect(page.getByRole('slider')).toHaveAccessibleName(/P19\.4/);
   });

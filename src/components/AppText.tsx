@@ -29,7 +29,13 @@ export function useTextStyle() {
   };
 }
 
+/** Keeps a number and its unit on one line. */
+function bindUnits(text: string): string {
+  return text.replace(/(\d) (kg|g|cm|lb|oz|in)\b/g, '$1\u00a0$2');
+}
+
 export function AppText({
+  children,
   size = 'body',
   weight = 'medium',
   color = 'ink',
@@ -43,7 +49,9 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[getTextStyle(size, weight, color), align && styles[align], style]}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </Text>
   );
 }
 

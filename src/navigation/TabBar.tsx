@@ -125,7 +125,7 @@ const useStyles = createThemedStyles((theme) => ({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  selectedIconPill: { backgroundColor: theme.card },
+  selectedIconPill: { backgroundColor: theme.translucentCard },
   addButton: {
     position: 'absolute',
     top: -SPACING.lg,

@@ -68,6 +68,7 @@ describe.each([
   test('a backup file is read', async () => {
     offerPickedFile('backup.json', JSON.stringify(backupV1));
     await pressControls('Settings', /^Backup/, /from a file/);
+    await advanceTime();
     expect(screen.getAllByText(/Zoë/)).not.toHaveLength(0);
   });
 

@@ -58,6 +58,5 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADII.control,
     backgroundColor: theme.tint,
   },
-
   cell: { flexGrow: 1, minWidth: '25%' },
 }));
