@@ -28,7 +28,7 @@ async function buildScreenshots(): Promise<void> {
       1,
     ),
   );
-  await getButton(page, 'Settings').waitFor();
+  await getButton(page, /^Dismiss/).click();
   await saveScreenshot('babies');
   await openBaby(page, 'Maya');
   await saveScreenshot('log');
