@@ -43,7 +43,9 @@ describe('a child with heights alone', () => {
 test('a hint offers no standard where none covers the age', async () => {
   await openDashboard({ birthDate: '2020-01-01' }, [{ day: 2500, headCm: 52 }]);
   await pressControl('Chart', 'tab');
-  expect(screen.getByRole('status', { name: 'WHO ends at 5 years for head size' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('status', { name: 'WHO ends at 5 years for head size' }),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(/Show Auto|Use WHO 2007/)).toBeNull();
 });
 
