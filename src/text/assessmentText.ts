@@ -130,7 +130,8 @@ export function describeAssessment(
     change?.kind === 'unconfirmed' &&
       t`A tape is easily off, so a change counts once repeated readings show it.`,
     outlyingScore && describeOutlyingScore(outlyingScore, formatter),
-    outlyingScore && comparison && describeScoringGap(comparison, outlyingScore),
+    // Beside a real change, this would seem to explain it.
+    !change && outlyingScore && comparison && describeScoringGap(comparison, outlyingScore),
     status === 'review' &&
       select(sex, {
         female: 'Worth showing to her doctor or nurse.',

@@ -124,6 +124,14 @@ test('a value that leaves the curves with the change to CDC is explained', () =>
   );
 });
 
+test('a real fall across the second birthday is not attributed to CDC', () => {
+  const specs = [
+    { day: 700, weightKg: 11 },
+    { day: 765, weightKg: 9.5 },
+  ];
+  expect(assessSpecs('weight', specs, {}, 'auto').sentences.join()).not.toMatch(/alone/);
+});
+
 test('z is given where the percentile no longer moves', () => {
   expect(assessMonthly('weight', [-3.2, -3.6]).sentences[0]).toMatch(/z\s-3\.20.*z\s-3\.60/);
 });

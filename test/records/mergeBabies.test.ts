@@ -4,16 +4,15 @@ import { extractBabies } from '../../src/records/merge/extractBabies';
 import { planMerge } from '../../src/records/merge/mergeRecords';
 import { createBaby, createRecords, createReminder } from '../support/builders';
 import {
-  maya,
-  zoe,
-  shared,
-  sharedId,
-  createContext,
   addVisit,
-  editShared,
+  createContext,
   deleteShared,
+  editShared,
   listWeights,
+  maya,
   mergeBothWays,
+  shared,
+  zoe,
 } from '../support/mergeFixture';
 import { mergeFile } from '../support/phones';
 
