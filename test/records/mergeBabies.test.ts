@@ -12,6 +12,7 @@ import {
   maya,
   mergeBothWays,
   shared,
+  sharedId,
   zoe,
 } from '../support/mergeFixture';
 import { mergeFile } from '../support/phones';
