@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../growth/calendarDate';
-import { buildSeries } from '../growth/series';
-import { MEASURE_KEYS, type GrowthBaby, type Measure } from '../growth/types';
+import { scorePoint } from '../growth/score';
+import type { GrowthBaby, Measure } from '../growth/types';
 import { OUNCES_PER_POUND } from '../growth/units';
 import { isInRange, MEASURE_RANGES } from '../records/limits';
 import { convertQuantityToSi, isBareNumber } from './quantity';
@@ -33,9 +33,8 @@ function fitsAge(cell: ValueCell, unit: Unit, { baby, getDate }: AgeContext): bo
   const value = readSiValue(cell, unit);
   const date = getDate(cell);
   if (!date || value === undefined || !isInRange(value, MEASURE_RANGES[measure])) return false;
-  const { points } = buildSeries(baby, [{ id: '', date, [MEASURE_KEYS[measure]]: value }], 'auto');
-  const score = points[measure][0]?.score;
-  return score?.status !== 'scored' || Math.abs(score.z) <= MAX_FITTING_Z;
+  const score = scorePoint({ context: { baby }, indicator: measure, date, value }, 'auto');
+  return score.status !== 'scored' || Math.abs(score.z) <= MAX_FITTING_Z;
 }
 
 function describeExample({ source, text, line }: ValueCell) {

@@ -25,11 +25,19 @@ export function isBornPreterm({ gestationWeeks }: GrowthBaby): boolean {
   return gestationWeeks !== undefined && isPreterm(gestationWeeks);
 }
 
+export function getGestationDays({
+  gestationWeeks,
+  gestationDays = 0,
+}: GrowthBaby): number | undefined {
+  return gestationWeeks && gestationWeeks * DAYS_PER_WEEK + gestationDays;
+}
+
 /** Returns the days from birth to the due date, or 0 if `baby` does not use corrected age. */
 export function getCorrectionDays(baby: GrowthBaby): number {
-  const { gestationWeeks, gestationDays = 0, usesCorrectedAge = true } = baby;
-  if (gestationWeeks === undefined || !isPreterm(gestationWeeks) || !usesCorrectedAge) return 0;
-  return TERM_GESTATION_DAYS - (gestationWeeks * DAYS_PER_WEEK + gestationDays);
+  const gestationDays = getGestationDays(baby);
+  if (gestationDays === undefined || !isBornPreterm(baby) || baby.usesCorrectedAge === false)
+    return 0;
+  return TERM_GESTATION_DAYS - gestationDays;
 }
 
 /** Correction applies until 24 months of actual age. */

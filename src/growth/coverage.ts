@@ -14,7 +14,19 @@ export interface CoverageLimit {
   table: ReferenceTable;
   side: 'start' | 'end';
   /** The standards in use, whose other tables may go on past this limit. */
-  standards?: readonly Standard[];
+  standards: readonly Standard[];
+}
+
+export function createCoverageLimit(
+  table: ReferenceTable,
+  ageDays: number,
+  standards: readonly Standard[],
+): CoverageLimit {
+  return { table, side: ageDays < table.ageCoverage.start ? 'start' : 'end', standards };
+}
+
+function isUnscoredByAge(point: SeriesPoint, choice: StandardChoice): boolean {
+  return !isPretermBirth(point) && !selectTable(choice, point.indicator, point.age.days);
 }
 
 /** Returns undefined unless the age of `point` is what leaves it unscored under `choice`. */
@@ -22,14 +34,10 @@ export function findCoverageLimit(
   point: SeriesPoint,
   choice: StandardChoice,
 ): CoverageLimit | undefined {
+  if (!isUnscoredByAge(point, choice)) return undefined;
   const { indicator, age } = point;
-  if (isPretermBirth(point) || selectTable(choice, indicator, age.days)) return undefined;
   const table = selectNearestTable(choice, indicator, age.days);
-  return {
-    table,
-    side: age.days < table.ageCoverage.start ? 'start' : 'end',
-    standards: listChoiceStandards(choice),
-  };
+  return createCoverageLimit(table, age.days, listChoiceStandards(choice));
 }
 
 /** Whether `choice` leaves `point` unscored and `otherChoice` would score it. */
@@ -38,9 +46,7 @@ export function isScoredOnlyBy(
   choice: StandardChoice,
   otherChoice: StandardChoice,
 ): boolean {
-  const { indicator, age } = point;
-  if (isPretermBirth(point) || selectTable(choice, indicator, age.days)) return false;
-  return selectTable(otherChoice, indicator, age.days) !== undefined;
+  return isUnscoredByAge(point, choice) && !isUnscoredByAge(point, otherChoice);
 }
 
 /** Whether turning on WHO 2007 would score any of `points` that `choice` leaves unscored. */

@@ -44,10 +44,12 @@ export function compareWithBirthWeight(point: SeriesPoint): NewbornWeight | unde
   return { point, day: countDaysBetween(baby.birthDate, point.date), percent };
 }
 
-export function isRegainOverdue({ point, day }: NewbornWeight): boolean {
-  return (
-    day >= REVIEW_REGAIN_DAY && point.value < (point.context.birthWeightMeasurement?.weightKg ?? 0)
-  );
+function isBelowBirthWeight({ point }: NewbornWeight): boolean {
+  return point.value < (point.context.birthWeightMeasurement?.weightKg ?? 0);
+}
+
+export function isRegainOverdue(weight: NewbornWeight): boolean {
+  return weight.day >= REVIEW_REGAIN_DAY && isBelowBirthWeight(weight);
 }
 
 function findConcern(latest: NewbornWeight): FirstWeeks['concern'] {
@@ -64,7 +66,6 @@ export function summarizeFirstWeeks({ points, context }: GrowthSeries): FirstWee
   const latest = weights.at(-1);
   if (!birth || !latest) return undefined;
 
-  const isBelowBirthWeight = ({ point }: NewbornWeight) => point.value < birth.point.value;
   const [lowest] = weights
     .filter(isBelowBirthWeight)
     .sort((first, second) => first.point.value - second.point.value);

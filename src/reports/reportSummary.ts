@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { DAYS_PER_YEAR, TERM_GESTATION_DAYS } from '../growth/age';
+import { DAYS_PER_YEAR, getGestationDays, TERM_GESTATION_DAYS } from '../growth/age';
 import { assessGrowth, type Assessment } from '../growth/assessment';
 import { addDays, countDaysBetween } from '../growth/calendarDate';
 import { getCurrentFirstWeeks, summarizeFirstWeeks, type FirstWeeks } from '../growth/firstWeeks';
@@ -14,7 +14,6 @@ import { renderLatestValuesTable } from './latestValuesTable';
 import { renderCell, renderTable } from './measurementTable';
 import {
   createFootnote,
-  getGestationDays,
   listLoggedIndicators,
   listValueTexts,
   type ReportInput,

@@ -1,5 +1,5 @@
 import { select, t } from '@lingui/core/macro';
-import { DAYS_PER_WEEK } from '../growth/age';
+import { getGestationDays } from '../growth/age';
 import type { CalendarDate } from '../growth/calendarDate';
 import { listOuterPoints, listSeriesStandards } from '../growth/coverage';
 import type { GrowthSeries } from '../growth/series';
@@ -18,10 +18,6 @@ export interface ReportInput {
 
 export function listLoggedIndicators({ series }: ReportInput): Indicator[] {
   return INDICATORS.filter((indicator) => series.points[indicator].length > 0);
-}
-
-export function getGestationDays({ gestationWeeks, gestationDays = 0 }: Baby): number | undefined {
-  return gestationWeeks && gestationWeeks * DAYS_PER_WEEK + gestationDays;
 }
 
 export function describeBirth({ baby, formatter }: ReportInput): string {

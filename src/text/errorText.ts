@@ -3,16 +3,19 @@ import { AppError, isDiskFull, type Operation } from '../records/errors';
 import { MAX_BABIES, MAX_FILE_MEGABYTES, MAX_MEASUREMENTS, MAX_REMINDERS } from '../records/limits';
 import type { Formatter } from './formatter';
 
+export function describeMeasurementLimit(formatter: Formatter): string {
+  const limit = formatter.formatNumber(MAX_MEASUREMENTS);
+  return t`Inchling holds up to ${limit} entries, and this would go past that.`;
+}
+
 function describeAppError({ code, details }: AppError, formatter: Formatter): string {
   const date = details.date ? formatter.formatDate(details.date) : '';
   const { babyName = '', otherBabyName = '' } = details;
   switch (code) {
     case 'tooManyBabies':
       return t`Inchling holds up to ${MAX_BABIES} babies, and this would go past that.`;
-    case 'tooManyMeasurements': {
-      const limit = formatter.formatNumber(MAX_MEASUREMENTS);
-      return t`Inchling holds up to ${limit} entries, and this would go past that.`;
-    }
+    case 'tooManyMeasurements':
+      return describeMeasurementLimit(formatter);
     case 'tooManyReminders':
       return t`Inchling holds up to ${MAX_REMINDERS} reminders, and this would go past that.`;
     case 'duplicateId':

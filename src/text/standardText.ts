@@ -39,11 +39,7 @@ export function describeScore(score: Score, formatter: Formatter): string {
 }
 
 /** "CDC starts at 2 years". */
-export function describeCoverageLimit({
-  table,
-  side,
-  standards = [table.standard],
-}: CoverageLimit): string {
+export function describeCoverageLimit({ table, side, standards }: CoverageLimit): string {
   const standard = getStandardName(table.standard);
   const limitDays = table.ageCoverage[side];
   const years = Math.round(limitDays / DAYS_PER_YEAR);

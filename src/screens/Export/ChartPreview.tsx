@@ -8,9 +8,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ChartCanvas } from '../../components/ChartCanvas';
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useViewSize } from '../../hooks/useViewSize';
 import type { ReportInput } from '../../reports/reportText';
-import { THEMES } from '../../styles/themes';
 import { SPACING } from '../../styles/tokens';
 import { getChartTypeLabel } from '../../text/labels';
 
@@ -23,9 +23,8 @@ interface ChartPreviewProps {
   captureRef: Ref<View>;
 }
 
-/** The picture is sent to others, so it is light whatever the phone's appearance. */
 export function ChartPreview({ input: { baby, formatter }, model, captureRef }: ChartPreviewProps) {
-  const theme = THEMES[baby.theme];
+  const theme = useTheme(baby.theme);
   const { fontScale } = useDisplay();
   const [size, areaProps] = useViewSize();
   const geometry =
@@ -37,7 +36,7 @@ export function ChartPreview({ input: { baby, formatter }, model, captureRef }: 
         collapsable={false}
         style={[styles.picture, { backgroundColor: theme.card }]}
       >
-        <AppText role="heading" weight="semibold" style={[styles.text, { color: theme.ink }]}>
+        <AppText role="heading" weight="semibold" style={styles.text}>
           {baby.name} · {getChartTypeLabel(model.chartType)}
         </AppText>
         <View
@@ -46,7 +45,7 @@ export function ChartPreview({ input: { baby, formatter }, model, captureRef }: 
         >
           {geometry && <ChartCanvas geometry={geometry} theme={theme} />}
         </View>
-        <AppText size="caption" style={[styles.text, { color: theme.softInk }]}>
+        <AppText size="caption" color="softInk" style={styles.text}>
           {geometry && listChartCaptions(geometry).join(' · ')}
         </AppText>
       </View>

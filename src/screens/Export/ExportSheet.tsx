@@ -97,6 +97,7 @@ export function ExportSheet({ baby, initialSelection = {} }: ExportSheetProps) {
         value={getSourceIndicator(chartType)}
         onSelect={(value) => setSelection({ ...selection, chartType: value })}
       />
+      {/* The picture is sent to others, so it is light whatever the phone's appearance. */}
       <ColorSchemeContext value="light">
         <ChartPreview input={input} model={model} captureRef={chartRef} />
       </ColorSchemeContext>

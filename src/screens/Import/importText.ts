@@ -2,8 +2,9 @@ import { select, t } from '@lingui/core/macro';
 import type { ColumnRole } from '../../csv/columns';
 import type { CsvFileError, PlanProblemCode, RowProblem } from '../../csv/problems';
 import { truncateText } from '../../csv/truncateText';
-import { MAX_CSV_COLUMNS, MAX_MEASUREMENTS } from '../../records/limits';
+import { MAX_CSV_COLUMNS } from '../../records/limits';
 import type { Baby } from '../../records/schemas';
+import { describeMeasurementLimit } from '../../text/errorText';
 import type { Formatter } from '../../text/formatter';
 import { getIndicatorLabel } from '../../text/labels';
 import { getRangeError } from '../../text/validationText';
@@ -57,10 +58,8 @@ export function describePlanProblem(code: PlanProblemCode, formatter: Formatter)
       return t`Choose the column that holds the date or the age. If the dates run across the top, swap the sheet’s rows and columns first.`;
     case 'noMeasureColumn':
       return t`Choose the columns that hold weight, height or head size.`;
-    case 'tooManyMeasurements': {
-      const limit = formatter.formatNumber(MAX_MEASUREMENTS);
-      return t`Inchling holds up to ${limit} entries, and this would go past that.`;
-    }
+    case 'tooManyMeasurements':
+      return describeMeasurementLimit(formatter);
   }
 }
 

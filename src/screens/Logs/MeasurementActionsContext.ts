@@ -7,4 +7,4 @@ interface MeasurementActions {
 }
 
 export const [MeasurementActionsContext, useMeasurementActions] =
-  createRequiredContext<MeasurementActions>('EntryActionsContext');
+  createRequiredContext<MeasurementActions>('MeasurementActionsContext');

@@ -13,11 +13,7 @@ export const getYear = (date: CalendarDate) => date.slice(0, 4);
 export function findSparseYears(rows: readonly SeriesRow[]): Set<string> {
   const dates = [...new Set(rows.map(({ measurement }) => measurement.date))];
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  if (
-    !firstDate ||
-    !lastDate ||
-    Math.abs(countDaysBetween(firstDate, lastDate)) < MIN_SPARSE_LOG_DAYS
-  )
+  if (!firstDate || !lastDate || countDaysBetween(firstDate, lastDate) < MIN_SPARSE_LOG_DAYS)
     return new Set();
 
   const isolatedSurplusByYear = new Map<string, number>();

@@ -90,7 +90,7 @@ export function listItemsByType({ points }: GrowthSeries, extents: SectionExtent
   );
 }
 
-/** Opens the first section that has a value of `entryId` far enough to list that value. */
+/** Opens the first section that has a value of `measurementId` far enough to list that value. */
 export function expandToMeasurement(
   extents: SectionExtents,
   { points }: GrowthSeries,

@@ -1,6 +1,7 @@
 import { select, t } from '@lingui/core/macro';
 import { DAYS_PER_MONTH, DAYS_PER_WEEK, type ScoringAge } from '../../growth/age';
 import type { CalendarDate } from '../../growth/calendarDate';
+import { createCoverageLimit } from '../../growth/coverage';
 import type { ReferenceTable } from '../../growth/referenceTables';
 import { SeriesPoint } from '../../growth/series';
 import { isTableForAge, type StandardsRow } from '../../growth/standardsTable';
@@ -55,10 +56,7 @@ export function describeAgeRow(
   if (!isTableForAge(table, { days, isCorrected })) {
     if (table.rowUnit === 'gestationalDay')
       return t`For babies born early, by weeks of gestation plus weeks since birth.`;
-    const limit = describeCoverageLimit({
-      table,
-      side: days < table.ageCoverage.start ? 'start' : 'end',
-    });
+    const limit = describeCoverageLimit(createCoverageLimit(table, days, [table.standard]));
     return t`${limit}, so no row is marked.`;
   }
   if (table.rowUnit === 'gestationalDay')
