@@ -2,6 +2,7 @@ import '../support/deviceMocks';
 import * as Notifications from 'expo-notifications';
 import { parseTrigger } from 'expo-notifications/build/scheduleNotificationAsync';
 import { createDeviceReminderScheduler } from '../../src/services/device/reminderScheduler';
+import { activateLanguage } from '../../src/text/language';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
@@ -12,6 +13,7 @@ let scheduler;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  activateLanguage('en');
   scheduler = createDeviceReminderScheduler();
 });
 
@@ -32,6 +34,14 @@ test.each([
   await scheduler.schedule({ ...CONTENT, trigger });
   const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(parseTrigger(request.trigger)).toEqual({ ...expected, channelId: 'reminders' });
+});
+
+test('the channel is named in the active language', async () => {
+  activateLanguage('de');
+  await scheduler.requestPermission();
+  expect(Notifications.setNotificationChannelAsync.mock.lastCall[1].name).toBe(
+    'Erinnerungen ans Messen',
+  );
 });
 
 test('the channel is created before permission is requested', async () => {

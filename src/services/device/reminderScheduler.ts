@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
@@ -11,7 +12,7 @@ async function createChannel(): Promise<void> {
   const channelId = getChannelId();
   if (channelId === undefined) return;
   await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Measurement reminders',
+    name: t`Measurement reminders`,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
