@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, useTextStyle } from '../../components/AppText';
 import { PercentileSheet } from '../../components/PercentileSheet';
 import { renderValueParts } from '../../components/ValueText';
@@ -12,14 +12,25 @@ import { SPACING } from '../../styles/tokens';
 import { describeChange } from '../../text/changeText';
 import { getIndicatorLabel, getPercentileLabel } from '../../text/labels';
 
+/** The window widths, at normal text size, that four columns need. Words in the BMI column need more. */
+const FOUR_COLUMN_WIDTHS = { numbers: 350, words: 385 };
+
 /** The values of a row, each in its own column. A tap on a percentile or change opens its explanation. */
 export function ValueGrid({ row }: { row: SeriesRow }) {
   const formatter = useFormatter();
   const getTextStyle = useTextStyle();
   const openOverlay = useOpenOverlay();
-  const { hasLargeText, isNarrow } = useDisplay();
+  const { hasLargeText, isNarrow, fontScale } = useDisplay();
+  const scaledWidth = useWindowDimensions().width / fontScale;
+  const hasBmiWords = row.bmi !== undefined && row.bmi.score.status !== 'scored';
+  const hasFourColumns = scaledWidth >= FOUR_COLUMN_WIDTHS[hasBmiWords ? 'words' : 'numbers'];
   const [pressedIndicator, setPressedIndicator] = useState<Indicator>();
   const captionStyle = getTextStyle('caption', 'medium', 'softInk');
+
+  function getCellStyle(indicator: Indicator) {
+    if (hasLargeText) return styles.wrappingCell;
+    return hasFourColumns ? styles[indicator] : styles.halfWidthCell;
+  }
 
   function renderCell(point: SeriesPoint) {
     const { indicator, value, score } = point;
@@ -58,7 +69,7 @@ export function ValueGrid({ row }: { row: SeriesRow }) {
   return (
     <View style={hasLargeText ? styles.wrappingGrid : styles.grid}>
       {INDICATORS.filter((indicator) => !hasLargeText || row[indicator]).map((indicator) => (
-        <View key={indicator} style={hasLargeText ? styles.wrappingCell : styles[indicator]}>
+        <View key={indicator} style={getCellStyle(indicator)}>
           {row[indicator] && renderCell(row[indicator])}
         </View>
       ))}
@@ -68,13 +79,14 @@ export function ValueGrid({ row }: { row: SeriesRow }) {
 
 const styles = StyleSheet.create({
   // The scores' padding makes them full touch targets, and stands in for the card's.
-  grid: { flexDirection: 'row', marginBottom: -SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: -SPACING.md },
   wrappingGrid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   wrappingCell: { flexGrow: 1, flexShrink: 1 },
   score: { paddingBottom: SPACING.md, textAlign: 'left' },
   pressed: { opacity: 0.6 },
-  weight: { width: '31%' },
+  halfWidthCell: { width: '49%', paddingRight: SPACING.sm },
+  weight: { width: '31%', paddingRight: SPACING.sm },
   height: { width: '27%' },
-  head: { width: '24%' },
+  head: { width: '23%' },
   bmi: { width: '18%' },
 });
